@@ -1,0 +1,80 @@
+import type { ExpoConfig } from 'expo/config';
+
+const PAGE_COLOR = { light: '#F7F3EA', dark: '#1A1713' };
+const CAMERA_PERMISSION = 'Kula uses the camera to read the arm tape and to take a child’s photo.';
+const MICROPHONE_PERMISSION = 'Kula uses the microphone to record a name instead of typing it.';
+
+const config: ExpoConfig = {
+  name: 'Kula',
+  slug: 'kula',
+  scheme: 'kula',
+  version: '0.1.0',
+  platforms: ['android', 'ios'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/images/icon.png',
+  ios: { bundleIdentifier: 'app.kula.screening' },
+  android: {
+    package: 'app.kula.screening',
+    adaptiveIcon: {
+      foregroundImage: './assets/images/adaptive-icon.png',
+      backgroundColor: '#303A8C',
+    },
+    allowBackup: false,
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.ACCESS_FINE_LOCATION',
+    ],
+  },
+  plugins: [
+    'expo-router',
+    'expo-font',
+    'expo-asset',
+    'expo-status-bar',
+    'expo-background-task',
+    '@react-native-community/datetimepicker',
+    ['expo-sqlite', { useSQLCipher: true }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-camera',
+      {
+        cameraPermission: CAMERA_PERMISSION,
+        microphonePermission: MICROPHONE_PERMISSION,
+        barcodeScannerEnabled: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: CAMERA_PERMISSION,
+        microphonePermission: MICROPHONE_PERMISSION,
+        photosPermission: false,
+      },
+    ],
+    [
+      'expo-audio',
+      { microphonePermission: MICROPHONE_PERMISSION, enableBackgroundPlayback: false },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: 'Kula uses your location to find the nearest health centre.',
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+      },
+    ],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/images/splash-icon.png',
+        imageWidth: 160,
+        backgroundColor: PAGE_COLOR.light,
+        dark: { backgroundColor: PAGE_COLOR.dark },
+      },
+    ],
+  ],
+};
+
+export default config;

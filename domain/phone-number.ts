@@ -1,0 +1,13 @@
+import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js/min';
+
+/**
+ * Returns `text` in E.164 format, or null when it cannot be a phone number.
+ * Only the length is checked: operators open new prefixes before the library's metadata lists them.
+ */
+export function normalizePhoneNumber(text: string, country: string): string | null {
+  const phoneNumber = parsePhoneNumberFromString(text, {
+    defaultCountry: isSupportedCountry(country) ? country : undefined,
+    extract: false,
+  });
+  return phoneNumber?.isPossible() ? phoneNumber.number : null;
+}

@@ -1,0 +1,64 @@
+import { getEffectiveAssessments } from './assessment-history';
+import { getDisplayStatus } from './assessment-result';
+import { addCalendarDays, type CalendarDate } from './calendar-date';
+import type { Assessment, Referral, Urgency } from './records';
+
+export type ReferralState = 'open' | 'attended' | 'missed' | 'closed';
+
+/** The fields of an assessment that decide whether it closes a referral. */
+export type ReferralEvidence = Pick<
+  Assessment,
+  | 'id'
+  | 'replacesId'
+  | 'takenAt'
+  | 'updatedAt'
+  | 'status'
+  | 'referralReasons'
+  | 'weightKg'
+  | 'heightCm'
+>;
+
+const DUE_DAYS: Record<Urgency, number> = { urgent: 1, routine: 7 };
+
+export function calculateDueBy(urgency: Urgency, referralDate: CalendarDate): CalendarDate {
+  return addCalendarDays(referralDate, DUE_DAYS[urgency]);
+}
+
+/** A referral made on weight or height is not disproved by a MUAC alone. */
+function repeatsMeasurements(candidate: ReferralEvidence, origin: ReferralEvidence): boolean {
+  return origin.referralReasons.every((reason) => {
+    if (reason === 'severeUnderweight') return candidate.weightKg !== null;
+    if (reason !== 'severeWasting' && reason !== 'moderateWasting') return true;
+    return candidate.weightKg !== null && candidate.heightCm !== null;
+  });
+}
+
+/**
+ * Returns the first green assessment after the one that caused `referral`, or a green correction
+ * of it. `assessments` is all of the child's, replaced ones included.
+ */
+export function findClosingAssessment<Evidence extends ReferralEvidence>(
+  referral: Pick<Referral, 'assessmentId'>,
+  assessments: Evidence[],
+): Evidence | undefined {
+  const origin = assessments.find(({ id }) => id === referral.assessmentId);
+  if (!origin) return undefined;
+  return getEffectiveAssessments(assessments).find(
+    (candidate) =>
+      candidate.id !== origin.id &&
+      candidate.takenAt >= origin.takenAt &&
+      getDisplayStatus(candidate) === 'green' &&
+      (candidate.replacesId === origin.id || repeatsMeasurements(candidate, origin)),
+  );
+}
+
+/** The precedence is closed, attended, missed, open. */
+export function deriveReferralState(
+  referral: Pick<Referral, 'assessmentId' | 'outcome' | 'dueBy'>,
+  assessments: ReferralEvidence[],
+  today: CalendarDate,
+): ReferralState {
+  if (findClosingAssessment(referral, assessments)) return 'closed';
+  if (referral.outcome !== null) return referral.outcome;
+  return today > referral.dueBy ? 'missed' : 'open';
+}
