@@ -18,7 +18,7 @@ const importZones = [
   ...[...FEATURES, 'common'].map((feature) => ({
     target: `./src/components/${feature}`,
     from: './src/components',
-    except: [`./${feature}`, './common'],
+    except: [...new Set([`./${feature}`, './common'])],
     message: 'Move shared components to components/common.',
   })),
   { target: './src/design-system', from: './src', except: ['./design-system'] },

@@ -1,0 +1,20 @@
+import { expoAudioPlayer } from '@/services/device/audio-player';
+import { expoCrypto } from '@/services/device/crypto';
+import { expoSpeech } from '@/services/device/speech';
+import type { Services } from '@/services/services';
+
+/** The real adapter where a browser can run it, and a fake otherwise. */
+export function createBrowserServices(apiUrl: string): Services {
+  return {
+    audioPlayer: expoAudioPlayer,
+    clock: { now: () => new Date() },
+    crypto: expoCrypto,
+    haptics: { play: () => undefined },
+    secureStore: {
+      getItem: async (key) => localStorage.getItem(key),
+      setItem: async (key, value) => localStorage.setItem(key, value),
+      removeItem: async (key) => localStorage.removeItem(key),
+    },
+    speech: expoSpeech,
+  };
+}

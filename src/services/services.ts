@@ -1,0 +1,15 @@
+import type { AudioPlayer } from './device/audio-player';
+import type { Crypto } from './device/crypto';
+import type { Haptics } from './device/haptics';
+import type { SecureStore } from './device/secure-store';
+import type { Speech } from './device/speech';
+
+/** Everything outside the JavaScript runtime. Each entry point builds one and hands it to `App`. */
+export interface Services {
+  audioPlayer: AudioPlayer;
+  clock: { now(): Date };
+  crypto: Crypto;
+  haptics: Haptics;
+  secureStore: SecureStore;
+  speech: Speech;
+}
