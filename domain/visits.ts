@@ -1,0 +1,162 @@
+import { getEffectiveAssessments } from './assessment-history';
+import { getRequiredUrgency } from './assessment-result';
+import { addCalendarDays, type CalendarDate } from './calendar-date';
+import type { Assessment, Child, Referral } from './records';
+import { deriveReferralState, type ReferralEvidence, type ReferralState } from './referral-state';
+
+/** In descending order of priority. A child is in the first group that applies. */
+export const VISIT_GROUPS = ['needsReferral', 'urgent', 'overdue', 'today', 'thisWeek'] as const;
+
+export type VisitGroup = (typeof VISIT_GROUPS)[number];
+
+export type VisitReason =
+  | 'needsReferral'
+  | 'referralOpen'
+  | 'referralMissed'
+  | 'smsFailed'
+  | 'followUp'
+  | 'firstAssessment';
+
+export type VisitAssessment = ReferralEvidence & Pick<Assessment, 'nextVisit'>;
+
+export type VisitReferral = Pick<
+  Referral,
+  'id' | 'assessmentId' | 'urgency' | 'outcome' | 'smsDropReason' | 'createdAt' | 'dueBy'
+>;
+
+/**
+ * One child's records, in any order. They may be limited to the latest referral, the latest
+ * effective assessment, and every assessment taken at or after that referral's own.
+ */
+export interface CareHistory {
+  assessments: VisitAssessment[];
+  referrals: VisitReferral[];
+}
+
+export interface Visit {
+  group: VisitGroup;
+  reason: VisitReason;
+  /** Null for a child who has never been assessed. */
+  dueDate: CalendarDate | null;
+  assessmentId: string | null;
+  /** Set when the reason concerns a referral. */
+  referralId: string | null;
+}
+
+export interface VisitCounts {
+  byGroup: Record<VisitGroup, number>;
+  /** Every group but `thisWeek`. */
+  dueCount: number;
+  /** Visits whose date has passed, in any group. */
+  overdueCount: number;
+}
+
+interface CurrentReferral extends VisitReferral {
+  state: ReferralState;
+  origin: VisitAssessment | undefined;
+}
+
+export const VISIT_HORIZON_DAYS = 7;
+
+/** A child who is not in care has no visits and gets no SMS. */
+export function isInCare(child: Pick<Child, 'deleted' | 'careExitReason'>): boolean {
+  return !child.deleted && child.careExitReason === null;
+}
+
+/** A newer referral supersedes the child's older ones. */
+export function findLatestReferral<Entry extends Pick<Referral, 'id' | 'createdAt'>>(
+  referrals: Entry[],
+): Entry | undefined {
+  const getSortKey = ({ createdAt, id }: Entry): string => createdAt + id;
+  return [...referrals].sort((a, b) => (getSortKey(a) < getSortKey(b) ? -1 : 1)).pop();
+}
+
+function findCurrentReferral(history: CareHistory, today: CalendarDate): CurrentReferral | null {
+  const referral = findLatestReferral(history.referrals);
+  if (!referral) return null;
+  const state = deriveReferralState(referral, history.assessments, today);
+  const origin = history.assessments.find(({ id }) => id === referral.assessmentId);
+  return state === 'closed' ? null : { ...referral, state, origin };
+}
+
+/**
+ * A referral covers its own visit, and later ones while it is open or attended. It does not cover
+ * a new urgent reason, or a danger sign at a later visit.
+ */
+function coversAssessment(referral: CurrentReferral | null, latest: VisitAssessment): boolean {
+  const origin = referral?.origin;
+  if (!origin) return false;
+  const isLaterVisit = latest.takenAt > origin.takenAt;
+  if (isLaterVisit && referral.state === 'missed') return false;
+  if (isLaterVisit && latest.referralReasons.includes('dangerSign')) return false;
+  const newReasons = latest.referralReasons.filter(
+    (reason) => !origin.referralReasons.includes(reason),
+  );
+  return getRequiredUrgency(newReasons) !== 'urgent';
+}
+
+function getDateGroup(dueDate: CalendarDate, today: CalendarDate): VisitGroup {
+  if (dueDate < today) return 'overdue';
+  return dueDate === today ? 'today' : 'thisWeek';
+}
+
+/**
+ * Returns the function that plans a child's visit on `today`. That function returns null when no
+ * visit is due within 7 days. Callers leave out the children who fail `isInCare`.
+ */
+export function createVisitPlanner(today: CalendarDate): (history: CareHistory) => Visit | null {
+  const horizonDate = addCalendarDays(today, VISIT_HORIZON_DAYS);
+
+  return (history) => {
+    const latest = getEffectiveAssessments(history.assessments).pop();
+    const visit = { dueDate: null, assessmentId: latest?.id ?? null, referralId: null };
+    if (!latest) return { ...visit, group: 'thisWeek', reason: 'firstAssessment' };
+
+    const { nextVisit } = latest;
+    const referral = findCurrentReferral(history, today);
+    if (latest.referralReasons.length > 0 && !coversAssessment(referral, latest)) {
+      return { ...visit, group: 'needsReferral', reason: 'needsReferral', dueDate: nextVisit };
+    }
+
+    if (referral && referral.state !== 'attended') {
+      const isMissed = referral.state === 'missed';
+      const isSmsDropped = !isMissed && referral.smsDropReason !== null;
+      // Attendance is checked on the day after `dueBy`; an unsent SMS is replaced by a visit today.
+      const checkDate = isSmsDropped ? today : addCalendarDays(referral.dueBy, 1);
+      const dueDate = checkDate < nextVisit ? checkDate : nextVisit;
+      const isUrgent = referral.urgency === 'urgent';
+      const needsCheck = referral.outcome === null && (isMissed || isSmsDropped);
+      if (isUrgent || needsCheck) {
+        return {
+          ...visit,
+          group: isUrgent ? 'urgent' : getDateGroup(dueDate, today),
+          reason: isMissed ? 'referralMissed' : isSmsDropped ? 'smsFailed' : 'referralOpen',
+          dueDate,
+          referralId: referral.id,
+        };
+      }
+    }
+
+    if (nextVisit > horizonDate) return null;
+    const group = getDateGroup(nextVisit, today);
+    return { ...visit, group, reason: 'followUp', dueDate: nextVisit };
+  };
+}
+
+/** Orders by group, then by due date, with undated visits last. */
+export function compareVisits(first: Visit, second: Visit): number {
+  const groupOrder = VISIT_GROUPS.indexOf(first.group) - VISIT_GROUPS.indexOf(second.group);
+  if (groupOrder !== 0 || first.dueDate === second.dueDate) return groupOrder;
+  if (first.dueDate === null || second.dueDate === null) return first.dueDate === null ? 1 : -1;
+  return first.dueDate < second.dueDate ? -1 : 1;
+}
+
+export function countVisits(visits: Visit[], today: CalendarDate): VisitCounts {
+  const byGroup = { needsReferral: 0, urgent: 0, overdue: 0, today: 0, thisWeek: 0 };
+  for (const { group } of visits) byGroup[group] += 1;
+  return {
+    byGroup,
+    dueCount: visits.length - byGroup.thisWeek,
+    overdueCount: visits.filter(({ dueDate }) => dueDate !== null && dueDate < today).length,
+  };
+}
