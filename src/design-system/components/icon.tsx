@@ -1,0 +1,20 @@
+import MaterialIcons from '@expo/vector-icons/MaterialIcons';
+import type { ReactElement } from 'react';
+
+import { useTheme } from '../theme/theme-provider';
+import { iconGlyphs, type IconName } from './icon-glyphs';
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  /** Defaults to the brand colour. */
+  color?: string;
+}
+
+/** A decorative icon. The enclosing control carries the accessible label. */
+export function Icon({ name, size = 24, color }: IconProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <MaterialIcons aria-hidden name={iconGlyphs[name]} size={size} color={color ?? colors.brand} />
+  );
+}

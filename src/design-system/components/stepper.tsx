@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing, touchTarget } from '../tokens/dimensions';
+import { IconButton } from './icon-button';
+import { Text } from './text';
+
+interface StepperProps {
+  value: number;
+  min: number;
+  max: number;
+  onChange: (value: number) => void;
+  /** Rendered under the value, such as "months". */
+  unit: string;
+  decrementLabel: string;
+  incrementLabel: string;
+}
+
+export function Stepper({
+  value,
+  min,
+  max,
+  onChange,
+  unit,
+  decrementLabel,
+  incrementLabel,
+}: StepperProps): ReactElement {
+  return (
+    <View style={styles.stepper}>
+      <IconButton
+        icon="remove"
+        label={decrementLabel}
+        variant="secondary"
+        size={touchTarget.mainAction}
+        disabled={value <= min}
+        onPress={() => onChange(value - 1)}
+      />
+      <View accessible aria-live="polite" style={styles.value}>
+        <Text variant="numeral">{value}</Text>
+        <Text variant="caption" tone="muted" scaleLimit="control" align="center">
+          {unit}
+        </Text>
+      </View>
+      <IconButton
+        icon="add"
+        label={incrementLabel}
+        variant="secondary"
+        size={touchTarget.mainAction}
+        disabled={value >= max}
+        onPress={() => onChange(value + 1)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  value: { flex: 1, alignItems: 'center' },
+});

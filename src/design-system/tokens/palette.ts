@@ -1,0 +1,32 @@
+/** Primitive colours. Components read the semantic colours of the theme instead. */
+export const palette = {
+  paper: {
+    0: '#FFFEFA',
+    50: '#F7F3EA',
+    100: '#F0ECE3',
+    200: '#E8E2D5',
+    300: '#DCD4C4',
+    400: '#BDB6A8',
+    500: '#8C8576',
+    600: '#7A7365',
+    700: '#4D483F',
+    750: '#3D382F',
+    800: '#27231D',
+    850: '#1A1814',
+    900: '#1A1713',
+    950: '#0E0C09',
+  },
+  indigo: {
+    50: '#E0E3F8',
+    100: '#DDE0FF',
+    200: '#B4B9FF',
+    300: '#9AA1F2',
+    600: '#303A8C',
+    700: '#292E5C',
+    800: '#232B6B',
+  },
+  green: { 100: '#A5E3CD', 300: '#5FD9AC', 500: '#22B07D', 700: '#005C3F', 800: '#14573F' },
+  yellow: { 100: '#FFF0A8', 500: '#FFD21F', 700: '#80690F', 800: '#614A00' },
+  red: { 200: '#FF9C92', 300: '#E5857D', 500: '#B3140F', 700: '#9C100C', 900: '#4A0E0B' },
+  white: '#FFFFFF',
+} as const;
