@@ -33,6 +33,7 @@ export { TapeScale } from './components/tape-scale';
 export { Text } from './components/text';
 export { TextField } from './components/text-field';
 export { ToastCard } from './components/toast-card';
+export { Picture, type PictureName } from './pictures/picture';
 export { createThemedStyles } from './theme/create-themed-styles';
 export { ThemeProvider, useTheme } from './theme/theme-provider';
 export { themes, type ColorScheme, type Theme } from './theme/themes';
