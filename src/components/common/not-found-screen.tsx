@@ -1,0 +1,27 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, EmptyState, IconDisc } from '@/design-system';
+
+import { Screen } from './screen';
+
+export function NotFoundScreen(): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  return (
+    <Screen
+      title=""
+      prompt="common.voice.notFound"
+      footer={
+        <Button icon="home" label={t('common.goHome')} onPress={() => router.dismissTo('/')} />
+      }
+    >
+      <EmptyState
+        picture={<IconDisc icon="search" size={120} />}
+        title={t('common.notFoundTitle')}
+        message={t('common.voice.notFound')}
+      />
+    </Screen>
+  );
+}

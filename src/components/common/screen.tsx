@@ -1,0 +1,72 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing, useTheme } from '@/design-system';
+import { useArrivalPrompt } from '@/hooks/voice/use-arrival-prompt';
+
+import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
+
+export interface ScreenProps extends ScreenHeaderProps {
+  /** The main action, pinned under the content and above the keyboard. */
+  footer?: ReactNode;
+  /** False when the content scrolls by itself, as a list does. It then gets no padding. */
+  isScrollable?: boolean;
+  children: ReactNode;
+}
+
+/** The frame of every route: safe areas, header, spoken prompt, scrolling content and footer. */
+export function Screen({
+  footer,
+  isScrollable = true,
+  children,
+  ...headerProps
+}: ScreenProps): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  useArrivalPrompt(headerProps.prompt);
+
+  const backgroundColor = headerProps.fill?.backgroundColor ?? colors.page;
+  return (
+    <View
+      style={[
+        styles.fill,
+        { backgroundColor, paddingTop: insets.top, paddingBottom: insets.bottom },
+      ]}
+    >
+      {/* Android's edge-to-edge window does not resize for the keyboard, so both platforms pad. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <ScreenHeader {...headerProps} />
+        {isScrollable ? (
+          <ScrollView
+            style={styles.fill}
+            contentContainerStyle={styles.content}
+            keyboardShouldPersistTaps="handled"
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={styles.fill}>{children}</View>
+        )}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    gap: spacing.list,
+    paddingHorizontal: spacing.screen,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.md,
+  },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.screen,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
+});
