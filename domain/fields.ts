@@ -2,7 +2,8 @@ import * as z from 'zod';
 
 import { HEIGHT_RANGE_CM, MAX_NAME_LENGTH, MUAC_RANGE_MM, WEIGHT_RANGE_KG } from './limits';
 
-export const idSchema = z.uuid();
+/** Lower case only, as PostgreSQL returns it, so that ids compare as strings. */
+export const idSchema = z.uuid().lowercase();
 
 /** An identifier from the learning content, such as `measuring-the-arm`. */
 export const slugSchema = z.string().regex(/^[a-z0-9-]{1,64}$/);

@@ -1,0 +1,26 @@
+import * as z from 'zod';
+
+const environmentSchema = z.object({
+  DATABASE_URL: z.url({
+    protocol: /^postgres(ql)?$/,
+    error: 'Expected an address such as postgres://user:password@host:5432/kula',
+  }),
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(1).default(10),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  /** The number of reverse proxies that append to X-Forwarded-For. */
+  TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+  /** The origin of the browser preview. Phones need none. */
+  CORS_ORIGIN: z.url().optional(),
+});
+
+export type Config = z.infer<typeof environmentSchema>;
+
+/** Treats an empty variable as unset. Throws an error that names each invalid variable. */
+export function parseConfig(environment: Record<string, string | undefined>): Config {
+  const entries = Object.entries(environment).filter(([, value]) => value !== '');
+  const result = environmentSchema.safeParse(Object.fromEntries(entries));
+  if (!result.success) throw new Error(`Invalid configuration:\n${z.prettifyError(result.error)}`);
+  return result.data;
+}

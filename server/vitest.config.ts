@@ -1,0 +1,12 @@
+import { fileURLToPath } from 'node:url';
+
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  resolve: {
+    alias: { '@domain': fileURLToPath(new URL('../domain', import.meta.url)) },
+    // domain/ has no node_modules, so its dependencies resolve to the server's copies.
+    dedupe: ['date-fns', 'libphonenumber-js', 'zod'],
+  },
+  test: { testTimeout: 60_000, hookTimeout: 60_000 },
+});
