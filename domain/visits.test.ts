@@ -113,8 +113,8 @@ describe('a routine referral', () => {
     expect(planVisit('2026-06-23', [yellow], [referral]).dueDate).toBe('2026-06-29');
   });
 
-  it('asks for a visit today when its SMS was dropped', () => {
-    const referral = { ...routineReferral, smsDropReason: 'undelivered' };
+  it('asks for a visit today when its SMS failed', () => {
+    const referral = { ...routineReferral, smsState: 'failed' };
     expect(planVisit('2026-06-16', [yellow], [referral])).toMatchObject({
       group: 'today',
       reason: 'smsFailed',

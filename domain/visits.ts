@@ -21,7 +21,7 @@ export type VisitAssessment = ReferralEvidence & Pick<Assessment, 'nextVisit'>;
 
 export type VisitReferral = Pick<
   Referral,
-  'id' | 'assessmentId' | 'urgency' | 'outcome' | 'smsDropReason' | 'createdAt' | 'dueBy'
+  'id' | 'assessmentId' | 'urgency' | 'outcome' | 'smsState' | 'createdAt' | 'dueBy'
 >;
 
 /**
@@ -120,17 +120,17 @@ export function createVisitPlanner(today: CalendarDate): (history: CareHistory) 
 
     if (referral && referral.state !== 'attended') {
       const isMissed = referral.state === 'missed';
-      const isSmsDropped = !isMissed && referral.smsDropReason !== null;
+      const isSmsFailed = !isMissed && referral.smsState === 'failed';
       // Attendance is checked on the day after `dueBy`; an unsent SMS is replaced by a visit today.
-      const checkDate = isSmsDropped ? today : addCalendarDays(referral.dueBy, 1);
+      const checkDate = isSmsFailed ? today : addCalendarDays(referral.dueBy, 1);
       const dueDate = checkDate < nextVisit ? checkDate : nextVisit;
       const isUrgent = referral.urgency === 'urgent';
-      const needsCheck = referral.outcome === null && (isMissed || isSmsDropped);
+      const needsCheck = referral.outcome === null && (isMissed || isSmsFailed);
       if (isUrgent || needsCheck) {
         return {
           ...visit,
           group: isUrgent ? 'urgent' : getDateGroup(dueDate, today),
-          reason: isMissed ? 'referralMissed' : isSmsDropped ? 'smsFailed' : 'referralOpen',
+          reason: isMissed ? 'referralMissed' : isSmsFailed ? 'smsFailed' : 'referralOpen',
           dueDate,
           referralId: referral.id,
         };
