@@ -1,6 +1,7 @@
 import { expoAudioPlayer } from '@/services/device/audio-player';
 import { expoCrypto } from '@/services/device/crypto';
 import { expoSpeech } from '@/services/device/speech';
+import { expoSqliteDriver } from '@/services/device/sqlite';
 import type { Services } from '@/services/services';
 
 /** The real adapter where a browser can run it, and a fake otherwise. */
@@ -16,5 +17,6 @@ export function createBrowserServices(apiUrl: string): Services {
       removeItem: async (key) => localStorage.removeItem(key),
     },
     speech: expoSpeech,
+    sqlite: expoSqliteDriver,
   };
 }

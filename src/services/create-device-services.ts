@@ -3,6 +3,7 @@ import { expoCrypto } from './device/crypto';
 import { expoHaptics } from './device/haptics';
 import { expoSecureStore } from './device/secure-store';
 import { expoSpeech } from './device/speech';
+import { expoSqliteDriver } from './device/sqlite';
 import type { Services } from './services';
 
 export function createDeviceServices(apiUrl: string): Services {
@@ -13,5 +14,6 @@ export function createDeviceServices(apiUrl: string): Services {
     haptics: expoHaptics,
     secureStore: expoSecureStore,
     speech: expoSpeech,
+    sqlite: expoSqliteDriver,
   };
 }

@@ -1,4 +1,5 @@
 import type { AudioPlayer } from './device/audio-player';
+import type { SqliteDriver } from './database/sqlite-driver';
 import type { Crypto } from './device/crypto';
 import type { Haptics } from './device/haptics';
 import type { SecureStore } from './device/secure-store';
@@ -12,4 +13,5 @@ export interface Services {
   haptics: Haptics;
   secureStore: SecureStore;
   speech: Speech;
+  sqlite: SqliteDriver;
 }

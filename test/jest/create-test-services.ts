@@ -3,6 +3,7 @@ import type { Services } from '@/services/services';
 import { createFakeAudioPlayer } from '../../dev/fakes/fake-audio-player';
 import { createFakeSecureStore } from '../../dev/fakes/fake-secure-store';
 import { createFakeSpeech } from '../../dev/fakes/fake-speech';
+import { FakeSqliteDriver } from '../../dev/fakes/fake-sqlite-driver';
 import { nodeCrypto } from '../../dev/fakes/node-crypto';
 
 export function createTestServices() {
@@ -13,6 +14,7 @@ export function createTestServices() {
     haptics: { play: jest.fn() },
     secureStore: createFakeSecureStore(),
     speech: createFakeSpeech(),
+    sqlite: new FakeSqliteDriver(),
   } satisfies Services;
 }
 

@@ -1,0 +1,46 @@
+import type { SqliteConnection } from './sqlite-driver';
+
+const INITIAL_SCHEMA = `
+  CREATE TABLE records (
+    entity TEXT NOT NULL,
+    id TEXT NOT NULL,
+    child_id TEXT AS (iif(entity = 'child', id, record ->> '$.childId')) STORED,
+    replaces_id TEXT AS (record ->> '$.replacesId') STORED,
+    history_key TEXT AS ((record ->> '$.takenAt') || (record ->> '$.updatedAt')) STORED,
+    record TEXT NOT NULL,
+    PRIMARY KEY (entity, id)
+  );
+  CREATE INDEX records_by_child ON records (child_id, entity, history_key, id);
+  CREATE INDEX records_by_replaced ON records (replaces_id) WHERE replaces_id IS NOT NULL;
+
+  CREATE TABLE sync_items (
+    id TEXT NOT NULL UNIQUE,
+    entity TEXT NOT NULL,
+    record_id TEXT NOT NULL,
+    op TEXT NOT NULL,
+    attempts INTEGER NOT NULL,
+    last_error TEXT,
+    last_attempt_at INTEGER,
+    server_record TEXT,
+    PRIMARY KEY (entity, record_id)
+  );
+
+  CREATE TABLE removed_children (id TEXT PRIMARY KEY NOT NULL);
+
+  CREATE TABLE stored_values (key TEXT PRIMARY KEY NOT NULL, value TEXT NOT NULL);
+`;
+
+/** Append only. `PRAGMA user_version` holds the count of migrations that a database has run. */
+const MIGRATIONS = [INITIAL_SCHEMA];
+
+export async function migrateDatabase(connection: SqliteConnection): Promise<void> {
+  const rows = await connection.query('PRAGMA user_version', []);
+  const userVersion = Number(rows[0]?.[0]);
+  if (userVersion > MIGRATIONS.length) {
+    throw new Error(`user_version ${userVersion} is newer than this build's ${MIGRATIONS.length}`);
+  }
+  for (const [index, migration] of MIGRATIONS.entries()) {
+    if (index < userVersion) continue;
+    await connection.execute(`BEGIN; ${migration}; PRAGMA user_version = ${index + 1}; COMMIT`);
+  }
+}

@@ -1,0 +1,80 @@
+import { and, count, eq, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/sqlite-core';
+
+import type { Child } from '@domain/records';
+import type { SyncEntity } from '@domain/sync-protocol';
+
+import type { QueryQueue } from './query-queue';
+import { type AnyRecord, IS_ITEM_OF_RECORD } from './record-queries';
+import { records, type SyncErrorCode, syncItems } from './schema';
+
+export type SyncState = 'pending' | 'synced' | 'failed';
+
+export interface UnsyncedItem {
+  id: string;
+  entity: SyncEntity;
+  op: 'upsert' | 'delete';
+  attempts: number;
+  lastError: SyncErrorCode | null;
+  record: AnyRecord;
+  /** The child whom the record concerns, even if deleted; null for training records. */
+  child: Child | null;
+}
+
+export interface SyncItemCounts {
+  /** Pending and failed items together. */
+  unsyncedCount: number;
+  failedCount: number;
+}
+
+export interface SyncItemRepository {
+  /** Ordered by when each record was first queued. */
+  list(): Promise<UnsyncedItem[]>;
+  getCounts(): Promise<SyncItemCounts>;
+  getSyncState(entity: SyncEntity, recordId: string): Promise<SyncState>;
+}
+
+export function createSyncItemRepository(queue: QueryQueue): SyncItemRepository {
+  const children = alias(records, 'children');
+
+  return {
+    async list() {
+      const { id, entity, op, attempts, lastError } = syncItems;
+      const rows = await queue.read((builder) =>
+        builder
+          .select({
+            id,
+            entity,
+            op,
+            attempts,
+            lastError,
+            record: records.record,
+            child: children.record,
+          })
+          .from(syncItems)
+          .innerJoin(records, IS_ITEM_OF_RECORD)
+          .leftJoin(children, and(eq(children.entity, 'child'), eq(children.id, records.childId)))
+          .orderBy(sql`${syncItems}.rowid`),
+      );
+      return rows as UnsyncedItem[];
+    },
+    async getCounts() {
+      const [counts] = await queue.read((builder) =>
+        builder
+          .select({ unsyncedCount: count(), failedCount: count(syncItems.lastError) })
+          .from(syncItems),
+      );
+      return counts!;
+    },
+    async getSyncState(entity, recordId) {
+      const [item] = await queue.read((builder) =>
+        builder
+          .select({ lastError: syncItems.lastError })
+          .from(syncItems)
+          .where(and(eq(syncItems.entity, entity), eq(syncItems.recordId, recordId))),
+      );
+      if (!item) return 'synced';
+      return item.lastError === null ? 'pending' : 'failed';
+    },
+  };
+}

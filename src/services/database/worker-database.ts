@@ -1,0 +1,107 @@
+import type { GrowthStandards } from '@domain/growth-standards';
+import type { LearningContent } from '@domain/learning-content';
+import type { HealthCentre, Team, Village } from '@domain/team';
+
+import { type ChildRepository, createChildRepository } from './child-repository';
+import { type CorrectedClock, type DeviceClock, loadCorrectedClock } from './corrected-clock';
+import { migrateDatabase } from './migrations';
+import { createOutbox, type Outbox } from './outbox';
+import { createQueryQueue } from './query-queue';
+import { createRecordWriter } from './record-writer';
+import type { SqliteDriver } from './sqlite-driver';
+import { createSyncItemRepository, type SyncItemRepository } from './sync-item-repository';
+import { createTrainingRepositories, type TrainingRepositories } from './training-repositories';
+import {
+  type CachedValue,
+  createCachedValue,
+  createValueStore,
+  defineValueKey,
+  type ValueStore,
+} from './value-store';
+import {
+  type AssessmentRepository,
+  createAssessmentRepository,
+  createReferralRepository,
+  type ReferralRepository,
+} from './visit-repositories';
+
+export interface ProgrammeContent extends LearningContent {
+  contentVersion: string;
+  team: Team;
+  villages: Village[];
+  centres: HealthCentre[];
+}
+
+/** `save` is a record written on this phone; `other` is a sync result or a stored value. */
+export type DatabaseChange = 'save' | 'other';
+
+export interface WorkerDatabase extends TrainingRepositories {
+  children: ChildRepository;
+  assessments: AssessmentRepository;
+  referrals: ReferralRepository;
+  syncItems: SyncItemRepository;
+  content: CachedValue<ProgrammeContent>;
+  growthStandards: CachedValue<GrowthStandards>;
+  /** Preferences and cached copies. A write notifies subscribers. */
+  values: ValueStore;
+  /** The same store without notification, for values that are written on every keystroke. */
+  drafts: ValueStore;
+  /** The only source of the current time for anything that is saved or compared with a record. */
+  clock: CorrectedClock;
+  /** For the sync engine. */
+  outbox: Outbox;
+  /** Calls `listener` after each commit. Returns a function that unsubscribes. */
+  subscribe(listener: (change: DatabaseChange) => void): () => void;
+  close(): Promise<void>;
+}
+
+export interface WorkerDatabaseOptions {
+  workerId: string;
+  /** The SQLCipher key: 32 random bytes in hexadecimal. */
+  key: string;
+  sqlite: SqliteDriver;
+  clock: DeviceClock;
+  crypto: { createUuid(): string };
+}
+
+export function getWorkerDatabaseName(workerId: string): string {
+  return `worker-${workerId}.db`;
+}
+
+export async function openWorkerDatabase(options: WorkerDatabaseOptions): Promise<WorkerDatabase> {
+  const listeners = new Set<(change: DatabaseChange) => void>();
+  const notifySave = (): void => listeners.forEach((listener) => listener('save'));
+  const notifyOther = (): void => listeners.forEach((listener) => listener('other'));
+  const createUuid = (): string => options.crypto.createUuid();
+
+  const connection = await options.sqlite.open(
+    getWorkerDatabaseName(options.workerId),
+    options.key,
+  );
+  await migrateDatabase(connection).catch(async (error: unknown) => {
+    await connection.close();
+    throw error;
+  });
+  const queue = createQueryQueue(connection);
+  const clock = await loadCorrectedClock(queue, options.clock, notifyOther);
+  const writer = createRecordWriter(queue, clock, createUuid, notifySave);
+
+  return {
+    children: createChildRepository(queue, writer),
+    assessments: createAssessmentRepository(queue, writer),
+    referrals: createReferralRepository(queue, writer),
+    ...createTrainingRepositories(queue, writer),
+    syncItems: createSyncItemRepository(queue),
+    content: createCachedValue(queue, defineValueKey('content'), notifyOther),
+    growthStandards: createCachedValue(queue, defineValueKey('growthStandards'), notifyOther),
+    values: createValueStore(queue, notifyOther),
+    drafts: createValueStore(queue),
+    clock,
+    outbox: createOutbox(queue, notifyOther),
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    close: queue.close,
+  };
+}
