@@ -30,7 +30,7 @@ export const e164PhoneSchema = z.string().regex(/^\+[1-9]\d{6,14}$/);
 export const languageCodeSchema = z.string().regex(/^[a-z]{2,3}$/);
 
 /** An attachment's random, immutable file name. A new photo or recording gets a new path. */
-export const attachmentPathSchema = z.string().regex(/^[0-9a-f-]{36}\.(jpg|m4a)$/);
+export const attachmentPathSchema = z.string().regex(/^[0-9a-f-]{36}\.(jpg|aac)$/);
 
 export const muacMmSchema = z.int().min(MUAC_RANGE_MM.min).max(MUAC_RANGE_MM.max);
 export const weightKgSchema = z.number().min(WEIGHT_RANGE_KG.min).max(WEIGHT_RANGE_KG.max);

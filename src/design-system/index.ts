@@ -15,6 +15,7 @@ export { Icon } from './components/icon';
 export { IconButton } from './components/icon-button';
 export { IconDisc } from './components/icon-disc';
 export { iconGlyphs, type IconName } from './components/icon-glyphs';
+export { Landmark } from './components/landmark';
 export { ListGroup } from './components/list-group';
 export { ListRow } from './components/list-row';
 export { Logo } from './components/logo';

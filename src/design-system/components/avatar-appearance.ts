@@ -1,3 +1,6 @@
+import { createSeededPicker } from './seeded-picker';
+import { identityColors } from '../tokens/identity-colors';
+
 /** Paths are drawn on a 64 × 64 grid, with the face centred at (32, 31). */
 export interface HairStyle {
   /** Drawn behind the face. */
@@ -26,20 +29,6 @@ export function createCirclePath(x: number, y: number, radius: number): string {
 function createDotsPath(radius: number, centers: [number, number][]): string {
   return centers.map(([x, y]) => createCirclePath(x, y, radius)).join('');
 }
-
-// No green, yellow or red: those colours encode nutrition status.
-const BACKGROUND_COLORS = [
-  '#8FCBFF',
-  '#C7A6F5',
-  '#FFB8DD',
-  '#EBDCC3',
-  '#5B8DEF',
-  '#B9C3D1',
-  '#D67FD0',
-  '#D9F1FF',
-];
-const CLOTHING_COLORS = ['#303A8C', '#7B2FA8', '#0B6FB8', '#B52A86', '#33415C'];
-const SKIN_COLORS = ['#7A4A2E', '#8D5836', '#9E6841', '#B07A50'];
 
 const CLOTHING_PATTERNS = [
   'M24 49l8 6 8-6 2 1-4 9-6-4-6 4-4-9z',
@@ -131,27 +120,14 @@ const HAIR_STYLES: Record<AvatarSex, HairStyle[]> = {
   ],
 };
 
-/** 32-bit FNV-1a. */
-function hashString(text: string): number {
-  let hash = 0x811c9dc5;
-  for (const character of text) hash = Math.imul(hash ^ character.charCodeAt(0), 0x01000193);
-  return hash >>> 0;
-}
-
 /** Derives one of 2,400 appearances per sex from `seed`. The same seed always gives the same one. */
 export function getAvatarAppearance(seed: string, sex: AvatarSex): AvatarAppearance {
-  // The low bits of FNV-1a depend only on the low bits of the input.
-  let remainder = hashString(seed) >>> 8;
-  function pickOption<Option>(options: Option[]): Option {
-    const option = options[remainder % options.length] as Option;
-    remainder = Math.floor(remainder / options.length);
-    return option;
-  }
+  const pickOption = createSeededPicker(seed);
   return {
-    backgroundColor: pickOption(BACKGROUND_COLORS),
+    backgroundColor: pickOption(identityColors.backgrounds),
     hairStyle: pickOption(HAIR_STYLES[sex]),
-    clothingColor: pickOption(CLOTHING_COLORS),
+    clothingColor: pickOption(identityColors.clothing),
     clothingPattern: pickOption(CLOTHING_PATTERNS),
-    skinColor: pickOption(SKIN_COLORS),
+    skinColor: pickOption(identityColors.skin),
   };
 }

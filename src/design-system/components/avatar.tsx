@@ -2,10 +2,10 @@ import { memo, type ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
+import { identityColors } from '../tokens/identity-colors';
 import { palette } from '../tokens/palette';
 import { createCirclePath, getAvatarAppearance, type AvatarSex } from './avatar-appearance';
 
-const HAIR_COLOR = '#1F140F';
 const TORSO = 'M10 66c1-11 10-17 22-17s21 6 22 17z';
 const HEAD = [
   createCirclePath(32, 31, 15.5),
@@ -52,11 +52,11 @@ export const Avatar = memo(function Avatar({
         <Image testID="avatar-photo" source={{ uri: photoUri }} style={dimensions} />
       ) : (
         <Svg {...dimensions} viewBox="0 0 64 64">
-          {hairStyle.back !== undefined && <Path d={hairStyle.back} fill={HAIR_COLOR} />}
+          {hairStyle.back !== undefined && <Path d={hairStyle.back} fill={identityColors.hair} />}
           <Path d={TORSO} fill={clothingColor} />
           <Path d={clothingPattern} fill={palette.paper[0]} />
           <Path d={HEAD} fill={skinColor} />
-          <Path d={hairStyle.front + EYES_AND_NOSE} fill={HAIR_COLOR} />
+          <Path d={hairStyle.front + EYES_AND_NOSE} fill={identityColors.hair} />
           <Path d={SMILE_AND_HIGHLIGHTS} fill={palette.paper[0]} />
           {hairStyle.accessory !== undefined && (
             <Path d={hairStyle.accessory} fill={clothingColor} />

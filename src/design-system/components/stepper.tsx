@@ -6,7 +6,8 @@ import { IconButton } from './icon-button';
 import { Text } from './text';
 
 interface StepperProps {
-  value: number;
+  /** Null shows a question mark, and the first press then counts from `min`. */
+  value: number | null;
   min: number;
   max: number;
   onChange: (value: number) => void;
@@ -32,11 +33,11 @@ export function Stepper({
         label={decrementLabel}
         variant="secondary"
         size={touchTarget.mainAction}
-        disabled={value <= min}
-        onPress={() => onChange(value - 1)}
+        disabled={value !== null && value <= min}
+        onPress={() => onChange(value === null ? min : value - 1)}
       />
       <View accessible aria-live="polite" style={styles.value}>
-        <Text variant="numeral">{value}</Text>
+        <Text variant="numeral">{value ?? '?'}</Text>
         <Text variant="caption" tone="muted" scaleLimit="control" align="center">
           {unit}
         </Text>
@@ -46,8 +47,8 @@ export function Stepper({
         label={incrementLabel}
         variant="secondary"
         size={touchTarget.mainAction}
-        disabled={value >= max}
-        onPress={() => onChange(value + 1)}
+        disabled={value !== null && value >= max}
+        onPress={() => onChange((value ?? min) + 1)}
       />
     </View>
   );
