@@ -1,0 +1,2 @@
+export const MAX_PHOTO_BYTE_COUNT = 15_000;
+export const MAX_RECORDED_NAME_BYTE_COUNT = 10_000;
