@@ -5,8 +5,8 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   resolve: {
     alias: { '@domain': fileURLToPath(new URL('../domain', import.meta.url)) },
-    // domain/ has no node_modules, so its dependencies resolve to the server's copies.
-    dedupe: ['date-fns', 'libphonenumber-js', 'zod'],
+    // Imports in ../domain and ../test resolve to the server's copies.
+    dedupe: ['postal-mime', 'smtp-server', 'date-fns', 'libphonenumber-js', 'zod'],
   },
   test: { testTimeout: 60_000, hookTimeout: 60_000 },
 });

@@ -103,6 +103,19 @@ CREATE TABLE "referrals" (
 	"revision" bigint NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "sms_outbox" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"referral_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"state" text DEFAULT 'queued' NOT NULL,
+	"next_attempt_at" timestamp (3) with time zone,
+	"attempt_count" smallint DEFAULT 0 NOT NULL,
+	"unrefused_attempt_count" smallint DEFAULT 0 NOT NULL,
+	"last_error" text,
+	"drop_reason" text,
+	CONSTRAINT "sms_outbox_referralId_kind_unique" UNIQUE("referral_id","kind")
+);
+--> statement-breakpoint
 CREATE TABLE "clamped_edits" (
 	"item_id" uuid PRIMARY KEY NOT NULL,
 	"updated_at" timestamp (3) with time zone NOT NULL
@@ -210,6 +223,7 @@ ALTER TABLE "referrals" ADD CONSTRAINT "referrals_child_id_children_id_fk" FOREI
 ALTER TABLE "referrals" ADD CONSTRAINT "referrals_assessment_id_assessments_id_fk" FOREIGN KEY ("assessment_id") REFERENCES "public"."assessments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "referrals" ADD CONSTRAINT "referrals_centre_id_centres_id_fk" FOREIGN KEY ("centre_id") REFERENCES "public"."centres"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "referrals" ADD CONSTRAINT "referrals_owner_id_workers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."workers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sms_outbox" ADD CONSTRAINT "sms_outbox_referral_id_referrals_id_fk" FOREIGN KEY ("referral_id") REFERENCES "public"."referrals"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "centres" ADD CONSTRAINT "centres_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "villages" ADD CONSTRAINT "villages_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "workers" ADD CONSTRAINT "workers_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -229,6 +243,8 @@ CREATE INDEX "assessments_replaces_id_index" ON "assessments" USING btree ("repl
 CREATE INDEX "children_owner_id_revision_index" ON "children" USING btree ("owner_id","revision");--> statement-breakpoint
 CREATE INDEX "referrals_owner_id_revision_index" ON "referrals" USING btree ("owner_id","revision");--> statement-breakpoint
 CREATE INDEX "referrals_child_id_index" ON "referrals" USING btree ("child_id");--> statement-breakpoint
+CREATE INDEX "referrals_due_by_index" ON "referrals" USING btree ("due_by");--> statement-breakpoint
+CREATE INDEX "sms_outbox_next_attempt_at_index" ON "sms_outbox" USING btree ("next_attempt_at") WHERE "sms_outbox"."next_attempt_at" is not null;--> statement-breakpoint
 CREATE INDEX "centres_team_id_index" ON "centres" USING btree ("team_id");--> statement-breakpoint
 CREATE INDEX "villages_team_id_index" ON "villages" USING btree ("team_id");--> statement-breakpoint
 CREATE INDEX "workers_team_id_index" ON "workers" USING btree ("team_id");--> statement-breakpoint

@@ -66,7 +66,7 @@ export const BUILT_IN_SMS_TEMPLATES = {
     routineReferral:
       'Please take {child} to {centre} by {dueDate}. Your health worker will visit you on {visitDate}.',
     reminder:
-      'If you have not gone yet, please take {child} to {centre} now. The date to go by was {dueDate}.',
+      'If you have not gone yet, please take {child} to {centre} now. Date to go by: {dueDate}.',
     unnamedChild: 'your child',
     unnamedCentre: 'a health centre',
   },
@@ -76,8 +76,14 @@ export const BUILT_IN_SMS_TEMPLATES = {
     routineReferral:
       'Tafadhali mpeleke {child} {centre} ifikapo tarehe {dueDate}. Mhudumu wa afya atakutembelea tarehe {visitDate}.',
     reminder:
-      'Kama bado hujaenda, tafadhali mpeleke {child} {centre} sasa. Tarehe ya kwenda ilikuwa {dueDate}.',
+      'Kama bado hujaenda, tafadhali mpeleke {child} {centre} sasa. Tarehe ya mwisho: {dueDate}.',
     unnamedChild: 'mtoto wako',
     unnamedCentre: 'kituo cha afya',
   },
 } satisfies Record<string, SmsTemplates>;
+
+/** Returns the templates of the first of `languages` that has any, and English if none has. */
+export function getSmsTemplates(languages: string[]): SmsTemplates {
+  const templates = new Map(Object.entries(BUILT_IN_SMS_TEMPLATES));
+  return languages.map((code) => templates.get(code)).find(Boolean) ?? BUILT_IN_SMS_TEMPLATES.en;
+}

@@ -118,7 +118,11 @@ export const referrals = pgTable(
     updatedAt: isoTimestamp().notNull(),
     ...syncColumns,
   },
-  (table) => [index().on(table.ownerId, table.revision), index().on(table.childId)],
+  (table) => [
+    index().on(table.ownerId, table.revision),
+    index().on(table.childId),
+    index().on(table.dueBy),
+  ],
 );
 
 /** Tells a former owner's phones to drop a child, and authorises their late uploads for it. */
