@@ -1,9 +1,11 @@
-import { writeFileSync } from 'node:fs';
+import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 
 import { appPictures } from './app/app-pictures';
+import { contentPictures } from './content/content-pictures';
 import { renderSvg } from './render-svg';
 
 const APP_OUTPUT_PATH = 'src/design-system/pictures/picture-markup.generated.ts';
+const CONTENT_OUTPUT_DIRECTORY = 'server/content/pictures';
 
 function writeAppPictures(): void {
   const entries = Object.entries(appPictures).map(
@@ -15,4 +17,13 @@ function writeAppPictures(): void {
   );
 }
 
+function writeContentPictures(): void {
+  rmSync(CONTENT_OUTPUT_DIRECTORY, { recursive: true, force: true });
+  mkdirSync(CONTENT_OUTPUT_DIRECTORY, { recursive: true });
+  for (const [name, scene] of Object.entries(contentPictures)) {
+    writeFileSync(`${CONTENT_OUTPUT_DIRECTORY}/${name}.svg`, `${renderSvg(scene)}\n`);
+  }
+}
+
 writeAppPictures();
+writeContentPictures();

@@ -184,12 +184,13 @@ const childLegs = {
   standing: 'M-8 44V76h-5M8 44V76h5',
   sitting: 'M-8 46l-15 6-2 14-5 1M8 46l15 6 2 14 5 1',
   running: 'M-8 44l-6 18-14 4-2 6M8 44l13 13-2 18h6',
+  swollen: 'M-11 44l-3 30-8 4M11 44l3 30 8 4',
   stiff: 'M-8 44l-7 31-4 5M8 44l7 31 4 5',
 };
 const builds = {
   well: { limbWidth: 11, legWidth: 13, faceHalfWidth: 23 },
   wasted: { limbWidth: 5, legWidth: 6, faceHalfWidth: 20 },
-  swollen: { limbWidth: 12, legWidth: 15, faceHalfWidth: 26 },
+  swollen: { limbWidth: 14, legWidth: 22, faceHalfWidth: 29 },
 };
 const childClothes = {
   boy: (

@@ -105,3 +105,26 @@ export function Sack({ food = white, children, ...placement }: VesselProps): Rea
     </Group>
   );
 }
+
+/** A domed lid, 120 wide, whose rim is centred on the origin. */
+export function Lid(placement: Placement): ReactElement {
+  return (
+    <Group {...placement}>
+      <Stroke d="M-9-26v-7H9v7" color={palette.indigo} width={6} />
+      <path d="M-60 0Q-48-28 0-28T60 0a60 20 0 0 1-120 0" fill="#9694AD" />
+      <Stroke d="M-38-8q10-10 24-11" color={white} width={4} />
+    </Group>
+  );
+}
+
+/** A capped jerrycan, 64 × 90, with its spout at the top left. */
+export function Jerrycan(placement: Placement): ReactElement {
+  return (
+    <Group {...placement}>
+      <Stroke d="M-2-32v-10h22l6 14" color="#DFA02F" width={7} />
+      <rect x={-29} y={-46} width={17} height={18} rx={3} fill={palette.indigo} />
+      <rect x={-32} y={-34} width={64} height={80} rx={11} fill="#F2BC3A" />
+      <Stroke d="M-16-16l32 44M16-16l-32 44" color="#DFA02F" />
+    </Group>
+  );
+}
