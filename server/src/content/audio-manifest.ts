@@ -1,0 +1,19 @@
+import * as z from 'zod';
+
+export const AUDIO_MANIFEST_FILE_NAME = 'manifest.json';
+
+const audioManifestEntrySchema = z.strictObject({
+  /** A person recorded the file, so `generate:audio` never overwrites it. */
+  isRecording: z.boolean(),
+  textSha256: z.string(),
+  audioSha256: z.string(),
+  durationSec: z.number().positive(),
+  /** Where each passage starts. */
+  startsSec: z.array(z.number().min(0)),
+});
+
+/** Describes the clips of one directory, by clip name: the relative path without `.mp3`. */
+export const audioManifestSchema = z.record(z.string(), audioManifestEntrySchema);
+
+export type AudioManifestEntry = z.infer<typeof audioManifestEntrySchema>;
+export type AudioManifest = z.infer<typeof audioManifestSchema>;
