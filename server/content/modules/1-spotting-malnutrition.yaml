@@ -50,7 +50,11 @@ lessons:
         sw: Mtoto chini ya miezi sita hapewi rangi. Wala mtoto wa miaka mitano au zaidi. Wape rufaa, ili muuguzi awapime kwa njia nyingine.
 quiz:
   - id: age-for-tape
-    prompt: { en: Which children get a colour from the arm tape?, sw: Ni watoto gani hupewa rangi kwa utepe wa mkono? }
+    prompt:
+      {
+        en: Which children get a colour from the arm tape?,
+        sw: Ni watoto gani hupewa rangi kwa utepe wa mkono?,
+      }
     options:
       - { picture: baby-newborn, en: Newborn babies, sw: Watoto wachanga }
       - { picture: age-range, en: Six months to five years, sw: Miezi sita hadi miaka mitano }
@@ -60,7 +64,11 @@ quiz:
       en: The colours are for children from six months until their fifth birthday.
       sw: Rangi ni za watoto kuanzia miezi sita hadi wanapotimiza miaka mitano.
   - id: urgent-colour
-    prompt: { en: Which colour means go to the health centre today?, sw: Rangi gani inamaanisha kwenda kituo cha afya leo? }
+    prompt:
+      {
+        en: Which colour means go to the health centre today?,
+        sw: Rangi gani inamaanisha kwenda kituo cha afya leo?,
+      }
     options:
       - { picture: tape-green, en: Green, sw: Kijani }
       - { picture: tape-yellow, en: Yellow, sw: Njano }
@@ -70,7 +78,11 @@ quiz:
       en: Red means severe malnutrition. The child needs treatment today.
       sw: Nyekundu ni utapiamlo mkali. Mtoto anahitaji matibabu leo.
   - id: looks-fat
-    prompt: { en: Which child may look fat but is in danger?, sw: Mtoto yupi anaweza kuonekana mnene lakini yuko hatarini? }
+    prompt:
+      {
+        en: Which child may look fat but is in danger?,
+        sw: Mtoto yupi anaweza kuonekana mnene lakini yuko hatarini?,
+      }
     options:
       - { picture: child-swollen, en: A swollen child, sw: Mtoto aliyevimba }
       - { picture: child-healthy, en: A child who plays, sw: Mtoto anayecheza }
@@ -80,7 +92,11 @@ quiz:
       en: Swelling is water, not fat. A child with two swollen feet is red.
       sw: Uvimbe ni maji, si unene. Mtoto aliyevimba miguu yote miwili ana rangi nyekundu.
   - id: yellow-visit
-    prompt: { en: A child is yellow. When do you visit again?, sw: Mtoto ana rangi ya njano. Utamtembelea tena lini? }
+    prompt:
+      {
+        en: A child is yellow. When do you visit again?,
+        sw: Mtoto ana rangi ya njano. Utamtembelea tena lini?,
+      }
     options:
       - { picture: calendar-two-days, en: In two days, sw: Baada ya siku mbili }
       - { picture: calendar-two-weeks, en: In fourteen days, sw: Baada ya siku kumi na nne }

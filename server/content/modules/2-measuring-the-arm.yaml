@@ -72,7 +72,8 @@ quiz:
       en: The tape lies flat. It does not pinch, and it leaves no gap.
       sw: Utepe hulala kwenye ngozi. Haubani, wala hauachi nafasi.
   - id: arm-position
-    prompt: { en: How is the arm held while you read the tape?, sw: Mkono unakuwaje unaposoma utepe? }
+    prompt:
+      { en: How is the arm held while you read the tape?, sw: Mkono unakuwaje unaposoma utepe? }
     options:
       - { picture: arm-midpoint, en: Bent, sw: Umekunjwa }
       - { picture: arm-straight, en: Straight and relaxed, sw: Umenyooka na kulegea }
@@ -82,7 +83,11 @@ quiz:
       en: Bend the arm only to find the middle. Straighten it before you measure.
       sw: Kunja mkono ili kupata katikati tu. Unyooshe kabla ya kupima.
   - id: missed-child
-    prompt: { en: Which tape can make a thin child seem well?, sw: Utepe upi unaweza kumfanya mtoto aliyekonda aonekane mzima? }
+    prompt:
+      {
+        en: Which tape can make a thin child seem well?,
+        sw: Utepe upi unaweza kumfanya mtoto aliyekonda aonekane mzima?,
+      }
     options:
       - { picture: tape-tight, en: A tight tape, sw: Utepe uliobana }
       - { picture: tape-correct, en: A flat tape, sw: Utepe uliolala vizuri }
@@ -92,7 +97,11 @@ quiz:
       en: A loose tape gives a number that is too big, so the child may miss treatment.
       sw: Utepe uliolegea hutoa namba kubwa mno, na mtoto anaweza kukosa matibabu.
   - id: read-colour
-    prompt: { en: The tape shows 118 millimetres. Which colour is that?, sw: Utepe unaonyesha milimita 118. Hiyo ni rangi gani? }
+    prompt:
+      {
+        en: The tape shows 118 millimetres. Which colour is that?,
+        sw: Utepe unaonyesha milimita 118. Hiyo ni rangi gani?,
+      }
     options:
       - { picture: tape-red, en: Red, sw: Nyekundu }
       - { picture: tape-yellow, en: Yellow, sw: Njano }

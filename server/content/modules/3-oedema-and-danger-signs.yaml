@@ -59,7 +59,11 @@ quiz:
       en: Press the top of both feet with your thumbs for three seconds.
       sw: Bonyeza juu ya miguu yote miwili kwa vidole gumba kwa sekunde tatu.
   - id: which-feet
-    prompt: { en: Which feet show oedema from malnutrition?, sw: Miguu ipi inaonyesha edema ya utapiamlo? }
+    prompt:
+      {
+        en: Which feet show oedema from malnutrition?,
+        sw: Miguu ipi inaonyesha edema ya utapiamlo?,
+      }
     options:
       - { picture: oedema-both-feet, en: A dent in both feet, sw: Kishimo miguu yote miwili }
       - { picture: oedema-one-foot, en: A dent in one foot, sw: Kishimo mguu mmoja }
@@ -91,7 +95,11 @@ quiz:
       en: A child who is hard to wake is in danger and must go now.
       sw: Mtoto asiyeamka kwa urahisi yuko hatarini na lazima aende sasa hivi.
   - id: danger-action
-    prompt: { en: A child vomits everything. What should the family do?, sw: Mtoto anatapika kila kitu. Familia ifanye nini? }
+    prompt:
+      {
+        en: A child vomits everything. What should the family do?,
+        sw: Mtoto anatapika kila kitu. Familia ifanye nini?,
+      }
     options:
       - { picture: transport-boda, en: Go to the health centre now, sw: Iende kituo cha afya sasa }
       - { picture: wait-at-home, en: Wait until tomorrow, sw: Isubiri hadi kesho }

@@ -49,7 +49,11 @@ lessons:
         sw: Utepe ukionyesha kijani tena, isifu familia. Matibabu yanaendelea hadi kituo cha afya kiyasitishe. Endelea kumpima mtoto kila mwezi.
 quiz:
   - id: what-to-carry
-    prompt: { en: What should the caregiver carry to the health centre?, sw: Mlezi abebe nini kwenda kituo cha afya? }
+    prompt:
+      {
+        en: What should the caregiver carry to the health centre?,
+        sw: Mlezi abebe nini kwenda kituo cha afya?,
+      }
     options:
       - { picture: feeding-bottle, en: A feeding bottle, sw: Chupa ya kunyonyeshea }
       - { picture: health-card, en: The health card, sw: Kadi ya afya }
@@ -59,7 +63,11 @@ quiz:
       en: The health card tells the nurse about the child's growth and vaccines.
       sw: Kadi ya afya humweleza muuguzi kuhusu ukuaji na chanjo za mtoto.
   - id: red-visit
-    prompt: { en: You referred a red child today. When do you visit?, sw: Umempa rufaa mtoto wa rangi nyekundu leo. Utamtembelea lini? }
+    prompt:
+      {
+        en: You referred a red child today. When do you visit?,
+        sw: Umempa rufaa mtoto wa rangi nyekundu leo. Utamtembelea lini?,
+      }
     options:
       - { picture: calendar-two-days, en: In two days, sw: Baada ya siku mbili }
       - { picture: calendar-two-weeks, en: In fourteen days, sw: Baada ya siku kumi na nne }
@@ -69,7 +77,11 @@ quiz:
       en: Visit in two days, to make sure that the child reached the health centre.
       sw: Mtembelee baada ya siku mbili, uhakikishe mtoto alifika kituo cha afya.
   - id: on-the-way
-    prompt: { en: What does a very thin child need on the way?, sw: Mtoto aliyekonda sana anahitaji nini njiani? }
+    prompt:
+      {
+        en: What does a very thin child need on the way?,
+        sw: Mtoto aliyekonda sana anahitaji nini njiani?,
+      }
     options:
       - { picture: whole-nuts, en: Whole nuts, sw: Karanga nzima }
       - { picture: soda-and-tea, en: Soda or tea, sw: Soda au chai }
@@ -89,7 +101,11 @@ quiz:
       en: Ask kindly what stopped them, and solve it together. The child still needs to go.
       sw: Uliza kwa upole kilichowazuia, na mkitatue pamoja. Mtoto bado anahitaji kwenda.
   - id: food-as-medicine
-    prompt: { en: Which food is medicine and must not be shared?, sw: Chakula kipi ni dawa na kisigawiwe? }
+    prompt:
+      {
+        en: Which food is medicine and must not be shared?,
+        sw: Chakula kipi ni dawa na kisigawiwe?,
+      }
     options:
       - { picture: therapeutic-food, en: Packets from the nurse, sw: Pakiti kutoka kwa muuguzi }
       - { picture: porridge-thick, en: Porridge, sw: Uji }

@@ -62,7 +62,11 @@ quiz:
       en: Until six months, breast milk is all the food and drink that a baby needs.
       sw: Hadi miezi sita, maziwa ya mama ndiyo chakula na kinywaji pekee anachohitaji mtoto.
   - id: first-amount
-    prompt: { en: How much food do you start with at six months?, sw: Unaanza na chakula kiasi gani akiwa na miezi sita? }
+    prompt:
+      {
+        en: How much food do you start with at six months?,
+        sw: Unaanza na chakula kiasi gani akiwa na miezi sita?,
+      }
     options:
       - { picture: amount-spoons, en: Two or three spoons, sw: Vijiko viwili au vitatu }
       - { picture: amount-half-cup, en: Half a cup, sw: Nusu kikombe }
@@ -82,7 +86,11 @@ quiz:
       en: Porridge that stays on the spoon gives more strength in every mouthful.
       sw: Uji unaobaki kwenye kijiko hutoa nguvu zaidi katika kila kijiko.
   - id: best-meal
-    prompt: { en: Which meal is best for a child of one year?, sw: Mlo upi ni bora kwa mtoto wa mwaka mmoja? }
+    prompt:
+      {
+        en: Which meal is best for a child of one year?,
+        sw: Mlo upi ni bora kwa mtoto wa mwaka mmoja?,
+      }
     options:
       - { picture: soda-and-tea, en: Soda or tea, sw: Soda au chai }
       - { picture: food-groups, en: Many kinds of food, sw: Vyakula vya aina nyingi }
@@ -92,7 +100,8 @@ quiz:
       en: A child needs at least five kinds of food each day.
       sw: Mtoto anahitaji angalau aina tano za chakula kila siku.
   - id: choking
-    prompt: { en: Which food can choke a small child?, sw: Chakula kipi kinaweza kumkaba mtoto mdogo? }
+    prompt:
+      { en: Which food can choke a small child?, sw: Chakula kipi kinaweza kumkaba mtoto mdogo? }
     options:
       - { picture: whole-nuts, en: Whole nuts, sw: Karanga nzima }
       - { picture: porridge-thick, en: Thick porridge, sw: Uji mzito }

@@ -50,7 +50,8 @@ lessons:
         sw: Ugonjwa ukiisha, mtoto anahitaji kurudisha uzito aliopoteza. Mpe chakula cha ziada kila siku kwa wiki mbili. Kisha mtembelee na upime mkono.
 quiz:
   - id: before-feeding
-    prompt: { en: What do you do before you feed a child?, sw: Unafanya nini kabla ya kumlisha mtoto? }
+    prompt:
+      { en: What do you do before you feed a child?, sw: Unafanya nini kabla ya kumlisha mtoto? }
     options:
       - { picture: wash-hands, en: Wash hands with soap, sw: Nawa mikono kwa sabuni }
       - { picture: soda-and-tea, en: Give tea, sw: Mpe chai }
@@ -70,7 +71,11 @@ quiz:
       en: Keep food covered, and give it within two hours of cooking.
       sw: Funika chakula, na umpe ndani ya saa mbili baada ya kupika.
   - id: diarrhoea
-    prompt: { en: A green child has diarrhoea. What helps?, sw: Mtoto wa rangi ya kijani anahara. Nini husaidia? }
+    prompt:
+      {
+        en: A green child has diarrhoea. What helps?,
+        sw: Mtoto wa rangi ya kijani anahara. Nini husaidia?,
+      }
     options:
       - { picture: soda-and-tea, en: Soda or tea, sw: Soda au chai }
       - { picture: ors-zinc, en: Rehydration salts and zinc, sw: Maji ya chumvi na sukari na zinki }
@@ -80,7 +85,11 @@ quiz:
       en: The salts put back lost water, and zinc helps the child to get well. Keep feeding.
       sw: Maji hayo hurudisha maji yaliyopotea, na zinki humsaidia mtoto kupona. Endelea kumlisha.
   - id: red-diarrhoea
-    prompt: { en: A red child has diarrhoea. What do you do?, sw: Mtoto wa rangi nyekundu anahara. Utafanya nini? }
+    prompt:
+      {
+        en: A red child has diarrhoea. What do you do?,
+        sw: Mtoto wa rangi nyekundu anahara. Utafanya nini?,
+      }
     options:
       - { picture: health-centre, en: Refer at once, sw: Nimpe rufaa mara moja }
       - { picture: ors-zinc, en: Treat at home, sw: Nimtibu nyumbani }
@@ -90,7 +99,11 @@ quiz:
       en: A red child with diarrhoea needs special care from a nurse, at once.
       sw: Mtoto wa rangi nyekundu anayehara anahitaji huduma maalum ya muuguzi, mara moja.
   - id: after-illness
-    prompt: { en: "After an illness, for how long does a child need extra food?", sw: "Baada ya ugonjwa, mtoto anahitaji chakula cha ziada kwa muda gani?" }
+    prompt:
+      {
+        en: 'After an illness, for how long does a child need extra food?',
+        sw: 'Baada ya ugonjwa, mtoto anahitaji chakula cha ziada kwa muda gani?',
+      }
     options:
       - { picture: calendar-two-days, en: Two days, sw: Siku mbili }
       - { picture: calendar-two-weeks, en: Two weeks, sw: Wiki mbili }
