@@ -5,7 +5,8 @@ import { KULA_SCENES, readScene, STANDARD_SCENES } from '../../../test/tape/tape
 
 fc.configureGlobal({ seed: 115, numRuns: 300 });
 
-const createNumber = (min, max) => fc.integer({ min: min * 100, max: max * 100 }).map((n) => n / 100);
+const createNumber = (min, max) =>
+  fc.integer({ min: min * 100, max: max * 100 }).map((n) => n / 100);
 const createDigits = (max) => fc.integer({ min: 0, max }).map(String);
 
 function transformScene(scene, { degrees = 0, scale = 1 }) {
@@ -79,7 +80,12 @@ describe.each([
 
   it('is accurate or refused amid stray text', () => {
     const strayWord = fc.record({
-      text: fc.oneof(fc.string(), createDigits(30), createDigits(250), fc.constantFrom('ARM', 'PEN', 'CAP')),
+      text: fc.oneof(
+        fc.string(),
+        createDigits(30),
+        createDigits(250),
+        fc.constantFrom('ARM', 'PEN', 'CAP'),
+      ),
       centerX: createNumber(0, 960),
       centerY: createNumber(0, 720),
       heightPx: createNumber(10, 80),

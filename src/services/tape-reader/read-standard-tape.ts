@@ -85,9 +85,12 @@ export function readStandardTape(
 ): TapeReading | null {
   const fullRun = findNumeralRun(listNumerals(recognizedWords));
   const roughMuacMm = fitTapeFrame(fullRun)(markPoint).x;
-  const run = fullRun.filter(({ printed }) => Math.abs(printed.x - roughMuacMm) <= NUMERAL_REACH_MM);
+  const run = fullRun.filter(
+    ({ printed }) => Math.abs(printed.x - roughMuacMm) <= NUMERAL_REACH_MM,
+  );
   // The fit would explain one misread numeral at the end of a run by a steeper view.
-  if (listPairs(run).some((pair) => calculateSpacingRatio(pair) > SPACING_RATIO.maximum)) return null;
+  if (listPairs(run).some((pair) => calculateSpacingRatio(pair) > SPACING_RATIO.maximum))
+    return null;
 
   const frame = fitTapeFrame(run);
   const mark = frame(markPoint);

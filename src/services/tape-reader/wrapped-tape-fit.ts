@@ -59,7 +59,9 @@ const PARAMETER_NAMES = [
 type Pose = Record<(typeof PARAMETER_NAMES)[number], number>;
 
 function toPose(parameters: number[]): Pose {
-  return Object.fromEntries(PARAMETER_NAMES.map((name, index) => [name, parameters[index]])) as Pose;
+  return Object.fromEntries(
+    PARAMETER_NAMES.map((name, index) => [name, parameters[index]]),
+  ) as Pose;
 }
 
 /** Wraps a printed point round an arm of the pose's circumference and projects it to the frame. */
@@ -68,7 +70,8 @@ function projectPoint(printed: Point, pose: Pose, tailExitOffset: number): Point
   const arcLength = Math.min(printed.x, tailExitOffset);
   const tangentLength = printed.x - arcLength;
   const angle = arcLength / radius + pose.yaw;
-  const sideways = radius * (Math.sin(angle) - Math.sin(pose.yaw)) + tangentLength * Math.cos(angle);
+  const sideways =
+    radius * (Math.sin(angle) - Math.sin(pose.yaw)) + tangentLength * Math.cos(angle);
   const away = radius * (Math.cos(pose.yaw) - Math.cos(angle)) + tangentLength * Math.sin(angle);
   const down = printed.y * Math.cos(pose.pitch) - away * Math.sin(pose.pitch);
   const depth = printed.y * Math.sin(pose.pitch) + away * Math.cos(pose.pitch);
@@ -136,6 +139,7 @@ export function fitWrappedTape(tape: WrappedTape, droppedCount = 0): WrappedTape
   const parallaxMm = PARALLAX_GAP_MM * Math.tan(pose.yaw);
   const standardErrorMm = Math.sqrt(toPose(fit.variances).muacMm + parallaxMm ** 2);
   const nearestNumeralMm = Math.min(
-...tape.tailLandmarks.map(({ valueMm }) => Math.abs(valueMm - pose.muacMm)));
+    ...tape.tailLandmarks.map(({ valueMm }) => Math.abs(valueMm - pose.muacMm)),
+  );
   return { muacMm: pose.muacMm, standardErrorMm, nearestNumeralMm, numeralCount, droppedCount };
 }
