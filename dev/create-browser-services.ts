@@ -1,5 +1,7 @@
 import { expoAudioPlayer } from '@/services/device/audio-player';
 import { expoCrypto } from '@/services/device/crypto';
+import { systemDialer } from '@/services/device/dialer';
+import { expoLocation } from '@/services/device/location';
 import { expoSpeech } from '@/services/device/speech';
 import { expoSqliteDriver } from '@/services/device/sqlite';
 import type { Services } from '@/services/services';
@@ -10,7 +12,9 @@ export function createBrowserServices(apiUrl: string): Services {
     audioPlayer: expoAudioPlayer,
     clock: { now: () => new Date() },
     crypto: expoCrypto,
+    dialer: systemDialer,
     haptics: { play: () => undefined },
+    location: expoLocation,
     secureStore: {
       getItem: async (key) => localStorage.getItem(key),
       setItem: async (key, value) => localStorage.setItem(key, value),

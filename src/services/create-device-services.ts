@@ -1,6 +1,8 @@
 import { expoAudioPlayer } from './device/audio-player';
 import { expoCrypto } from './device/crypto';
+import { systemDialer } from './device/dialer';
 import { expoHaptics } from './device/haptics';
+import { expoLocation } from './device/location';
 import { expoSecureStore } from './device/secure-store';
 import { expoSpeech } from './device/speech';
 import { expoSqliteDriver } from './device/sqlite';
@@ -11,7 +13,9 @@ export function createDeviceServices(apiUrl: string): Services {
     audioPlayer: expoAudioPlayer,
     clock: { now: () => new Date() },
     crypto: expoCrypto,
+    dialer: systemDialer,
     haptics: expoHaptics,
+    location: expoLocation,
     secureStore: expoSecureStore,
     speech: expoSpeech,
     sqlite: expoSqliteDriver,

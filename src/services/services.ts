@@ -1,7 +1,9 @@
 import type { AudioPlayer } from './device/audio-player';
 import type { SqliteDriver } from './database/sqlite-driver';
 import type { Crypto } from './device/crypto';
+import type { Dialer } from './device/dialer';
 import type { Haptics } from './device/haptics';
+import type { Location } from './device/location';
 import type { SecureStore } from './device/secure-store';
 import type { Speech } from './device/speech';
 
@@ -10,7 +12,9 @@ export interface Services {
   audioPlayer: AudioPlayer;
   clock: { now(): Date };
   crypto: Crypto;
+  dialer: Dialer;
   haptics: Haptics;
+  location: Location;
   secureStore: SecureStore;
   speech: Speech;
   sqlite: SqliteDriver;

@@ -2,6 +2,7 @@ import type { GrowthStandards } from '@domain/growth-standards';
 import type { LearningContent } from '@domain/learning-content';
 import type { HealthCentre, Team, Village } from '@domain/team';
 
+import { type ChildCareHistory, listCareHistories } from './care-histories';
 import { type ChildRepository, createChildRepository } from './child-repository';
 import { type CorrectedClock, type DeviceClock, loadCorrectedClock } from './corrected-clock';
 import { migrateDatabase } from './migrations';
@@ -39,6 +40,7 @@ export interface WorkerDatabase extends TrainingRepositories {
   children: ChildRepository;
   assessments: AssessmentRepository;
   referrals: ReferralRepository;
+  listCareHistories(): Promise<ChildCareHistory[]>;
   syncItems: SyncItemRepository;
   content: CachedValue<ProgrammeContent>;
   growthStandards: CachedValue<GrowthStandards>;
@@ -90,6 +92,7 @@ export async function openWorkerDatabase(options: WorkerDatabaseOptions): Promis
     children: createChildRepository(queue, writer),
     assessments: createAssessmentRepository(queue, writer),
     referrals: createReferralRepository(queue, writer),
+    listCareHistories: () => listCareHistories(queue),
     ...createTrainingRepositories(queue, writer),
     syncItems: createSyncItemRepository(queue),
     content: createCachedValue(queue, defineValueKey('content'), notifyOther),
