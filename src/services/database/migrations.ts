@@ -27,6 +27,24 @@ const INITIAL_SCHEMA = `
 
   CREATE TABLE removed_children (id TEXT PRIMARY KEY NOT NULL);
 
+  CREATE TABLE attachments (
+    path TEXT PRIMARY KEY NOT NULL,
+    child_id TEXT NOT NULL,
+    is_uploaded INTEGER NOT NULL,
+    base64 TEXT NOT NULL
+  );
+  CREATE INDEX attachments_by_child ON attachments (child_id, is_uploaded);
+  -- INSERT OR REPLACE, by which every record is written, fires only the first of these triggers.
+  CREATE TRIGGER delete_unreferenced_attachments AFTER INSERT ON records WHEN new.entity = 'child'
+  BEGIN
+    DELETE FROM attachments
+    WHERE child_id = new.id AND (new.record ->> '$.deleted' OR NOT instr(new.record, path));
+  END;
+  CREATE TRIGGER delete_orphaned_attachments AFTER DELETE ON records WHEN old.entity = 'child'
+  BEGIN
+    DELETE FROM attachments WHERE child_id = old.id;
+  END;
+
   CREATE TABLE stored_values (key TEXT PRIMARY KEY NOT NULL, value TEXT NOT NULL);
 `;
 

@@ -1,7 +1,7 @@
 import { RECORD_SCHEMAS, type SyncEntity, type SyncRecord } from '@domain/sync-protocol';
 
 import type { StampingClock } from './corrected-clock';
-import type { QueryQueue } from './query-queue';
+import type { QueryBuilder, QueryQueue } from './query-queue';
 import { replaceSyncItems, selectRecord, upsertRecords } from './record-queries';
 
 /** A record as a caller supplies it; the writer sets `updatedAt`. */
@@ -13,11 +13,12 @@ type Revise<Fields> = (current: Fields | null) => Unstamped<Fields>;
 export interface RecordWriter {
   /**
    * Validates and stamps each record and queues it for upload, all in one transaction.
-   * Returns the stored records in the order of `edits`.
+   * Returns the stored records in the order of `edits`. `writeDependents` joins the transaction.
    */
   writeAll<Entity extends SyncEntity>(
     entity: Entity,
     edits: { id: string; revise: Revise<SyncRecord<Entity>> }[],
+    writeDependents?: (builder: QueryBuilder) => Promise<void>,
   ): Promise<SyncRecord<Entity>[]>;
   write<Entity extends SyncEntity>(
     entity: Entity,
@@ -50,7 +51,7 @@ export function createRecordWriter(
   createUuid: () => string,
   onWrite: () => void,
 ): RecordWriter {
-  const writeAll: RecordWriter['writeAll'] = async (entity, edits) => {
+  const writeAll: RecordWriter['writeAll'] = async (entity, edits, writeDependents) => {
     type Stored = SyncRecord<typeof entity>;
     const storedRecords = await queue.write(async (builder) => {
       const results: Stored[] = [];
@@ -67,6 +68,7 @@ export function createRecordWriter(
         await replaceSyncItems(builder, [{ entity, id }], createUuid);
         results.push(record);
       }
+      await writeDependents?.(builder);
       return results;
     });
     onWrite();

@@ -38,6 +38,14 @@ export const removedChildren = sqliteTable('removed_children', {
   id: text('id').primaryKey(),
 });
 
+/** Photos and recorded names. They have no SyncItem. */
+export const attachments = sqliteTable('attachments', {
+  path: text('path').primaryKey(),
+  childId: text('child_id').notNull(),
+  isUploaded: integer('is_uploaded', { mode: 'boolean' }).notNull(),
+  base64: text('base64').notNull(),
+});
+
 export const storedValues = sqliteTable('stored_values', {
   key: text('key').primaryKey(),
   value: text('value', { mode: 'json' }).notNull(),

@@ -3,6 +3,7 @@ import type { LearningContent } from '@domain/learning-content';
 import type { HealthCentre, Team, Village } from '@domain/team';
 
 import { type ChildCareHistory, listCareHistories } from './care-histories';
+import { type AttachmentRepository, createAttachmentRepository } from './attachment-repository';
 import { type ChildRepository, createChildRepository } from './child-repository';
 import { type CorrectedClock, type DeviceClock, loadCorrectedClock } from './corrected-clock';
 import { migrateDatabase } from './migrations';
@@ -38,6 +39,7 @@ export type DatabaseChange = 'save' | 'other';
 
 export interface WorkerDatabase extends TrainingRepositories {
   children: ChildRepository;
+  attachments: AttachmentRepository;
   assessments: AssessmentRepository;
   referrals: ReferralRepository;
   listCareHistories(): Promise<ChildCareHistory[]>;
@@ -90,6 +92,7 @@ export async function openWorkerDatabase(options: WorkerDatabaseOptions): Promis
 
   return {
     children: createChildRepository(queue, writer),
+    attachments: createAttachmentRepository(queue, writer, notifyOther),
     assessments: createAssessmentRepository(queue, writer),
     referrals: createReferralRepository(queue, writer),
     listCareHistories: () => listCareHistories(queue),
