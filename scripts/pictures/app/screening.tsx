@@ -1,4 +1,12 @@
-import { ArmCloseUp, armPositions, ChildArm, Feet, pittedFoot, PressingHand } from '../parts/body';
+import {
+  ArmCloseUp,
+  armPositions,
+  ChildArm,
+  Feet,
+  pittedFoot,
+  PressedFeet,
+  PressingHand,
+} from '../parts/body';
 import { Dots, Emoji, Group, Numeral, Scene, Stroke, type PictureSet } from '../parts/canvas';
 import { Mat, Phone } from '../parts/objects';
 import { palette, statusColors } from '../parts/palette';
@@ -132,9 +140,7 @@ export const screeningPictures = {
   ),
   oedemaPress: (
     <Scene>
-      <Feet />
-      <PressingHand x={58} y={124} mirrored scale={0.95} />
-      <PressingHand x={142} y={124} scale={0.95} />
+      <PressedFeet />
       <NumberBadge value={3} x={100} y={44} />
     </Scene>
   ),

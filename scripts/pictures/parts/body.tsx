@@ -134,3 +134,14 @@ export function Feet({
     </>
   );
 }
+
+/** `Feet` with a thumb pressing on the top of each. */
+export function PressedFeet(): ReactElement {
+  return (
+    <>
+      <Feet />
+      <PressingHand x={58} y={124} mirrored scale={0.95} />
+      <PressingHand x={142} y={124} scale={0.95} />
+    </>
+  );
+}

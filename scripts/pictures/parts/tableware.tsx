@@ -5,6 +5,7 @@ import { palette } from './palette';
 
 const { white, steel, slate } = palette;
 export const PORRIDGE_COLOR = '#FBEBC4';
+export const THICK_PORRIDGE_COLOR = '#E9B765';
 
 interface VesselProps extends Placement {
   /** The colour of the contents. */

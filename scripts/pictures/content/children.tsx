@@ -1,0 +1,96 @@
+import { peoplePictures } from '../app/people';
+import { Emoji, Scene, Stroke, type PictureSet } from '../parts/canvas';
+import { Head } from '../parts/head';
+import { Mat } from '../parts/objects';
+import { palette } from '../parts/palette';
+import { Adult, Child, SwaddledBaby } from '../parts/people';
+import { Arrow } from '../parts/symbols';
+
+const { sand, sky, white, indigo, blue, orange, skin, adultSkin, ink } = palette;
+
+export const childPictures = {
+  'child-healthy': peoplePictures.childWell,
+  'child-thin': (
+    <Scene backdrop={sky} groundY={160}>
+      <Child build="wasted" expression="sad" x={100} y={80} scale={1.32} />
+    </Scene>
+  ),
+  'child-swollen': (
+    <Scene backdrop={sky} groundY={160}>
+      <Child
+        build="swollen"
+        kind="baby"
+        legs="swollen"
+        expression="sad"
+        x={100}
+        y={76}
+        scale={1.22}
+      />
+    </Scene>
+  ),
+  'child-ill': (
+    <Scene>
+      <Adult
+        role="mother"
+        expression="sad"
+        x={112}
+        y={76}
+        scale={1.05}
+        headTilt={-10}
+        leftArm={[
+          [-30, 40],
+          [-40, 44],
+        ]}
+        rightArm={[
+          [34, 36],
+          [16, 50],
+        ]}
+      />
+      <Mat x={100} y={156} scale={0.95} />
+      <Child
+        expression="sad"
+        x={82}
+        y={150}
+        rotate={-84}
+        leftArm={[
+          [-18, 26],
+          [-16, 42],
+        ]}
+        rightArm={[
+          [18, 26],
+          [16, 42],
+        ]}
+      />
+      <rect x={98} y={126} width={76} height={52} rx={14} fill={blue} />
+      <Stroke d="M78 116l-26 6-6 16" color={adultSkin} width={13} />
+      <Emoji name="thermometer" x={40} y={62} size={60} recolor={{ '#f8312f': orange }} />
+    </Scene>
+  ),
+  'baby-newborn': (
+    <Scene backdrop={sand}>
+      <SwaddledBaby x={92} y={94} rotate={-40} scale={1.3} />
+    </Scene>
+  ),
+  'child-school-age': (
+    <Scene backdrop={sky} groundY={160}>
+      <rect x={108} y={64} width={36} height={52} rx={12} fill={orange} />
+      <Stroke d="M91 130v48M109 130v48M78 68l-8 30v22M122 68l8 30v22" color={skin} width={11} />
+      <Stroke d="M91 168v10M109 168v10" color={white} width={12} />
+      <Stroke d="M92 183h-8M108 183h8" color={ink} width={10} />
+      <path d="M81 110h38l2 34h-19l-2-12-2 12H79z" fill={indigo} />
+      <path d="M68 80q2-22 22-22h20q20 0 22 22l-13 3v30H81V83z" fill={white} />
+      <Stroke d="M100 64v26" color={blue} width={6} />
+      <Stroke d="M87 60l-2 30M113 60l2 30" color={orange} />
+      <Head hair="boy" x={100} y={38} scale={0.88} />
+      <Emoji name="books" x={46} y={152} size={48} />
+    </Scene>
+  ),
+  'age-range': (
+    <Scene backdrop={sand} groundY={160}>
+      <Child kind="baby" legs="sitting" x={36} y={132} scale={0.62} />
+      <Child kind="girl" x={90} y={114} scale={0.76} />
+      <Child x={152} y={92} scale={1.02} />
+      <Arrow from={[28, 76]} to={[104, 36]} />
+    </Scene>
+  ),
+} satisfies PictureSet;
