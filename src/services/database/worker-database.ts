@@ -1,13 +1,13 @@
 import type { GrowthStandards } from '@domain/growth-standards';
-import type { LearningContent } from '@domain/learning-content';
-import type { HealthCentre, Team, Village } from '@domain/team';
 
 import { type ChildCareHistory, listCareHistories } from './care-histories';
 import { type AttachmentRepository, createAttachmentRepository } from './attachment-repository';
+import type { Certification, ProgrammeContent } from '../api/api-types';
 import { type ChildRepository, createChildRepository } from './child-repository';
 import { type CorrectedClock, type DeviceClock, loadCorrectedClock } from './corrected-clock';
 import { migrateDatabase } from './migrations';
 import { createOutbox, type Outbox } from './outbox';
+import { CERTIFICATION_KEY, createPullStore, type PullStore } from './pull-store';
 import { createQueryQueue } from './query-queue';
 import { createRecordWriter } from './record-writer';
 import type { SqliteDriver } from './sqlite-driver';
@@ -27,13 +27,6 @@ import {
   type ReferralRepository,
 } from './visit-repositories';
 
-export interface ProgrammeContent extends LearningContent {
-  contentVersion: string;
-  team: Team;
-  villages: Village[];
-  centres: HealthCentre[];
-}
-
 /** `save` is a record written on this phone; `other` is a sync result or a stored value. */
 export type DatabaseChange = 'save' | 'other';
 
@@ -44,6 +37,7 @@ export interface WorkerDatabase extends TrainingRepositories {
   referrals: ReferralRepository;
   listCareHistories(): Promise<ChildCareHistory[]>;
   syncItems: SyncItemRepository;
+  certification: { get(): Promise<Certification | null> };
   content: CachedValue<ProgrammeContent>;
   growthStandards: CachedValue<GrowthStandards>;
   /** Preferences and cached copies. A write notifies subscribers. */
@@ -54,6 +48,7 @@ export interface WorkerDatabase extends TrainingRepositories {
   clock: CorrectedClock;
   /** For the sync engine. */
   outbox: Outbox;
+  pullStore: PullStore;
   /** Calls `listener` after each commit. Returns a function that unsubscribes. */
   subscribe(listener: (change: DatabaseChange) => void): () => void;
   close(): Promise<void>;
@@ -89,6 +84,7 @@ export async function openWorkerDatabase(options: WorkerDatabaseOptions): Promis
   const queue = createQueryQueue(connection);
   const clock = await loadCorrectedClock(queue, options.clock, notifyOther);
   const writer = createRecordWriter(queue, clock, createUuid, notifySave);
+  const values = createValueStore(queue, notifyOther);
 
   return {
     children: createChildRepository(queue, writer),
@@ -98,12 +94,14 @@ export async function openWorkerDatabase(options: WorkerDatabaseOptions): Promis
     listCareHistories: () => listCareHistories(queue),
     ...createTrainingRepositories(queue, writer),
     syncItems: createSyncItemRepository(queue),
+    certification: { get: () => values.get(CERTIFICATION_KEY) },
     content: createCachedValue(queue, defineValueKey('content'), notifyOther),
     growthStandards: createCachedValue(queue, defineValueKey('growthStandards'), notifyOther),
-    values: createValueStore(queue, notifyOther),
+    values,
     drafts: createValueStore(queue),
     clock,
     outbox: createOutbox(queue, notifyOther),
+    pullStore: createPullStore(queue, options.workerId, createUuid, notifyOther),
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

@@ -1,0 +1,20 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+
+import { useWorkerSession } from '@/hooks/session/use-worker-session';
+import type { SyncItemCounts, UnsyncedItem } from '@/services/database/sync-item-repository';
+import type { SyncStatus } from '@/services/sync/sync-status';
+
+import { useLocalQuery } from './use-local-query';
+
+/** The counts are 0 until they have been read. */
+export function useSyncStatus(): SyncStatus & SyncItemCounts {
+  const { syncEngine } = useWorkerSession();
+  const status = useSyncExternalStore(syncEngine.subscribe, syncEngine.getStatus);
+  const counts = useLocalQuery(['syncItemCounts'], (database) => database.syncItems.getCounts());
+  return { ...status, unsyncedCount: 0, failedCount: 0, ...counts.data };
+}
+
+export function useUnsyncedItems(): UseQueryResult<UnsyncedItem[]> {
+  return useLocalQuery(['unsyncedItems'], (database) => database.syncItems.list());
+}

@@ -1,0 +1,85 @@
+import axios, { type AxiosAdapter, type AxiosRequestConfig, isAxiosError } from 'axios';
+import { gzipSync, strToU8 } from 'fflate';
+
+import type { GrowthStandards } from '@domain/growth-standards';
+import type { PushItem } from '@domain/sync-protocol';
+
+import { ApiError, getErrorKindForStatus } from './api-error';
+import type {
+  ProgrammeContent,
+  PullResponse,
+  PushResponse,
+  SignInRequest,
+  SignInResponse,
+} from './api-types';
+
+export const REQUEST_TIMEOUT_MS = 15_000;
+
+/** Every method rejects with an `ApiError`. */
+export interface ApiClient {
+  signIn(request: SignInRequest): Promise<SignInResponse>;
+  push(items: PushItem[]): Promise<PushResponse>;
+  pushSignOffs(items: PushItem[]): Promise<PushResponse>;
+  /** A null `cursor` pulls from the start. */
+  pull(cursor: string | null): Promise<PullResponse>;
+  getContent(language: string): Promise<ProgrammeContent>;
+  getGrowthStandards(): Promise<GrowthStandards>;
+  /** Aborts the requests in flight, which then reject as `timeout`. */
+  abortRequests(): void;
+}
+
+export interface ApiClientOptions {
+  baseUrl: string;
+  /** Null before sign-in. */
+  token: string | null;
+  /** The transport. Defaults to the platform's. */
+  adapter?: AxiosAdapter;
+}
+
+export function createApiClient({ baseUrl, token, adapter }: ApiClientOptions): ApiClient {
+  const http = axios.create({
+    baseURL: baseUrl,
+    headers: { Accept: 'application/json', ...(token && { Authorization: `Bearer ${token}` }) },
+    // A captive portal answers 200 with HTML, which must fail instead of arriving as a string.
+    responseType: 'json',
+    transitional: { silentJSONParsing: false },
+    ...(adapter && { adapter }),
+  });
+  const controllers = new Set<AbortController>();
+
+  async function sendRequest<Body>(config: AxiosRequestConfig): Promise<Body> {
+    // On Android, the `timeout` option of axios surfaces as a network error.
+    const controller = new AbortController();
+    const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+    controllers.add(controller);
+    try {
+      return (await http.request<Body>({ ...config, signal: controller.signal })).data;
+    } catch (error) {
+      if (controller.signal.aborted) throw new ApiError('timeout');
+      if (!isAxiosError(error) || !error.response) throw new ApiError('unreachable');
+      const { status, data } = error.response;
+      throw new ApiError(getErrorKindForStatus(status), data?.error?.code);
+    } finally {
+      clearTimeout(timer);
+      controllers.delete(controller);
+    }
+  }
+
+  const postItems = (url: string, items: PushItem[]): Promise<PushResponse> =>
+    sendRequest({
+      method: 'POST',
+      url,
+      headers: { 'Content-Type': 'application/json', 'Content-Encoding': 'gzip' },
+      data: gzipSync(strToU8(JSON.stringify({ items }))),
+    });
+
+  return {
+    signIn: (request) => sendRequest({ method: 'POST', url: '/auth/sign-in', data: request }),
+    push: (items) => postItems('/sync/push', items),
+    pushSignOffs: (items) => postItems('/signoffs', items),
+    pull: (cursor) => sendRequest({ url: '/sync/pull', params: { since: cursor } }),
+    getContent: (language) => sendRequest({ url: '/content', params: { language } }),
+    getGrowthStandards: () => sendRequest({ url: '/content/growth-standards' }),
+    abortRequests: () => controllers.forEach((controller) => controller.abort()),
+  };
+}
