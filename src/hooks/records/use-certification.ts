@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import type { Certification } from '@/services/api/api-types';
+import type { Certification } from '@domain/certification';
 
 import { useLocalQuery } from './use-local-query';
 

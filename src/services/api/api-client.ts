@@ -3,6 +3,7 @@ import { gzipSync, strToU8 } from 'fflate';
 
 import type { GrowthStandards } from '@domain/growth-standards';
 import type { PushItem } from '@domain/sync-protocol';
+import type { TeamDashboard } from '@domain/team-dashboard';
 
 import { ApiError, getErrorKindForStatus } from './api-error';
 import type {
@@ -24,6 +25,7 @@ export interface ApiClient {
   pull(cursor: string | null): Promise<PullResponse>;
   getContent(language: string): Promise<ProgrammeContent>;
   getGrowthStandards(): Promise<GrowthStandards>;
+  getTeam(): Promise<TeamDashboard>;
   /** Aborts the requests in flight, which then reject as `timeout`. */
   abortRequests(): void;
 }
@@ -80,6 +82,7 @@ export function createApiClient({ baseUrl, token, adapter }: ApiClientOptions): 
     pull: (cursor) => sendRequest({ url: '/sync/pull', params: { since: cursor } }),
     getContent: (language) => sendRequest({ url: '/content', params: { language } }),
     getGrowthStandards: () => sendRequest({ url: '/content/growth-standards' }),
+    getTeam: () => sendRequest({ url: '/team' }),
     abortRequests: () => controllers.forEach((controller) => controller.abort()),
   };
 }

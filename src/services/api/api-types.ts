@@ -1,12 +1,7 @@
+import type { Certification } from '@domain/certification';
 import type { LearningContent } from '@domain/learning-content';
 import type { PushResult, SyncEntity, SyncRecord } from '@domain/sync-protocol';
 import type { HealthCentre, Team, Village, Worker } from '@domain/team';
-
-export interface Certification {
-  level: 'none' | 'trainee' | 'certified';
-  awardedAt: string | null;
-  expiresAt: string | null;
-}
 
 export interface SignInRequest {
   code: string;

@@ -1,8 +1,9 @@
 import { and, eq, ne, or, sql } from 'drizzle-orm';
 
+import type { Certification } from '@domain/certification';
 import { SYNC_ENTITIES, type SyncEntity } from '@domain/sync-protocol';
 
-import type { Certification, PullResponse } from '../api/api-types';
+import type { PullResponse } from '../api/api-types';
 import type { QueryBuilder, QueryQueue } from './query-queue';
 import {
   type AnyRecord,

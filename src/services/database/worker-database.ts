@@ -1,8 +1,9 @@
+import type { Certification } from '@domain/certification';
 import type { GrowthStandards } from '@domain/growth-standards';
 
 import { type ChildCareHistory, listCareHistories } from './care-histories';
 import { type AttachmentRepository, createAttachmentRepository } from './attachment-repository';
-import type { Certification, ProgrammeContent } from '../api/api-types';
+import type { ProgrammeContent } from '../api/api-types';
 import { type ChildRepository, createChildRepository } from './child-repository';
 import { type CorrectedClock, type DeviceClock, loadCorrectedClock } from './corrected-clock';
 import { migrateDatabase } from './migrations';

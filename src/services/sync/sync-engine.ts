@@ -1,8 +1,10 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { createStore } from 'zustand/vanilla';
 
+import { getRetryDelayMs } from '@domain/retry-backoff';
+
 import type { Network } from '../device/network';
-import { getRemainingBackoffMs, getRetryDelayMs } from './backoff';
+import { getRemainingBackoffMs } from './backoff';
 import { runSync } from './run-sync';
 import { createSingleFlight } from './single-flight';
 import { createSmsWatch } from './sms-watch';
