@@ -1,7 +1,9 @@
+import { createApiClient } from '@/services/api/api-client';
 import { expoAudioPlayer } from '@/services/device/audio-player';
 import { expoCrypto } from '@/services/device/crypto';
 import { systemDialer } from '@/services/device/dialer';
 import { expoLocation } from '@/services/device/location';
+import { expoNetwork } from '@/services/device/network';
 import { expoSpeech } from '@/services/device/speech';
 import { expoSqliteDriver } from '@/services/device/sqlite';
 import type { Services } from '@/services/services';
@@ -11,10 +13,12 @@ export function createBrowserServices(apiUrl: string): Services {
   return {
     audioPlayer: expoAudioPlayer,
     clock: { now: () => new Date() },
+    createApiClient: (token) => createApiClient({ baseUrl: apiUrl, token }),
     crypto: expoCrypto,
     dialer: systemDialer,
     haptics: { play: () => undefined },
     location: expoLocation,
+    network: expoNetwork,
     secureStore: {
       getItem: async (key) => localStorage.getItem(key),
       setItem: async (key, value) => localStorage.setItem(key, value),

@@ -1,9 +1,11 @@
+import { createApiClient } from './api/api-client';
 import { expoAudioPlayer } from './device/audio-player';
 import { expoCrypto } from './device/crypto';
 import { systemDialer } from './device/dialer';
 import { expoHaptics } from './device/haptics';
 import { expoLocation } from './device/location';
 import { expoSecureStore } from './device/secure-store';
+import { expoNetwork } from './device/network';
 import { expoSpeech } from './device/speech';
 import { expoSqliteDriver } from './device/sqlite';
 import type { Services } from './services';
@@ -12,10 +14,12 @@ export function createDeviceServices(apiUrl: string): Services {
   return {
     audioPlayer: expoAudioPlayer,
     clock: { now: () => new Date() },
+    createApiClient: (token) => createApiClient({ baseUrl: apiUrl, token }),
     crypto: expoCrypto,
     dialer: systemDialer,
     haptics: expoHaptics,
     location: expoLocation,
+    network: expoNetwork,
     secureStore: expoSecureStore,
     speech: expoSpeech,
     sqlite: expoSqliteDriver,

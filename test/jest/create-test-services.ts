@@ -1,24 +1,40 @@
+import { createApiClient } from '@/services/api/api-client';
 import type { Services } from '@/services/services';
 
+import { FakeApi } from '../../dev/fake-api/fake-api';
+import { createFakeTransport } from '../../dev/fake-api/fake-transport';
 import { createFakeAudioPlayer } from '../../dev/fakes/fake-audio-player';
 import { FakeLocation } from '../../dev/fakes/fake-location';
+import { createFakeNetwork } from '../../dev/fakes/fake-network';
 import { createFakeSecureStore } from '../../dev/fakes/fake-secure-store';
 import { createFakeSpeech } from '../../dev/fakes/fake-speech';
 import { FakeSqliteDriver } from '../../dev/fakes/fake-sqlite-driver';
 import { nodeCrypto } from '../../dev/fakes/node-crypto';
+import { buildProgrammeContent } from '../factories/programme';
 
 export function createTestServices() {
-  return {
+  const clock = { now: () => new Date() };
+  const network = createFakeNetwork();
+  const fakeApi = new FakeApi(clock, buildProgrammeContent());
+  const transport = createFakeTransport(async (request) => {
+    if (!(await network.isConnected())) throw new Error('Network request failed');
+    return fakeApi.app.fetch(request);
+  });
+  const services = {
     audioPlayer: createFakeAudioPlayer(),
-    clock: { now: () => new Date() },
+    clock,
+    createApiClient: (token) =>
+      createApiClient({ baseUrl: 'http://api.test', token, adapter: transport.adapter }),
     crypto: nodeCrypto,
     dialer: { dial: jest.fn().mockResolvedValue(undefined) },
     haptics: { play: jest.fn() },
     location: new FakeLocation(),
+    network,
     secureStore: createFakeSecureStore(),
     speech: createFakeSpeech(),
     sqlite: new FakeSqliteDriver(),
   } satisfies Services;
+  return { ...services, fakeApi, transport };
 }
 
 export type TestServices = ReturnType<typeof createTestServices>;
