@@ -123,7 +123,12 @@ export class FakeApi {
       return sendError(context, 401, 'invalidCode');
     }
     const token = this.createSession(worker);
-    return context.json({ token, worker, team: this.content.team, serverTime: this.getServerTime() });
+    return context.json({
+      token,
+      worker,
+      team: this.content.team,
+      serverTime: this.getServerTime(),
+    });
   }
 
   private async push(context: RequestContext): Promise<Response> {

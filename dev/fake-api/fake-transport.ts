@@ -39,7 +39,9 @@ export function createFakeTransport(handleRequest: RequestHandler): FakeTranspor
         transport.interceptor?.(request, forward) ?? forward(),
         rejectOnAbort(config),
       ]);
-      const data = await (config.responseType === 'arraybuffer' ? reply.arrayBuffer() : reply.text());
+      const data = await (config.responseType === 'arraybuffer'
+        ? reply.arrayBuffer()
+        : reply.text());
       const { status, statusText } = reply;
       const response = { data, status, statusText, headers: {}, config };
       if (reply.ok) return response;

@@ -42,7 +42,8 @@ async function applyChanges(
   const uneditedRecords: AnyRecord[] = [];
   for (const serverRecord of serverRecords) {
     const itemId = itemIdsByRecordId.get(serverRecord.id);
-    if (itemId) await builder.update(syncItems).set({ serverRecord }).where(eq(syncItems.id, itemId));
+    if (itemId)
+      await builder.update(syncItems).set({ serverRecord }).where(eq(syncItems.id, itemId));
     else uneditedRecords.push(serverRecord);
   }
   await upsertRecords(builder, entity, uneditedRecords);

@@ -43,7 +43,10 @@ function splitIntoBatches(entries: OutboxEntry[]): string[][] {
   });
 }
 
-async function storeResults({ database, clock }: SyncContext, results: PushResult[]): Promise<void> {
+async function storeResults(
+  { database, clock }: SyncContext,
+  results: PushResult[],
+): Promise<void> {
   const isAccepted = ({ status }: PushResult): boolean =>
     status === 'applied' || status === 'superseded';
   await database.outbox.acknowledge(
@@ -115,7 +118,9 @@ export async function pushItems(context: SyncContext, skipsBackoff: boolean): Pr
       await recordRequestFailure(context, batches.slice(index).flat(), error);
       throw error;
     }
-    referralIds.push(...items.flatMap((item) => (item.entity === 'referral' ? item.record.id : [])));
+    referralIds.push(
+      ...items.flatMap((item) => (item.entity === 'referral' ? item.record.id : [])),
+    );
   }
   return referralIds;
 }
