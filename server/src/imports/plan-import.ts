@@ -55,6 +55,11 @@ function listChangedFields<Entity extends NamedRecord>(
     .map(([field]) => field as keyof Entity);
 }
 
+/** An empty cell clears a stored value only in a row that names its record by id. */
+function omitUnknownValues<Values extends object>(values: Values): Values {
+  return Object.fromEntries(Object.entries(values).filter(([, value]) => value !== null)) as Values;
+}
+
 /** Pairs rows with stored records: by id, then by equal values, then by `isSameEntity`. */
 function matchRows<Entity extends NamedRecord>(
   rows: ImportRow<Entity>[],
@@ -123,7 +128,8 @@ export function planImport<Entity extends NamedRecord>(
   const { matches, problems } = matchRows(distinctRows, storedRecords, rules);
 
   const plannedRows = rows.map((row): PlannedRow<Entity> => {
-    const { rowNumber, values } = row;
+    const { rowNumber } = row;
+    const values = row.values.id ? row.values : omitUnknownValues(row.values);
     const previous = matches.get(rowNumber);
     const id = previous?.id ?? randomUUID();
     const record = { ...rules.defaults, ...previous, ...values, id } as unknown as Entity;

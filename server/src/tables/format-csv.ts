@@ -13,3 +13,8 @@ export function formatCsv(rows: CsvRow[]): string {
     cast: { number: (value) => ({ value: String(value), escape_formulas: false }) },
   });
 }
+
+/** Removes the apostrophe that `formatCsv` adds, so that an exported file can be imported again. */
+export function unescapeFormula(text: string): string {
+  return text.replace(/^'(?=[=+\-@])/, '');
+}

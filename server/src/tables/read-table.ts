@@ -2,6 +2,7 @@ import { CsvError } from 'csv-parse/sync';
 import type * as z from 'zod';
 
 import { toMatchKey } from './cells';
+import { unescapeFormula } from './format-csv';
 import { assertNoProblems, InputError, type RowProblem } from './input-error';
 import { type Grid, HEADER_SEARCH_ROW_COUNT, MAX_ROW_COUNT, readGrids } from './read-grids';
 
@@ -140,7 +141,7 @@ export async function readTable<Schema extends z.ZodObject>(
   const problems: RowProblem[] = [];
   dataRows.forEach((rawCells, index) => {
     const rowNumber = header.rowIndex + index + 2;
-    const cells = rawCells.map((cell) => cell.normalize('NFC').trim());
+    const cells = rawCells.map((cell) => unescapeFormula(cell.normalize('NFC').trim()));
     if (!cells.some(Boolean)) return;
     const layoutProblem = findLayoutProblem(cells, header);
     if (layoutProblem) {

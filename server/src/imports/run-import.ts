@@ -1,0 +1,89 @@
+import { eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+
+import type { Team } from '@domain/team';
+
+import { markTeamContentChanged } from '../content/content-changes';
+import type { Database, Transaction } from '../database/database';
+import { type centres, teams, type villages, type workers } from '../database/schema/teams';
+import { assertNoProblems } from '../tables/input-error';
+import type { Table } from '../tables/read-table';
+import {
+  type ImportValues,
+  type MatchRules,
+  type NamedRecord,
+  planImport,
+  type PlannedRow,
+} from './plan-import';
+
+const WRITE_BATCH_SIZE = 1000;
+
+export interface ImportRequest {
+  team: Team;
+  filePath: string;
+  isDryRun: boolean;
+  now: Date;
+}
+
+export interface ImportResult<Entity> {
+  plannedRows: PlannedRow<Entity>[];
+  ignoredHeaders: string[];
+  /** Gives the text of a field's value, where `String` would not be readable. */
+  formatValue?: (field: keyof Entity, value: unknown) => string | undefined;
+}
+
+interface ImportSource<Entity extends NamedRecord> {
+  table: Table<ImportValues<Entity>>;
+  storedRecords: Entity[];
+  rules: MatchRules<Entity>;
+  formatValue?: ImportResult<Entity>['formatValue'];
+}
+
+type TeamTable = typeof centres | typeof villages | typeof workers;
+
+/** Updates only `changedFields`, since requests write other columns of a worker meanwhile. */
+async function saveRecords(
+  transaction: Transaction,
+  table: TeamTable,
+  records: TeamTable['$inferInsert'][],
+  changedFields: PropertyKey[],
+): Promise<void> {
+  const set: Record<string, SQL> = {};
+  for (const field of Object.keys(getTableColumns(table))) {
+    if (field !== 'name' && !changedFields.includes(field)) continue;
+    set[field] = sql`excluded.${sql.identifier(toSnakeCase(field))}`;
+  }
+  for (let index = 0; index < records.length; index += WRITE_BATCH_SIZE) {
+    await transaction
+      .insert(table)
+      .values(records.slice(index, index + WRITE_BATCH_SIZE))
+      .onConflictDoUpdate({ target: table.id, set });
+  }
+}
+
+/** Plans and applies an import in one transaction. Imports into one team run one at a time. */
+export function runImport<Entity extends NamedRecord>(
+  database: Database,
+  { team, filePath, isDryRun }: ImportRequest,
+  targetTable: TeamTable,
+  loadSource: (transaction: Transaction) => Promise<ImportSource<Entity>>,
+): Promise<ImportResult<Entity>> {
+  return database.transaction(async (transaction) => {
+    await transaction.select().from(teams).where(eq(teams.id, team.id)).for('no key update');
+    const { table, storedRecords, rules, formatValue } = await loadSource(transaction);
+    const { plannedRows, problems } = planImport(table.rows, storedRecords, rules);
+    assertNoProblems(filePath, problems);
+
+    const writtenRows = plannedRows.filter(({ action }) => action !== 'skipped');
+    if (!isDryRun && writtenRows.length > 0) {
+      await saveRecords(
+        transaction,
+        targetTable,
+        writtenRows.map(({ record }) => ({ ...record, teamId: team.id })),
+        writtenRows.flatMap((row) => (row.action === 'changed' ? row.changedFields : [])),
+      );
+      await markTeamContentChanged(transaction, team.id);
+    }
+    return { plannedRows, ignoredHeaders: table.ignoredHeaders, formatValue };
+  });
+}
