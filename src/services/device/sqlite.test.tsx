@@ -7,12 +7,17 @@ jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn(), deleteDatabaseAs
 const KEY = 'ab'.repeat(32);
 
 function stubDatabase(readSchema: () => Promise<unknown[]>) {
-  const database = { execAsync: jest.fn(), getAllAsync: jest.fn(readSchema), closeAsync: jest.fn() };
+  const database = {
+    execAsync: jest.fn(),
+    getAllAsync: jest.fn(readSchema),
+    closeAsync: jest.fn(),
+  };
   jest.mocked(openDatabaseAsync).mockResolvedValue(database as never);
   return database;
 }
 
-const readEncryptedSchema = () => Promise.reject(new Error('Error code 26: file is not a database'));
+const readEncryptedSchema = () =>
+  Promise.reject(new Error('Error code 26: file is not a database'));
 
 test('open sets the raw key before the first read', async () => {
   const { execAsync, getAllAsync } = stubDatabase(async () => []);
@@ -20,7 +25,9 @@ test('open sets the raw key before the first read', async () => {
   await expoSqliteDriver.open('worker.db', KEY);
 
   expect(execAsync).toHaveBeenCalledWith(`PRAGMA key = "x'${KEY}'"`);
-  expect(execAsync.mock.invocationCallOrder[0]).toBeLessThan(getAllAsync.mock.invocationCallOrder[0]);
+  expect(execAsync.mock.invocationCallOrder[0]).toBeLessThan(
+    getAllAsync.mock.invocationCallOrder[0],
+  );
 });
 
 test('open rejects and closes the connection when the key is wrong', async () => {

@@ -112,7 +112,11 @@ describe('pull', () => {
 
   it('takes the winning copy that arrived while the losing edit was unacknowledged', async () => {
     const { first, second, child } = await createTwoPhones();
-    first.server.records.put('child', { ...child, name: 'Later', updatedAt: '2099-01-01T00:00:00.000Z' });
+    first.server.records.put('child', {
+      ...child,
+      name: 'Later',
+      updatedAt: '2099-01-01T00:00:00.000Z',
+    });
     second.transport.interceptor = async (_request, forward) => {
       second.transport.interceptor = null;
       await second.database.children.update(child.id, { name: 'Earlier' });

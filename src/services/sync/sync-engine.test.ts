@@ -16,7 +16,8 @@ async function startPhone(...args: Parameters<typeof createSyncedPhone>) {
     await jest.advanceTimersByTimeAsync(durationMs);
     await phone.engine.waitUntilIdle();
   }
-  const countPushes = () => phone.transport.requestLog.filter((line) => line.includes('push')).length;
+  const countPushes = () =>
+    phone.transport.requestLog.filter((line) => line.includes('push')).length;
   return { ...phone, advanceTime, countPushes };
 }
 

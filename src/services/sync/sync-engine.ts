@@ -47,7 +47,7 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
   const { signal } = controller;
   const context: SyncContext = { ...options, signal };
   const status = createStore<SyncStatus>(() => INITIAL_SYNC_STATUS);
-  const smsWatch = createSmsWatch(database.referrals);
+  const smsWatch = createSmsWatch(context);
   const unsubscribers: (() => void)[] = [];
   let timer: ReturnType<typeof setTimeout> | undefined;
   let nextRun = { isForced: false, skipsBackoff: false };
@@ -89,7 +89,7 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
     return (await database.outbox.listEntries())
       .filter((entry) => entry.attempts > 0)
       .map((entry) => Math.max(getRemainingBackoffMs(entry, nowMs), 1_000))
-      .reduce((first, second) => Math.min(first, second), await smsWatch.takeNextDelayMs());
+      .reduce((first, second) => Math.min(first, second), await smsWatch.getNextDelayMs());
   }
 
   const syncs = createSingleFlight(async () => {
