@@ -8,6 +8,10 @@ import { expoSpeech } from '@/services/device/speech';
 import { expoSqliteDriver } from '@/services/device/sqlite';
 import type { Services } from '@/services/services';
 
+import { BrowserDatePicker } from './fakes/browser-date-picker';
+import { browserPhotoCamera } from './fakes/browser-photo-camera';
+import { FakeNameRecorder } from './fakes/fake-name-recorder';
+
 /** The real adapter where a browser can run it, and a fake otherwise. */
 export function createBrowserServices(apiUrl: string): Services {
   return {
@@ -15,10 +19,12 @@ export function createBrowserServices(apiUrl: string): Services {
     clock: { now: () => new Date() },
     createApiClient: (token) => createApiClient({ baseUrl: apiUrl, token }),
     crypto: expoCrypto,
+    DatePicker: BrowserDatePicker,
     dialer: systemDialer,
     haptics: { play: () => undefined },
     location: expoLocation,
     network: expoNetwork,
+    photoCamera: browserPhotoCamera,
     secureStore: {
       getItem: async (key) => localStorage.getItem(key),
       setItem: async (key, value) => localStorage.setItem(key, value),
@@ -26,5 +32,6 @@ export function createBrowserServices(apiUrl: string): Services {
     },
     speech: expoSpeech,
     sqlite: expoSqliteDriver,
+    useNameRecorder: () => new FakeNameRecorder(true),
   };
 }

@@ -11,3 +11,12 @@ export function normalizePhoneNumber(text: string, country: string): string | nu
   });
   return phoneNumber?.isPossible() ? phoneNumber.number : null;
 }
+
+/** Returns an E.164 number as it is dialled in `country`: in national format if it is domestic. */
+export function formatPhoneNumber(e164Phone: string, country: string): string {
+  const phoneNumber = parsePhoneNumberFromString(e164Phone);
+  if (!phoneNumber) return e164Phone;
+  return phoneNumber.country === country
+    ? phoneNumber.formatNational()
+    : phoneNumber.formatInternational();
+}

@@ -9,6 +9,9 @@ import { expoNetwork } from './device/network';
 import { expoSpeech } from './device/speech';
 import { expoSqliteDriver } from './device/sqlite';
 import type { Services } from './services';
+import { NativeDatePicker } from './device/date-picker';
+import { useExpoNameRecorder } from './device/name-recorder';
+import { expoPhotoCamera } from './device/photo-camera';
 
 export function createDeviceServices(apiUrl: string): Services {
   return {
@@ -16,12 +19,15 @@ export function createDeviceServices(apiUrl: string): Services {
     clock: { now: () => new Date() },
     createApiClient: (token) => createApiClient({ baseUrl: apiUrl, token }),
     crypto: expoCrypto,
+    DatePicker: NativeDatePicker,
     dialer: systemDialer,
     haptics: expoHaptics,
     location: expoLocation,
     network: expoNetwork,
+    photoCamera: expoPhotoCamera,
     secureStore: expoSecureStore,
     speech: expoSpeech,
     sqlite: expoSqliteDriver,
+    useNameRecorder: useExpoNameRecorder,
   };
 }

@@ -1,3 +1,8 @@
+import type { ComponentType } from 'react';
+
+import type { DatePickerProps } from './device/date-picker';
+import type { NameRecorder } from './device/name-recorder';
+import type { PhotoCamera } from './device/photo-camera';
 import type { ApiClient } from './api/api-client';
 import type { AudioPlayer } from './device/audio-player';
 import type { SqliteDriver } from './database/sqlite-driver';
@@ -16,11 +21,14 @@ export interface Services {
   /** `token` is null before sign-in. */
   createApiClient(token: string | null): ApiClient;
   crypto: Crypto;
+  DatePicker: ComponentType<DatePickerProps>;
   dialer: Dialer;
   haptics: Haptics;
   location: Location;
   network: Network;
+  photoCamera: PhotoCamera;
   secureStore: SecureStore;
   speech: Speech;
   sqlite: SqliteDriver;
+  useNameRecorder(): NameRecorder;
 }

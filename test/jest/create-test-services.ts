@@ -11,9 +11,13 @@ import { createFakeSpeech } from '../../dev/fakes/fake-speech';
 import { FakeSqliteDriver } from '../../dev/fakes/fake-sqlite-driver';
 import { nodeCrypto } from '../../dev/fakes/node-crypto';
 import { buildProgrammeContent } from '../factories/programme';
+import { FakeDatePicker } from '../../dev/fakes/fake-date-picker';
+import { FakeNameRecorder } from '../../dev/fakes/fake-name-recorder';
+import { FakePhotoCamera } from '../../dev/fakes/fake-photo-camera';
 
 export function createTestServices() {
   const clock = { now: () => new Date() };
+  const nameRecorder = new FakeNameRecorder();
   const network = createFakeNetwork();
   const fakeApi = new FakeApi(clock, buildProgrammeContent());
   const transport = createFakeTransport(async (request) => {
@@ -26,15 +30,18 @@ export function createTestServices() {
     createApiClient: (token) =>
       createApiClient({ baseUrl: 'http://api.test', token, adapter: transport.adapter }),
     crypto: nodeCrypto,
+    DatePicker: FakeDatePicker,
     dialer: { dial: jest.fn().mockResolvedValue(undefined) },
     haptics: { play: jest.fn() },
     location: new FakeLocation(),
     network,
+    photoCamera: new FakePhotoCamera(),
     secureStore: createFakeSecureStore(),
     speech: createFakeSpeech(),
     sqlite: new FakeSqliteDriver(),
+    useNameRecorder: () => nameRecorder,
   } satisfies Services;
-  return { ...services, fakeApi, transport };
+  return { ...services, nameRecorder, fakeApi, transport };
 }
 
 export type TestServices = ReturnType<typeof createTestServices>;

@@ -1,10 +1,13 @@
 import axios, { type AxiosAdapter, type AxiosRequestConfig, isAxiosError } from 'axios';
+import { fromByteArray, toByteArray } from 'base64-js';
 import { gzipSync, strToU8 } from 'fflate';
 
 import type { GrowthStandards } from '@domain/growth-standards';
 import type { PushItem } from '@domain/sync-protocol';
 import type { TeamDashboard } from '@domain/team-dashboard';
 
+import { getAttachmentMediaType } from '../children/attachment-uri';
+import type { Attachment, AttachmentId } from '../database/attachment-repository';
 import { ApiError, getErrorKindForStatus } from './api-error';
 import type {
   ProgrammeContent,
@@ -26,6 +29,9 @@ export interface ApiClient {
   getContent(language: string): Promise<ProgrammeContent>;
   getGrowthStandards(): Promise<GrowthStandards>;
   getTeam(): Promise<TeamDashboard>;
+  uploadAttachment(attachment: Attachment): Promise<void>;
+  /** Resolves to base64. */
+  downloadAttachment(id: AttachmentId): Promise<string>;
   /** Aborts the requests in flight, which then reject as `timeout`. */
   abortRequests(): void;
 }
@@ -37,6 +43,9 @@ export interface ApiClientOptions {
   /** The transport. Defaults to the platform's. */
   adapter?: AxiosAdapter;
 }
+
+const getAttachmentUrl = ({ childId, path }: AttachmentId): string =>
+  `/children/${childId}/attachments/${path}`;
 
 export function createApiClient({ baseUrl, token, adapter }: ApiClientOptions): ApiClient {
   const http = axios.create({
@@ -83,6 +92,17 @@ export function createApiClient({ baseUrl, token, adapter }: ApiClientOptions): 
     getContent: (language) => sendRequest({ url: '/content', params: { language } }),
     getGrowthStandards: () => sendRequest({ url: '/content/growth-standards' }),
     getTeam: () => sendRequest({ url: '/team' }),
+    uploadAttachment: (attachment) =>
+      sendRequest({
+        method: 'PUT',
+        url: getAttachmentUrl(attachment),
+        headers: { 'Content-Type': getAttachmentMediaType(attachment.path) },
+        data: toByteArray(attachment.base64),
+      }),
+    async downloadAttachment(id) {
+      const config = { url: getAttachmentUrl(id), responseType: 'arraybuffer' } as const;
+      return fromByteArray(new Uint8Array(await sendRequest<ArrayBuffer>(config)));
+    },
     abortRequests: () => controllers.forEach((controller) => controller.abort()),
   };
 }

@@ -7,10 +7,13 @@ import type { QueryQueue } from './query-queue';
 import type { RecordWriter, Unstamped } from './record-writer';
 import { attachments, syncItems } from './schema';
 
-/** A photo or a recorded name. Base64 is the form in which images and audio players take it. */
-export interface Attachment {
-  path: string;
+export interface AttachmentId {
   childId: string;
+  path: string;
+}
+
+/** A photo or a recorded name. Base64 is the form in which images and audio players take it. */
+export interface Attachment extends AttachmentId {
   base64: string;
 }
 
@@ -23,7 +26,7 @@ export interface AttachmentRepository {
   saveDownload(attachment: Attachment): Promise<void>;
   countUnsent(): Promise<number>;
   /** The unsent attachments whose child record the server has acknowledged. */
-  listUploadable(): Promise<Omit<Attachment, 'base64'>[]>;
+  listUploadable(): Promise<AttachmentId[]>;
   markUploaded(path: string): Promise<void>;
 }
 

@@ -13,7 +13,7 @@ import {
   replaceSyncItems,
   upsertRecords,
 } from './record-queries';
-import { records, removedChildren, syncItems } from './schema';
+import { attachments, records, removedChildren, syncItems } from './schema';
 import { defineValueKey, readValue, writeValue } from './value-store';
 
 const CURSOR_KEY = defineValueKey<string>('pullCursor');
@@ -88,7 +88,10 @@ export function createPullStore(
 
     async applyPage({ cursor, reset, changes, removedChildIds = [], certification }) {
       await queue.write(async (builder) => {
-        if (reset) await queueAllRecords(builder);
+        if (reset) {
+await queueAllRecords(builder);
+await builder.update(attachments).set({ isUploaded: false });
+}
         if (removedChildIds.length > 0) {
           const rows = removedChildIds.map((id) => ({ id }));
           await builder.insert(removedChildren).values(rows).onConflictDoNothing();

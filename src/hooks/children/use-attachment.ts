@@ -1,0 +1,41 @@
+import { queryOptions, useQuery, useQueryClient, type UseQueryOptions } from '@tanstack/react-query';
+
+import { useWorkerSession, type WorkerSession } from '@/hooks/session/use-worker-session';
+import { createAttachmentUri } from '@/services/children/attachment-uri';
+import { loadAttachment } from '@/services/sync/transfer-attachments';
+
+const CACHE_TIME_MS = 60_000;
+
+function createAttachmentQuery(
+  { worker, database, api }: WorkerSession,
+  childId: string,
+  path: string,
+): UseQueryOptions<string> {
+  // The bytes of a path never change, so this key is outside the 'local' family.
+  return queryOptions<string>({
+    queryKey: ['attachment', worker.id, path],
+    queryFn: ({ signal }) => loadAttachment({ database, api, signal }, { childId, path }),
+    staleTime: Infinity,
+    gcTime: CACHE_TIME_MS,
+    networkMode: 'always',
+    retry: false,
+  });
+}
+
+/** Downloads the attachment on first use. Returns null while it is not on this phone. */
+export function useAttachmentUri(childId: string, path: string | null): string | null {
+  const session = useWorkerSession();
+  const { data: base64 } = useQuery({
+    ...createAttachmentQuery(session, childId, path ?? ''),
+    enabled: path !== null,
+  });
+  return path !== null && base64 ? createAttachmentUri({ path, base64 }) : null;
+}
+
+/** Returns a function that resolves to an attachment's base64, or to null if it is unavailable. */
+export function useLoadAttachment(): (childId: string, path: string) => Promise<string | null> {
+  const session = useWorkerSession();
+  const queryClient = useQueryClient();
+  return (childId, path) =>
+    queryClient.fetchQuery(createAttachmentQuery(session, childId, path)).catch(() => null);
+}

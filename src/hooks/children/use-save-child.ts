@@ -1,0 +1,77 @@
+import { useMutation } from '@tanstack/react-query';
+import { useRef } from 'react';
+
+import { useServices } from '@/providers/services-provider';
+import { findLikelyDuplicates } from '@/services/children/find-duplicates';
+import { saveChild, toEditedChild, toNewChild } from '@/services/children/save-child';
+import type { Child } from '@domain/records';
+
+import type { ChildForm } from './use-child-form';
+import { useWorkerSession } from '../session/use-worker-session';
+import { useNotice } from '../voice/use-notice';
+
+interface SaveOptions {
+  /** Skips the duplicate check, after the worker has said that this is another child. */
+  isConfirmedNew: boolean;
+}
+
+interface ChildSaver {
+  save(options?: SaveOptions): void;
+  isSaving: boolean;
+  /** The likely duplicates that stopped the last save. */
+  duplicates: Child[];
+  dismissDuplicates(): void;
+}
+
+/** Saves a form that has been validated. */
+export function useSaveChild(form: ChildForm, onSaved: () => void): ChildSaver {
+  const { database, worker } = useWorkerSession();
+  const { haptics } = useServices();
+  const { showNotice, showSaveError } = useNotice();
+  const { draft, source } = form;
+  // State would not change until the next render, which a second tap can precede.
+  const isSubmitted = useRef(false);
+
+  async function saveUnlessDuplicate({ isConfirmedNew }: SaveOptions): Promise<Child[]> {
+    const storedChild = await database.children.get(draft.childId);
+    if (source.mode === 'edit' && !storedChild) {
+      throw new Error(`Child ${draft.childId} was deleted or reassigned during the edit`);
+    }
+    const child = storedChild
+      ? toEditedChild(draft, storedChild, source.country)
+      : toNewChild(draft, worker.id, source.country);
+    if (!storedChild && !isConfirmedNew) {
+      const duplicates = findLikelyDuplicates(child, await database.children.list());
+      if (duplicates.length > 0) return duplicates;
+    }
+    const { updatedSiblingCount } = await saveChild(database, child, draft);
+    await form.discardDraft();
+    haptics.play('success');
+    showNotice(
+      updatedSiblingCount > 0 ? 'children.voice.savedForHousehold' : 'children.voice.saved',
+      'success',
+    );
+    onSaved();
+    return [];
+  }
+
+  const mutation = useMutation({
+    mutationFn: saveUnlessDuplicate,
+    networkMode: 'always',
+    onError: showSaveError,
+    onSettled(duplicates) {
+      isSubmitted.current = duplicates?.length === 0;
+    },
+  });
+
+  return {
+    save(options = { isConfirmedNew: false }) {
+      if (isSubmitted.current) return;
+      isSubmitted.current = true;
+      mutation.mutate(options);
+    },
+    isSaving: mutation.isPending,
+    duplicates: mutation.data ?? [],
+    dismissDuplicates: mutation.reset,
+  };
+}

@@ -1,0 +1,57 @@
+import { type DisplayStatus, getDisplayStatus } from '@domain/assessment-result';
+import type { Assessment, Child } from '@domain/records';
+
+import { normalizeSearchText, splitSearchWords } from './search-text';
+import type { ChildSummary } from '../database/child-repository';
+
+/** `none` is a child who has no assessment. */
+export type ChildStatus = DisplayStatus | 'none';
+
+export interface ChildListItem {
+  child: Child;
+  /** Null for a child who has left care. */
+  status: ChildStatus | null;
+  /** The child's name and then the caregiver's, in lower case and without accents. */
+  searchText: string;
+}
+
+export interface ChildFilter {
+  query: string;
+  villageId: string | null;
+  status: ChildStatus | null;
+}
+
+export const EMPTY_FILTER: ChildFilter = { query: '', villageId: null, status: null };
+
+export function getChildStatus(latestAssessment: Assessment | null | undefined): ChildStatus {
+  return latestAssessment ? getDisplayStatus(latestAssessment) : 'none';
+}
+
+function compareItems(first: ChildListItem, second: ChildListItem): number {
+  const careOrder = Number(first.status === null) - Number(second.status === null);
+  if (careOrder !== 0) return careOrder;
+  // The id keeps the positions of equal names fixed, for a worker who finds a child by position.
+  if (first.searchText === second.searchText) return first.child.id < second.child.id ? -1 : 1;
+  return first.searchText < second.searchText ? -1 : 1;
+}
+
+/** Orders by name, with the children who have left care last. */
+export function buildChildList(summaries: ChildSummary[]): ChildListItem[] {
+  return summaries
+    .map(({ child, latestAssessment }) => ({
+      child,
+      status: child.careExitReason === null ? getChildStatus(latestAssessment) : null,
+      searchText: normalizeSearchText(`${child.name} ${child.caregiverName}`),
+    }))
+    .sort(compareItems);
+}
+
+export function filterChildList(items: ChildListItem[], filter: ChildFilter): ChildListItem[] {
+  const queryWords = splitSearchWords(filter.query);
+  return items.filter(
+    ({ child, status, searchText }) =>
+      (filter.status === null || status === filter.status) &&
+      (filter.villageId === null || child.villageId === filter.villageId) &&
+      queryWords.every((word) => searchText.includes(word)),
+  );
+}
