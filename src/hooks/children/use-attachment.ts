@@ -1,4 +1,9 @@
-import { queryOptions, useQuery, useQueryClient, type UseQueryOptions } from '@tanstack/react-query';
+import {
+  queryOptions,
+  useQuery,
+  useQueryClient,
+  type UseQueryOptions,
+} from '@tanstack/react-query';
 
 import { useWorkerSession, type WorkerSession } from '@/hooks/session/use-worker-session';
 import { createAttachmentUri } from '@/services/children/attachment-uri';

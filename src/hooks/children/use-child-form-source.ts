@@ -56,7 +56,8 @@ export function useChildFormSource(
     if (mode === 'edit') return createDraft(subject, toFormValues(subject, country), null);
 
     const { caregiverNameAudioPath, householdId } = subject;
-    const base64 = caregiverNameAudioPath && (await loadAttachment(subjectId, caregiverNameAudioPath));
+    const base64 =
+      caregiverNameAudioPath && (await loadAttachment(subjectId, caregiverNameAudioPath));
     const recording = base64 ? { path: `${crypto.createUuid()}.aac`, base64 } : null;
     const values = createSiblingValues(subject, country, recording);
     return createDraft({ id, householdId }, values, 'photo');

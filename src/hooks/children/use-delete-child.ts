@@ -7,7 +7,7 @@ import { useNotice } from '../voice/use-notice';
 export function useDeleteChild(
   form: ChildForm,
   onDeleted: () => void,
-): UseMutationResult<void, Error, void> {
+): UseMutationResult<void, unknown, void> {
   const { database } = useWorkerSession();
   const { showNotice, showSaveError } = useNotice();
   return useMutation({

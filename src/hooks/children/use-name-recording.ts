@@ -35,7 +35,9 @@ export function useNameRecording(onRecord: (recording: FormAttachment) => void):
     });
     const byteCount = byteLength(base64);
     if (byteCount === 0 || byteCount > MAX_RECORDED_NAME_BYTE_COUNT) {
-      throw new Error(`A recording of ${byteCount} bytes is outside 1–${MAX_RECORDED_NAME_BYTE_COUNT}`);
+      throw new Error(
+        `A recording of ${byteCount} bytes is outside 1–${MAX_RECORDED_NAME_BYTE_COUNT}`,
+      );
     }
     const recording = { path: `${crypto.createUuid()}.aac`, base64 };
     onRecord(recording);

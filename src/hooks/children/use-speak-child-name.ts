@@ -12,7 +12,11 @@ export function useSpeakChildName(): (child: NamedChild, followingPrompt?: Promp
   const voice = useVoice();
   const loadAttachment = useLoadAttachment();
 
-  async function getNameSegment({ id, name, nameAudioPath: path }: NamedChild): Promise<PromptSegment> {
+  async function getNameSegment({
+    id,
+    name,
+    nameAudioPath: path,
+  }: NamedChild): Promise<PromptSegment> {
     const base64 = path && (await loadAttachment(id, path));
     if (path && base64) return { recordingUri: createAttachmentUri({ path, base64 }) };
     return name === '' ? 'children.voice.nameUnavailable' : { text: name };

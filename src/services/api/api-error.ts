@@ -14,6 +14,7 @@ const KINDS_BY_STATUS: Record<number, ApiErrorKind> = {
   401: 'unauthorized',
   403: 'forbidden',
   404: 'notFound',
+  409: 'invalid',
   413: 'tooLarge',
   422: 'invalid',
   429: 'rateLimited',

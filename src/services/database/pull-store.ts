@@ -89,9 +89,9 @@ export function createPullStore(
     async applyPage({ cursor, reset, changes, removedChildIds = [], certification }) {
       await queue.write(async (builder) => {
         if (reset) {
-await queueAllRecords(builder);
-await builder.update(attachments).set({ isUploaded: false });
-}
+          await queueAllRecords(builder);
+          await builder.update(attachments).set({ isUploaded: false });
+        }
         if (removedChildIds.length > 0) {
           const rows = removedChildIds.map((id) => ({ id }));
           await builder.insert(removedChildren).values(rows).onConflictDoNothing();

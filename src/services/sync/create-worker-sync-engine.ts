@@ -13,7 +13,7 @@ interface WorkerSyncOptions {
 
 /** The app's engine, with every feature's follow-up step. */
 export function createWorkerSyncEngine(services: Services, options: WorkerSyncOptions): SyncEngine {
-  const followUpSteps: FollowUpStep[] = [uploadAttachments,];
+  const followUpSteps: FollowUpStep[] = [uploadAttachments];
   const { clock, network } = services;
   return createSyncEngine({ ...options, clock, network, followUpSteps });
 }

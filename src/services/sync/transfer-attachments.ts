@@ -37,7 +37,10 @@ export async function loadAttachment(
     if (signal.aborted) throw new Error(`The download of ${id.path} was cancelled`);
     return api.downloadAttachment(id);
   });
-  lastDownloads.set(api, download.catch(() => undefined));
+  lastDownloads.set(
+    api,
+    download.catch(() => undefined),
+  );
   const base64 = await download;
   await database.attachments.saveDownload({ ...id, base64 });
   return base64;
