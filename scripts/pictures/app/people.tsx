@@ -11,56 +11,14 @@ const { sand, sky } = palette;
 export const peoplePictures = {
   welcome: (
     <Scene backdrop={sand}>
-      <circle cx={100} cy={104} r={84} fill={palette.paper} />
-      <Heart x={100} y={36} scale={0.9} />
-      <Adult
-        role="mother"
-        x={50}
-        y={96}
-        scale={1.16}
-        headTilt={6}
-        expression="happy"
-        leftArm={[
-          [-28, 50],
-          [2, 72],
-        ]}
-        rightArm={[
-          [26, 40],
-          [22, 60],
-        ]}
-      />
-      <Child
-        kind="girl"
-        x={78}
-        y={136}
-        scale={0.88}
-        legs="sitting"
-        leftArm={[
-          [-22, 26],
-          [-12, 40],
-        ]}
-        rightArm={[
-          [34, 26],
-          [42, 42],
-        ]}
-      />
-      <Stroke d="M20 160q8 22 40 22" color={palette.adultSkin} width={13} />
-      <Adult
-        role="worker"
-        x={153}
-        y={96}
-        scale={1.16}
-        headTilt={-8}
-        leftArm={[
-          [-24, 40],
-          [-36, 40],
-        ]}
-        rightArm={[
-          [26, 54],
-          [-22, 62],
-        ]}
-      />
-      <TapeBand x={101} y={152} rotate={-42} scale={0.48} />
+      <Heart x={102} y={34} scale={0.9} />
+      <Adult role="mother" x={50} y={86} scale={1.08} headTilt={6} expression="happy" leftArm={[[-28, 50], [-20, 74]]} rightArm={[[26, 40], [22, 60]]} />
+      <path d="M22 176h84v24H40q-10 0-18-4z" fill={palette.orange} />
+      <path d="M128 176h56v16q-10 8-24 8h-32z" fill={palette.indigo} />
+      <Adult role="worker" x={156} y={86} scale={1.08} headTilt={-8} leftArm={[[-27, 40], [-22, 54]]} rightArm={[[27, 56], [-8, 56]]} />
+      <Child kind="girl" x={78} y={132} scale={1.02} legs="sitting" leftArm={[[-22, 26], [-12, 40]]} rightArm={[[31, 32], [36, 50]]} />
+      <Stroke d="M24 158q10 18 42 18" color={palette.adultSkin} width={12} />
+      <TapeBand x={103} y={154} rotate={-22} scale={0.62} />
     </Scene>
   ),
   children: (

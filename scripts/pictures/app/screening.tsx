@@ -11,7 +11,7 @@ import { Dots, Emoji, Group, Numeral, Scene, Stroke, type PictureSet } from '../
 import { Mat, Phone } from '../parts/objects';
 import { palette, statusColors } from '../parts/palette';
 import { Adult, Child } from '../parts/people';
-import { Arrow, Badge, Drop, NumberBadge } from '../parts/symbols';
+import { Arrow, Badge, Drop, NumberBadge, SoundWaves } from '../parts/symbols';
 import { Cup } from '../parts/tableware';
 import { KulaTape, StandardTape, TapeBand, TapeWindow } from '../parts/tape';
 
@@ -62,7 +62,7 @@ export const screeningPictures = {
   tapeWindow: (
     <Scene>
       <ArmCloseUp />
-      <TapeWindow x={100} y={100} valueMm={128} />
+      <TapeWindow x={100} y={100} valueMm={130} />
     </Scene>
   ),
   kulaTape: (
@@ -184,24 +184,12 @@ export const screeningPictures = {
   ),
   cannotFeed: (
     <Scene>
-      <Child
-        kind="baby"
-        expression="refusing"
-        x={66}
-        y={118}
-        scale={1.65}
-        headTilt={-16}
-        leftArm={[
-          [-22, 26],
-          [-20, 44],
-        ]}
-        rightArm={[
-          [28, 22],
-          [34, 6],
-        ]}
-      />
-      <Cup x={154} y={88} scale={0.62} rotate={-14} />
-      <Badge glyph="cross" x={160} y={152} />
+      <Child kind="baby" expression="refusing" x={68} y={118} scale={1.65} headTilt={-20} leftArm={[[-22, 26], [-20, 44]]} rightArm={[[22, 28], [22, 46]]} />
+      <Stroke d="M166 128l44 20" color={palette.adultSkin} width={22} />
+      <Cup x={134} y={108} scale={0.62} rotate={-28} food={palette.water} />
+      <Dots points={[[163, 124]]} color={palette.adultSkin} size={28} />
+      <Drop x={108} y={124} scale={0.7} />
+      <Drop x={120} y={152} scale={0.8} />
     </Scene>
   ),
   vomitsEverything: (
@@ -262,8 +250,9 @@ export const screeningPictures = {
           [18, 42],
         ]}
       />
-      <Badge glyph="alert" x={40} y={52} scale={0.9} />
-    </Scene>
+      <Emoji name="sun" x={40} y={42} size={50} />
+<SoundWaves x={76} y={84} rotate={135} scale={0.7} />
+</Scene>
   ),
   weighChild: (
     <Scene>

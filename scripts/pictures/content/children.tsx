@@ -17,53 +17,19 @@ export const childPictures = {
   ),
   'child-swollen': (
     <Scene backdrop={sky} groundY={160}>
-      <Child
-        build="swollen"
-        kind="baby"
-        legs="swollen"
-        expression="sad"
-        x={100}
-        y={76}
-        scale={1.22}
-      />
+      <Child build="swollen" kind="baby" legs="swollen" expression="sad" x={100} y={76} scale={1.22} />
+      <Stroke d="M72 58q4 6 10 6M128 58q-4 6-10 6M68 168q4-4 8-4M132 168q-4-4-8-4" color={palette.skinLight} width={3} />
+      <Stroke d="M46 156q-8 12-2 24M154 156q8 12 2 24M52 36q-8 14 0 28M148 36q8 14 0 28" width={4} />
     </Scene>
   ),
   'child-ill': (
     <Scene>
-      <Adult
-        role="mother"
-        expression="sad"
-        x={112}
-        y={76}
-        scale={1.05}
-        headTilt={-10}
-        leftArm={[
-          [-30, 40],
-          [-40, 44],
-        ]}
-        rightArm={[
-          [34, 36],
-          [16, 50],
-        ]}
-      />
+      <Adult role="mother" expression="sad" x={112} y={76} scale={1.05} headTilt={-10} leftArm={[[-44, 32], [-66, 46]]} rightArm={[[34, 36], [16, 50]]} />
       <Mat x={100} y={156} scale={0.95} />
-      <Child
-        expression="sad"
-        x={82}
-        y={150}
-        rotate={-84}
-        leftArm={[
-          [-18, 26],
-          [-16, 42],
-        ]}
-        rightArm={[
-          [18, 26],
-          [16, 42],
-        ]}
-      />
-      <rect x={98} y={126} width={76} height={52} rx={14} fill={blue} />
-      <Stroke d="M78 116l-26 6-6 16" color={adultSkin} width={13} />
-      <Emoji name="thermometer" x={40} y={62} size={60} recolor={{ '#f8312f': orange }} />
+      <rect x={84} y={128} width={88} height={54} rx={16} fill={blue} />
+      <Head hair="boy" expression="sad" x={66} y={152} rotate={-40} />
+      <Stroke d="M44 124l4 14 10-6" color={adultSkin} width={13} />
+      <Emoji name="thermometer" x={40} y={58} size={60} recolor={{ '#f8312f': orange }} />
     </Scene>
   ),
   'baby-newborn': (

@@ -63,8 +63,6 @@ export const cookingPictures = {
       <ellipse cx={100} cy={104} rx={48} ry={15} fill={bark} />
       <ellipse cx={100} cy={107} rx={36} ry={9} fill={palette.earth} />
       <path d="M94 104l14-88h12l-6 88z" fill="#D49E62" stroke="#D49E62" strokeWidth={6} />
-      <Stroke d="M110 48l100 14" color={palette.adultSkin} width={18} />
-      <Dots points={[[112, 48]]} color={palette.adultSkin} size={28} />
       <Arrow from={[62, 30]} to={[62, 72]} />
     </Scene>
   ),

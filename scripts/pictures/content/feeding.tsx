@@ -1,44 +1,45 @@
+import type { ReactElement } from 'react';
+
 import { peoplePictures } from '../app/people';
-import { Dots, Emoji, Group, Scene, Stroke, type PictureSet } from '../parts/canvas';
+import { Dots, Emoji, Group, Scene, Stroke, type PictureSet, type Placement } from '../parts/canvas';
 import { Food } from '../parts/foods';
-import { Head } from '../parts/head';
 import { palette } from '../parts/palette';
 import { Adult, Child } from '../parts/people';
 import { Drop, Heart } from '../parts/symbols';
 import { Bowl, Cup, Spoon, Steam, THICK_PORRIDGE_COLOR } from '../parts/tableware';
 
-const { sand, white, amber, adultSkin } = palette;
+const { sand, white, amber, adultSkin, skinLight } = palette;
 const THIN_PORRIDGE_COLOR = '#FFF8E6';
+
+/** A baby's head in profile, facing left. */
+function NursingHead(placement: Placement): ReactElement {
+  return (
+    <Group {...placement}>
+      <circle r={16} fill={skinLight} />
+      <Dots points={[[-14, -6], [-14, 1]]} color={skinLight} size={6} />
+      <path d="M-3-16A16 16 0 0 1 12 11Q12-8-3-16" fill={palette.ink} />
+      <Stroke d="M-9-8q2 3 6 1" color={palette.ink} width={1.5} />
+      <Stroke d="M3 1q5 1 1 6M-16-1h4" color={palette.skinShade} width={1.5} />
+    </Group>
+  );
+}
 
 export const feedingPictures = {
   breastfeeding: (
     <Scene backdrop={sand}>
-      <Adult
-        role="mother"
-        expression="content"
-        headTilt={12}
-        x={96}
-        y={90}
-        scale={1.3}
-        leftArm={[
-          [-36, 50],
-          [-30, 62],
-        ]}
-        rightArm={[
-          [48, 44],
-          [44, 60],
-        ]}
+      <Adult role="mother" expression="content" headTilt={12} x={92} y={84} scale={1.3} leftArm={[[-36, 50], [-34, 62]]} rightArm={[[54, 44], [44, 70]]}
         lap={
           <>
-            <circle cx={12} cy={32} r={13} fill={adultSkin} />
-            <Stroke d="M14 56L-26 60" color={palette.periwinkle} width={28} />
-            <Head hair="baby" expression="content" x={31} y={44} scale={0.68} rotate={78} />
-            <Stroke d="M-35 54q6 22 42 18" color={adultSkin} width={12} />
-            <Stroke d="M8 54L0 40" color={palette.skin} width={7} />
+            <path d="M2 24q10-6 20-2q6 10 2 22Q6 52 1 38z" fill={adultSkin} />
+            <Stroke d="M-22 64l-18 2-4-6" color={skinLight} width={10} />
+            <Stroke d="M18 63L-16 62" color={palette.periwinkle} width={25} />
+            <NursingHead x={35} y={46} />
+            <Stroke d="M14 60L4 52l-2-8" color={skinLight} width={7} />
+            <Stroke d="M-34 64q10 16 50 11" color={adultSkin} width={12} />
           </>
         }
       />
-      <Heart x={162} y={72} />
+      <Heart x={162} y={66} />
     </Scene>
   ),
   'feeding-child': peoplePictures.feeding,

@@ -4,49 +4,21 @@ import { screeningPictures } from '../app/screening';
 import { ArmCloseUp, armPositions, ChildArm } from '../parts/body';
 import { Dots, Group, Scene, Stroke, type PictureSet } from '../parts/canvas';
 import { Phone } from '../parts/objects';
-import { palette, type StatusColor } from '../parts/palette';
+import { palette } from '../parts/palette';
 import { Adult, Child } from '../parts/people';
-import { Arrow, StatusShape } from '../parts/symbols';
+import { Arrow } from '../parts/symbols';
 import { TapeBand, TapeWindow } from '../parts/tape';
 
 const { white, indigo, skin, skinShade, ink } = palette;
 
-function drawReading(valueMm: number, status: StatusColor): ReactElement {
-  return (
-    <Scene>
-      <ArmCloseUp />
-      <TapeWindow x={100} y={72} valueMm={valueMm} />
-      <circle cx={100} cy={163} r={31} fill={white} />
-      <StatusShape
-        status={status}
-        x={100}
-        y={status === 'yellow' ? 160 : 163}
-        scale={status === 'yellow' ? 0.72 : 0.88}
-      />
-    </Scene>
-  );
+function drawReading(valueMm: number): ReactElement {
+  return <Scene><ArmCloseUp /><TapeWindow x={100} y={100} scale={1.12} valueMm={valueMm} /></Scene>;
 }
-
-/** A close view of the shoulder and upper arm, whose outline is `armPath`. */
-function drawUpperArm(armPath: string, tape: ReactElement): ReactElement {
-  return (
-    <Scene>
-      <path d="M0 52Q30 22 88 20L64 200H40A40 40 0 0 1 0 160z" fill={palette.water} />
-      <Stroke d="M3 90h70M3 126h66M3 162h62" color={white} width={6} />
-      <path d={armPath} fill={skin} />
-      {tape}
-    </Scene>
-  );
-}
-
-const STRAIGHT_ARM = 'M76 60Q72 18 106 18T146 62Q148 120 140 164l2 36H88l-2-36Q78 120 76 60';
-const PINCHED_ARM =
-  'M76 60Q72 18 106 18T148 62q8 26-18 28v28q26 2 18 26l-6 56H88l-8-56q-6-24 16-26V90q-24-2-20-30';
 
 export const measuringPictures = {
-  'tape-green': drawReading(135, 'green'),
-  'tape-yellow': drawReading(120, 'yellow'),
-  'tape-red': drawReading(110, 'red'),
+  'tape-green': drawReading(135),
+  'tape-yellow': drawReading(120),
+  'tape-red': drawReading(110),
   'arm-left': (
     <Scene>
       <Adult
@@ -93,28 +65,27 @@ export const measuringPictures = {
     </Scene>
   ),
   'tape-correct': screeningPictures.measureArm,
-  'tape-tight': drawUpperArm(
-    PINCHED_ARM,
-    <>
-      <TapeBand x={113} y={104} scale={1.3} />
-      <Stroke
-        d="M102 88l-6-12M113 88V74M124 88l6-12M102 122l-6 12M113 122v14M124 122l6 12"
-        color={skinShade}
-        width={2.5}
-      />
-      <Stroke d="M160 80l12-12M168 90l14-5M160 128l12 12M168 119l14 5" width={4} />
-    </>,
-  ),
-  'tape-loose': drawUpperArm(
-    STRAIGHT_ARM,
-    <>
-      <path d="M147 82q42 6 40 28v20q-4-22-42-26z" fill={palette.steel} />
-      <path d="M76 86q22 40 80 36q28-2 31-12v22q-6 12-32 13Q100 148 78 110z" fill={white} />
-      <Group x={124} y={130} rotate={14}>
-        <TapeBand scale={1.15} hasTail={false} />
+  'tape-tight': (
+    <Scene>
+      <ChildArm armWidth={17} expression="crying" />
+      <Stroke d="M106 91h.1M122 138l5 38" color={skin} width={24} />
+      <Group {...armPositions.midpoint}>
+        <Stroke d="M-4-21h8M-4 21h8" color={skin} width={29} />
+        <Stroke d="M-5-8l-5-8M0-8v-10M5-8l5-8M-5 8l-5 8M0 8v10M5 8l5 8" color={skinShade} width={1.6} />
+        <TapeBand scale={0.68} />
+        <Arrow from={[66, 0]} to={[42, 0]} width={4} />
+        <Stroke d="M26-18l10-10M26 18l10 10" width={4} />
       </Group>
-      <Arrow from={[168, 56]} to={[162, 112]} width={4} />
-    </>,
+    </Scene>
+  ),
+  'tape-loose': (
+    <Scene>
+      <path d="M126 100q46-4 52 18v16q-8-20-48-18z" fill={palette.steel} />
+      <ChildArm />
+      <path d="M98 108q14 28 52 24q26-2 28-14v16q-2 12-28 14q-36 2-48-24z" fill={white} />
+      <TapeBand x={132} y={139} rotate={12} scale={0.9} hasTail={false} />
+      <Arrow from={[156, 68]} to={[152, 124]} width={4} />
+    </Scene>
   ),
   'tape-over-sleeve': (
     <Scene>

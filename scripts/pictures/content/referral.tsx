@@ -11,7 +11,7 @@ import {
   type Point,
 } from '../parts/canvas';
 import { Head } from '../parts/head';
-import { HealthCentre, Hut, Mat, Sachet } from '../parts/objects';
+import { HealthCentre, Hut, Sachet } from '../parts/objects';
 import { palette } from '../parts/palette';
 import { Adult, Child, MotherWithChild, SwaddledBaby } from '../parts/people';
 import { Calendar, Heart, SpeechBubble } from '../parts/symbols';
@@ -67,7 +67,7 @@ export const referralPictures = {
   'wait-at-home': (
     <Scene backdrop={sky} groundY={140}>
       <Hut x={116} y={146} scale={1.35} />
-      <Mat x={84} y={172} scale={0.62} />
+      <rect x={26} y={160} width={124} height={26} rx={8} fill={palette.periwinkle} />
       <Stroke d="M58 166h52" color={orange} width={26} />
       <Stroke d="M126 168h8v-8" color={adultSkin} width={10} />
       <MotherWithChild x={66} y={108} scale={0.72} child={{ expression: 'calm' }} />

@@ -46,7 +46,7 @@ export const signPictures = {
         <path d="M-17 18q17-5 34 0q5 12 1 22q-18 5-36 0q-4-10 1-22" fill={palette.skin} />
         <Dots points={[[-3, 33]]} color={palette.skinShade} size={2.5} />
       </Child>
-      <PressingHand x={96} y={144} rotate={36} />
+      <PressingHand x={96} y={144} rotate={14} />
     </Scene>
   ),
   'danger-convulsions': screeningPictures.convulsions,

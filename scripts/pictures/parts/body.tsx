@@ -29,8 +29,9 @@ export function ChildArm({
   return (
     <>
       <Stroke d="M30 92L16 144" color={skin} width={armWidth * 0.8} />
-      <path d="M26 96q0-20 22-21h40q16 1 16 16l-2 109H40q-8 0-14-3z" fill={palette.water} />
-      <Stroke d="M28 122h72M28 146h72M28 170h72" color={palette.white} width={5} />
+      <path d="M27 170h76l2 30H40q-7 0-14-3z" fill={palette.indigo} />
+      <path d="M26 96q0-20 22-21h40q16 1 16 16v82q-39 8-78 0z" fill={palette.water} />
+      <Stroke d="M29 116h72M29 136h72M29 156h72" color={palette.white} width={5} />
       <Stroke d="M63 62v12" color={adultSkin} width={24} />
       <Head x={62} y={42} scale={1.25} hair="boy" expression={expression} />
       <Stroke d="M105 89L123 142" color={skin} width={armWidth} />
@@ -60,10 +61,10 @@ export function ArmCloseUp(): ReactElement {
 export function PressingHand(placement: Placement): ReactElement {
   return (
     <Group {...placement}>
-      <Stroke d="M38-22L66-44" color={skinShade} width={26} />
-      <ellipse cx={34} cy={-12} rx={19} ry={22} fill={skinShade} />
-      <Stroke d="M30-22Q14-14 2-2M40-8v24M30 0v18" color={skinShade} width={15} />
-      <Stroke d="M35 6v15M22-6q6 2 8-4" color="#4E2B1E" width={1.8} />
+      <Stroke d="M44-14L96-30" color={skinShade} width={26} />
+      <path d="M22-16q14-20 36-14l4 30Q56 26 34 26Q20 26 22 12z" fill={skinShade} />
+      <Stroke d="M36-18Q16-16 2-2" color={skinShade} width={16} />
+      <Stroke d="M22-3q8-1 14 1M23 7h14M25 16h12" color="#462519" width={1.8} />
       <Stroke d="M1-1l3-3" color="#E2B79D" width={8} />
     </Group>
   );
@@ -101,15 +102,15 @@ export function Foot({
         size={5}
       />
       {isSwollen ? (
-        <Stroke d="M-20-48q18 7 37 0" color={skinShade} width={1.6} />
+        <Stroke d="M26-28q6 10 6 20M-22-26q-5 8-6 16" color={skinLight} width={3} />
       ) : (
         <Stroke d="M-10-6l-3 26M1-6v26M11-6l4 24" color={skinLight} width={2} />
       )}
       {hasDent && (
         <>
-          <ellipse cx={1} cy={2} rx={19} ry={17} fill={skinLight} />
-          <ellipse cx={1} rx={16} ry={13} fill={skinShade} />
-          <ellipse cx={1} cy={4} rx={14} ry={10} fill={adultSkin} />
+          <ellipse cx={1} rx={19} ry={15} fill={adultSkin} />
+          <path d="M-16 2a17 14 0 0 1 34 0q-17-12-34 0" fill="#58311F" />
+          <Stroke d="M-15 13q16 11 32 0" color={skinLight} width={3} />
         </>
       )}
     </Group>

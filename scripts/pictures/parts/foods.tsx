@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Dots, Emoji, Group, Stroke, type Placement } from './canvas';
 import { palette } from './palette';
-import { scatterPoints, staples } from './staples';
+import { BananaHand, scatterPoints, staples } from './staples';
 import { Cup } from './tableware';
 
 const { white, leaf, darkLeaf, ink } = palette;
@@ -94,24 +94,13 @@ const foods = {
     />
   ),
   onion: (
-    <Emoji name="onion" x={0} y={0} recolor={{ '#f3ad61': '#B25A8E', '#d3883e': '#7F3566' }} />
-  ),
-  avocado: <Emoji name="avocado" x={0} y={0} size={144} />,
-  banana: (
     <>
-      {[-20, 2, 24].map((angle, index) => (
-        <Group key={angle} x={44} y={-40} rotate={-angle}>
-          <path
-            d="M0 0Q-26 56-102 50Q-96 76-56 76Q8 70 8 0z"
-            fill={index === 1 ? '#F2BC3A' : '#FAD45C'}
-            stroke="#CE9426"
-            strokeWidth={2}
-          />
-        </Group>
-      ))}
-      <Stroke d="M48-38l2-16" color={palette.bark} width={12} />
+      <path d="M-8-62H8Q8-42 32-30A54 48 0 1 1-32-30Q-8-42-8-62" fill="#B25A8E" />
+      <Stroke d="M-6-36Q-52 12-14 52M6-36Q52 12 14 52M0-34V54M-8 58l-4 8M8 58l4 8M0 58v10" color="#7F3566" width={3} />
     </>
   ),
+  avocado: <Emoji name="avocado" x={0} y={0} size={144} />,
+  banana: <BananaHand colors={['#FAD45C', '#F2BC3A']} outline="#CE9426" />,
   mango: <Emoji name="mango" x={0} y={0} recolor={{ '#00d26a': leaf }} />,
   pawpaw: (
     <Group rotate={30}>

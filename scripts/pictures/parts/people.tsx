@@ -184,7 +184,7 @@ const childLegs = {
   standing: 'M-8 44V76h-5M8 44V76h5',
   sitting: 'M-8 46l-15 6-2 14-5 1M8 46l15 6 2 14 5 1',
   running: 'M-8 44l-6 18-14 4-2 6M8 44l13 13-2 18h6',
-  swollen: 'M-11 44l-3 30-8 4M11 44l3 30 8 4',
+    swollen: 'M-11 44l-4 30-11 5h12M11 44l4 30 11 5h-12',
   stiff: 'M-8 44l-7 31-4 5M8 44l7 31 4 5',
 };
 const builds = {
@@ -257,7 +257,7 @@ export function Child(props: ChildProps): ReactElement {
       <Stroke d="M0-4V1" color={palette.adultSkin} width={limbWidth + 3} />
       <Head
         y={-23}
-        hair={kind}
+        hair={build === 'swollen' ? 'sparse' : kind}
         expression={expression}
         halfWidth={faceHalfWidth}
         rotate={headTilt}
@@ -278,7 +278,9 @@ export function SwaddledBaby({
     <Group {...placement}>
       <path d="M-31-22a31 31 0 0 1 62 0Q34 66 0 68Q-34 66-31-22" fill={palette.paper} />
       <path d="M30-6Q32 66 0 68Q-22 66-28 32Q12 20 30-6" fill={palette.periwinkle} />
-      <Head y={-21} hair="baby" expression={expression} />
+      <path d="M-30-6Q-18 16 6 20L-28 32z" fill={palette.mist} />
+<Stroke d="M-22 44Q6 42 24 28" color={palette.blue} width={2} />
+<Head y={-21} hair="baby" expression={expression} />
     </Group>
   );
 }

@@ -60,7 +60,20 @@ export function SeedHeap({
   );
 }
 
-const MATOOKE_FINGER = 'M0-40Q-32 0-8 52l6 2Q-2 6 10-36z';
+/** A hand of three bananas whose fingers alternate between `colors`. */
+export function BananaHand({ colors, outline }: { colors: readonly [string, string]; outline: string }): ReactElement {
+  return (
+    <>
+      {[20, -2, -24].map((angle, index) => (
+        <Group key={angle} x={44} y={-40} rotate={angle}>
+          <path d="M0 0Q-26 56-102 50Q-96 76-56 76Q8 70 8 0z" fill={colors[index % 2]} stroke={outline} strokeWidth={2} />
+        </Group>
+      ))}
+      <Stroke d="M48-38l2-16" color={bark} width={12} />
+    </>
+  );
+}
+
 const MILLET_FINGERS = 'M0 6Q-50-16-38-52M0 6Q-26-28-14-62M0 6Q20-30 14-64M0 6Q50-14 38-52';
 
 /** Each food is centred on the origin and about 140 across. */
@@ -92,22 +105,7 @@ export const staples = {
       recolor={{ '#f8312f': palette.blue, '#ca0b4a': palette.indigo }}
     />
   ),
-  matooke: (
-    <>
-      {[52, 26, 0, -26, -52].map((angle, index) => (
-        <Group key={angle} x={6} y={-42} rotate={angle - 8}>
-          <path
-            d={MATOOKE_FINGER}
-            transform="translate(-4 42) scale(1.1)"
-            fill={index % 2 ? '#7DB34E' : leaf}
-            stroke={darkLeaf}
-            strokeWidth={2}
-          />
-        </Group>
-      ))}
-      <Stroke d="M6-40l3-18" color={bark} width={15} />
-    </>
-  ),
+  matooke: <Group mirrored><BananaHand colors={['#86BB52', leaf]} outline={darkLeaf} /></Group>,
   cassava: (
     <>
       <path d="M-68 30Q-30-36 42-56l22-8-12 20Q14 16-68 30" fill={bark} />

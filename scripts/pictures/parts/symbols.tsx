@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { Dots, Group, Numeral, Stroke, type Placement, type Point } from './canvas';
-import { palette, statusColors, type StatusColor } from './palette';
+import { palette } from './palette';
 
 const { indigo, white, ink } = palette;
 
@@ -11,7 +11,6 @@ const badgeGlyphs = {
   alert: 'M0-11V2M0 11h.1',
   question: 'M-6-6q1-6 7-5t4 7q-1 2-5 5v2M0 11h.1',
   plus: 'M0-10v20M-10 0h20',
-  clock: 'M0-11V1l8 5',
 };
 
 /** A round badge of radius 22. */
@@ -107,41 +106,6 @@ export function SoundWaves(placement: Placement): ReactElement {
       <Stroke d="M0-10q7 10 0 20M12-20q14 20 0 40" width={6} />
     </Group>
   );
-}
-
-const statusShapes = {
-  green: (
-    <>
-      <circle r={28} fill={statusColors.green} />
-      <Stroke d="M-12 1l8 9 16-18" color={ink} width={6} />
-    </>
-  ),
-  yellow: (
-    <>
-      <path
-        d="M0-24L27 22H-27z"
-        fill={statusColors.yellow}
-        stroke={statusColors.yellow}
-        strokeWidth={8}
-      />
-      <Stroke d="M0-9V6M0 16h.1" color={ink} width={6} />
-    </>
-  ),
-  red: (
-    <>
-      <path d="M-12-29h24l17 17v24L12 29h-24l-17-17v-24z" fill={statusColors.red} />
-      <path d="M0-18L17-5V15H-17V-5z" fill={white} />
-      <Stroke d="M0-4V9M-6.5 2.5h13" color={statusColors.red} width={4.5} />
-    </>
-  ),
-};
-
-/** The colour and shape of a result, of radius 29. */
-export function StatusShape({
-  status,
-  ...placement
-}: Placement & { status: StatusColor }): ReactElement {
-  return <Group {...placement}>{statusShapes[status]}</Group>;
 }
 
 /** A 120 × 120 calendar page; `children` replace its grid of days. */

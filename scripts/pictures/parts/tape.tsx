@@ -30,7 +30,7 @@ export function TapeBand({
   );
 }
 
-/** The head of a Kula tape, 160 × 104, with `valueMm` under its two arrows. */
+/** The head of a Kula tape, 160 × 104, with `valueMm`, a multiple of 5, between its two arrows. */
 export function TapeWindow({
   valueMm,
   ...placement
@@ -45,7 +45,6 @@ export function TapeWindow({
     [statusColors.green, toX(GREEN_FROM_MM), halfWidth],
   ] as const;
   const ticks = Array.from({ length: 23 }, (_, index) => valueMm - 11 + index);
-  const numerals = ticks.filter((tick) => tick % 10 === 0 && Math.abs(tick - valueMm) <= 8);
   return (
     <Group {...placement}>
       <rect x={-78} y={-54} width={156} height={108} rx={12} fill={white} />
@@ -68,9 +67,7 @@ export function TapeWindow({
         color={ink}
         width={1.2}
       />
-      {numerals.map((numeral) => (
-        <Numeral key={numeral} value={numeral} x={toX(numeral)} size={19} color={ink} />
-      ))}
+      <Numeral value={valueMm} size={24} color={ink} />
       <Stroke d="M-60-34H60v68H-60zM-69-36v72M69-36v72" color={palette.slate} width={2} />
       <path d="M-9-50H9L0-34zM-9 50H9L0 34z" fill={ink} />
     </Group>
