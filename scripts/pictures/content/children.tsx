@@ -1,4 +1,4 @@
-import { peoplePictures } from '../app/people';
+import { villagePictures } from '../app/village';
 import { Emoji, Scene, Stroke, type PictureSet } from '../parts/canvas';
 import { Head } from '../parts/head';
 import { Mat } from '../parts/objects';
@@ -9,7 +9,7 @@ import { Arrow } from '../parts/symbols';
 const { sand, sky, white, indigo, blue, orange, skin, adultSkin, ink } = palette;
 
 export const childPictures = {
-  'child-healthy': peoplePictures.childWell,
+  'child-healthy': villagePictures.childWell,
   'child-thin': (
     <Scene backdrop={sky} groundY={160}>
       <Child build="wasted" expression="sad" x={100} y={80} scale={1.32} />
@@ -17,14 +17,44 @@ export const childPictures = {
   ),
   'child-swollen': (
     <Scene backdrop={sky} groundY={160}>
-      <Child build="swollen" kind="baby" legs="swollen" expression="sad" x={100} y={76} scale={1.22} />
-      <Stroke d="M72 58q4 6 10 6M128 58q-4 6-10 6M68 168q4-4 8-4M132 168q-4-4-8-4" color={palette.skinLight} width={3} />
-      <Stroke d="M46 156q-8 12-2 24M154 156q8 12 2 24M52 36q-8 14 0 28M148 36q8 14 0 28" width={4} />
+      <Child
+        build="swollen"
+        kind="baby"
+        legs="swollen"
+        expression="sad"
+        x={100}
+        y={76}
+        scale={1.22}
+      />
+      <Stroke
+        d="M72 58q4 6 10 6M128 58q-4 6-10 6M68 168q4-4 8-4M132 168q-4-4-8-4"
+        color={palette.skinLight}
+        width={3}
+      />
+      <Stroke
+        d="M46 156q-8 12-2 24M154 156q8 12 2 24M52 36q-8 14 0 28M148 36q8 14 0 28"
+        width={4}
+      />
     </Scene>
   ),
   'child-ill': (
     <Scene>
-      <Adult role="mother" expression="sad" x={112} y={76} scale={1.05} headTilt={-10} leftArm={[[-44, 32], [-66, 46]]} rightArm={[[34, 36], [16, 50]]} />
+      <Adult
+        role="mother"
+        expression="sad"
+        x={112}
+        y={76}
+        scale={1.05}
+        headTilt={-10}
+        leftArm={[
+          [-44, 32],
+          [-66, 46],
+        ]}
+        rightArm={[
+          [34, 36],
+          [16, 50],
+        ]}
+      />
       <Mat x={100} y={156} scale={0.95} />
       <rect x={84} y={128} width={88} height={54} rx={16} fill={blue} />
       <Head hair="boy" expression="sad" x={66} y={152} rotate={-40} />

@@ -1,7 +1,15 @@
 import type { ReactElement } from 'react';
 
-import { peoplePictures } from '../app/people';
-import { Dots, Emoji, Group, Scene, Stroke, type PictureSet, type Placement } from '../parts/canvas';
+import { villagePictures } from '../app/village';
+import {
+  Dots,
+  Emoji,
+  Group,
+  Scene,
+  Stroke,
+  type PictureSet,
+  type Placement,
+} from '../parts/canvas';
 import { Food } from '../parts/foods';
 import { palette } from '../parts/palette';
 import { Adult, Child } from '../parts/people';
@@ -16,7 +24,14 @@ function NursingHead(placement: Placement): ReactElement {
   return (
     <Group {...placement}>
       <circle r={16} fill={skinLight} />
-      <Dots points={[[-14, -6], [-14, 1]]} color={skinLight} size={6} />
+      <Dots
+        points={[
+          [-14, -6],
+          [-14, 1],
+        ]}
+        color={skinLight}
+        size={6}
+      />
       <path d="M-3-16A16 16 0 0 1 12 11Q12-8-3-16" fill={palette.ink} />
       <Stroke d="M-9-8q2 3 6 1" color={palette.ink} width={1.5} />
       <Stroke d="M3 1q5 1 1 6M-16-1h4" color={palette.skinShade} width={1.5} />
@@ -27,7 +42,21 @@ function NursingHead(placement: Placement): ReactElement {
 export const feedingPictures = {
   breastfeeding: (
     <Scene backdrop={sand}>
-      <Adult role="mother" expression="content" headTilt={12} x={92} y={84} scale={1.3} leftArm={[[-36, 50], [-34, 62]]} rightArm={[[54, 44], [44, 70]]}
+      <Adult
+        role="mother"
+        expression="content"
+        headTilt={12}
+        x={92}
+        y={84}
+        scale={1.3}
+        leftArm={[
+          [-36, 50],
+          [-34, 62],
+        ]}
+        rightArm={[
+          [54, 44],
+          [44, 70],
+        ]}
         lap={
           <>
             <path d="M2 24q10-6 20-2q6 10 2 22Q6 52 1 38z" fill={adultSkin} />
@@ -42,7 +71,7 @@ export const feedingPictures = {
       <Heart x={162} y={66} />
     </Scene>
   ),
-  'feeding-child': peoplePictures.feeding,
+  'feeding-child': villagePictures.feeding,
   'porridge-thick': (
     <Scene>
       <Bowl x={100} y={134} scale={0.85} food={THICK_PORRIDGE_COLOR} />

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { screeningPictures } from '../app/screening';
+import { tapePictures } from '../app/tape';
 import { ArmCloseUp, armPositions, ChildArm } from '../parts/body';
 import { Dots, Group, Scene, Stroke, type PictureSet } from '../parts/canvas';
 import { Phone } from '../parts/objects';
@@ -12,7 +12,12 @@ import { TapeBand, TapeWindow } from '../parts/tape';
 const { white, indigo, skin, skinShade, ink } = palette;
 
 function drawReading(valueMm: number): ReactElement {
-  return <Scene><ArmCloseUp /><TapeWindow x={100} y={100} scale={1.12} valueMm={valueMm} /></Scene>;
+  return (
+    <Scene>
+      <ArmCloseUp />
+      <TapeWindow x={100} y={100} scale={1.12} valueMm={valueMm} />
+    </Scene>
+  );
 }
 
 export const measuringPictures = {
@@ -56,7 +61,7 @@ export const measuringPictures = {
       <Arrow from={[182, 100]} to={[154, 122]} />
     </Scene>
   ),
-  'arm-midpoint': screeningPictures.armMidpoint,
+  'arm-midpoint': tapePictures.armMidpoint,
   'arm-straight': (
     <Scene>
       <ChildArm />
@@ -64,14 +69,18 @@ export const measuringPictures = {
       <Arrow from={[164, 96]} to={[168, 164]} />
     </Scene>
   ),
-  'tape-correct': screeningPictures.measureArm,
+  'tape-correct': tapePictures.measureArm,
   'tape-tight': (
     <Scene>
       <ChildArm armWidth={17} expression="crying" />
       <Stroke d="M106 91h.1M122 138l5 38" color={skin} width={24} />
       <Group {...armPositions.midpoint}>
         <Stroke d="M-4-21h8M-4 21h8" color={skin} width={29} />
-        <Stroke d="M-5-8l-5-8M0-8v-10M5-8l5-8M-5 8l-5 8M0 8v10M5 8l5 8" color={skinShade} width={1.6} />
+        <Stroke
+          d="M-5-8l-5-8M0-8v-10M5-8l5-8M-5 8l-5 8M0 8v10M5 8l5 8"
+          color={skinShade}
+          width={1.6}
+        />
         <TapeBand scale={0.68} />
         <Arrow from={[66, 0]} to={[42, 0]} width={4} />
         <Stroke d="M26-18l10-10M26 18l10 10" width={4} />

@@ -1,4 +1,4 @@
-import { screeningPictures } from '../app/screening';
+import { clinicalSignPictures } from '../app/clinical-signs';
 import { Feet, pittedFoot, PressedFeet, PressingHand } from '../parts/body';
 import { Dots, Scene, type PictureSet } from '../parts/canvas';
 import { palette } from '../parts/palette';
@@ -19,7 +19,7 @@ export const signPictures = {
       ))}
     </Scene>
   ),
-  'oedema-both-feet': screeningPictures.oedemaYes,
+  'oedema-both-feet': clinicalSignPictures.oedemaYes,
   'oedema-one-foot': (
     <Scene>
       <Feet right={pittedFoot} />
@@ -49,8 +49,8 @@ export const signPictures = {
       <PressingHand x={96} y={144} rotate={14} />
     </Scene>
   ),
-  'danger-convulsions': screeningPictures.convulsions,
-  'danger-cannot-drink': screeningPictures.cannotFeed,
-  'danger-vomiting': screeningPictures.vomitsEverything,
-  'danger-sleepy': screeningPictures.unusuallySleepy,
+  'danger-convulsions': clinicalSignPictures.convulsions,
+  'danger-cannot-drink': clinicalSignPictures.cannotFeed,
+  'danger-vomiting': clinicalSignPictures.vomitsEverything,
+  'danger-sleepy': clinicalSignPictures.unusuallySleepy,
 } satisfies PictureSet;

@@ -96,7 +96,11 @@ const foods = {
   onion: (
     <>
       <path d="M-8-62H8Q8-42 32-30A54 48 0 1 1-32-30Q-8-42-8-62" fill="#B25A8E" />
-      <Stroke d="M-6-36Q-52 12-14 52M6-36Q52 12 14 52M0-34V54M-8 58l-4 8M8 58l4 8M0 58v10" color="#7F3566" width={3} />
+      <Stroke
+        d="M-6-36Q-52 12-14 52M6-36Q52 12 14 52M0-34V54M-8 58l-4 8M8 58l4 8M0 58v10"
+        color="#7F3566"
+        width={3}
+      />
     </>
   ),
   avocado: <Emoji name="avocado" x={0} y={0} size={144} />,

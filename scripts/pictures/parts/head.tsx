@@ -38,7 +38,12 @@ const hairStyles = {
     ),
     front: <path d="M-23.5 0q-2-25 23.5-25t23.5 25Q18-13 0-16Q-18-13-23.5 0" fill={ink} />,
   },
-    sparse: { back: null, front: <Stroke d="M-16-19l-3-6M-8-21l-2-7M0-22v-7M8-21l2-7M16-19l3-6" color="#D9A05F" width={3} /> },
+  sparse: {
+    back: null,
+    front: (
+      <Stroke d="M-16-19l-3-6M-8-21l-2-7M0-22v-7M8-21l2-7M16-19l3-6" color="#D9A05F" width={3} />
+    ),
+  },
   bun: {
     back: <circle cy={-28} r={12} fill={ink} />,
     front: <path d="M-24 1q-3-27 24-27t24 27Q19-9 8-16Q-16-15-24 1" fill={ink} />,

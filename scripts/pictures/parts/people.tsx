@@ -1,41 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { Dots, Group, Stroke, type Placement, type Point } from './canvas';
+import { Dots, Group, Stroke, type Placement } from './canvas';
+import { Arm, mirrorPose, type FigureProps, type LimbPose } from './figure';
 import { Head, type Expression, type HairStyle } from './head';
 import { palette } from './palette';
-
-/** The middle joint (elbow or knee) and the end (hand or foot), relative to the base of the neck. */
-export type LimbPose = readonly [joint: Point, end: Point];
-
-const mirrorPose = ([joint, end]: LimbPose): LimbPose => [
-  [-joint[0], joint[1]],
-  [-end[0], end[1]],
-];
-
-interface ArmProps {
-  shoulder: Point;
-  pose: LimbPose;
-  width: number;
-  skin: string;
-  sleeve?: string;
-}
-
-function Arm({ shoulder, pose: [elbow, hand], width, skin, sleeve }: ArmProps): ReactElement {
-  const forearmAngle = (Math.atan2(hand[1] - elbow[1], hand[0] - elbow[0]) * 180) / Math.PI;
-  const sleeveEnd = [shoulder[0] * 0.6 + elbow[0] * 0.4, shoulder[1] * 0.6 + elbow[1] * 0.4];
-  const handSize = Math.max(width, 8);
-  const thumbSide = shoulder[0] > 0 ? 1 : -1;
-  return (
-    <>
-      <Stroke d={`M${shoulder}L${elbow}L${hand}`} color={skin} width={width} />
-      <Group x={hand[0]} y={hand[1]} rotate={Math.round(forearmAngle)}>
-        <ellipse cx={1} rx={handSize * 0.75} ry={handSize * 0.58} fill={skin} />
-        <Stroke d={`M-3 0l3 ${thumbSide * handSize * 0.65}`} color={skin} width={handSize * 0.42} />
-      </Group>
-      {sleeve && <Stroke d={`M${shoulder}L${sleeveEnd}`} color={sleeve} width={width + 5} />}
-    </>
-  );
-}
 
 const roles = {
   mother: {
@@ -112,16 +80,6 @@ const roles = {
   },
 } as const;
 
-interface FigureProps extends Placement {
-  expression?: Expression;
-  headTilt?: number;
-  /** The arm on the left of the picture. */
-  leftArm?: LimbPose;
-  rightArm?: LimbPose;
-  /** Drawn in front of the body and behind the arms. */
-  children?: ReactNode;
-}
-
 const ADULT_RESTING_ARM: LimbPose = [
   [33, 44],
   [34, 72],
@@ -184,7 +142,7 @@ const childLegs = {
   standing: 'M-8 44V76h-5M8 44V76h5',
   sitting: 'M-8 46l-15 6-2 14-5 1M8 46l15 6 2 14 5 1',
   running: 'M-8 44l-6 18-14 4-2 6M8 44l13 13-2 18h6',
-    swollen: 'M-11 44l-4 30-11 5h12M11 44l4 30 11 5h-12',
+  swollen: 'M-11 44l-4 30-11 5h12M11 44l4 30 11 5h-12',
   stiff: 'M-8 44l-7 31-4 5M8 44l7 31 4 5',
 };
 const builds = {
@@ -279,8 +237,8 @@ export function SwaddledBaby({
       <path d="M-31-22a31 31 0 0 1 62 0Q34 66 0 68Q-34 66-31-22" fill={palette.paper} />
       <path d="M30-6Q32 66 0 68Q-22 66-28 32Q12 20 30-6" fill={palette.periwinkle} />
       <path d="M-30-6Q-18 16 6 20L-28 32z" fill={palette.mist} />
-<Stroke d="M-22 44Q6 42 24 28" color={palette.blue} width={2} />
-<Head y={-21} hair="baby" expression={expression} />
+      <Stroke d="M-22 44Q6 42 24 28" color={palette.blue} width={2} />
+      <Head y={-21} hair="baby" expression={expression} />
     </Group>
   );
 }

@@ -61,12 +61,23 @@ export function SeedHeap({
 }
 
 /** A hand of three bananas whose fingers alternate between `colors`. */
-export function BananaHand({ colors, outline }: { colors: readonly [string, string]; outline: string }): ReactElement {
+export function BananaHand({
+  colors,
+  outline,
+}: {
+  colors: readonly [string, string];
+  outline: string;
+}): ReactElement {
   return (
     <>
       {[20, -2, -24].map((angle, index) => (
         <Group key={angle} x={44} y={-40} rotate={angle}>
-          <path d="M0 0Q-26 56-102 50Q-96 76-56 76Q8 70 8 0z" fill={colors[index % 2]} stroke={outline} strokeWidth={2} />
+          <path
+            d="M0 0Q-26 56-102 50Q-96 76-56 76Q8 70 8 0z"
+            fill={colors[index % 2]}
+            stroke={outline}
+            strokeWidth={2}
+          />
         </Group>
       ))}
       <Stroke d="M48-38l2-16" color={bark} width={12} />
@@ -105,7 +116,11 @@ export const staples = {
       recolor={{ '#f8312f': palette.blue, '#ca0b4a': palette.indigo }}
     />
   ),
-  matooke: <Group mirrored><BananaHand colors={['#86BB52', leaf]} outline={darkLeaf} /></Group>,
+  matooke: (
+    <Group mirrored>
+      <BananaHand colors={['#86BB52', leaf]} outline={darkLeaf} />
+    </Group>
+  ),
   cassava: (
     <>
       <path d="M-68 30Q-30-36 42-56l22-8-12 20Q14 16-68 30" fill={bark} />
