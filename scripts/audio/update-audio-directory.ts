@@ -8,6 +8,7 @@ import type { AudioClip } from '../../server/src/content/audio-clips';
 import {
   AUDIO_MANIFEST_FILE_NAME,
   audioManifestSchema,
+  hashPassages,
   type AudioManifest,
   type AudioManifestEntry,
 } from '../../server/src/content/audio-manifest';
@@ -26,14 +27,10 @@ export type AudioDirectoryReport = {
   outdatedRecordings: string[];
 };
 
-const computeSha256 = (data: string | Buffer): string =>
+const computeSha256 = (data: Buffer): string =>
   createHash('sha256').update(data).digest('hex');
 
 const roundToTenth = (value: number): number => Math.round(value * 10) / 10;
-
-export function hashPassages(passages: string[]): string {
-  return computeSha256(passages.join('\n'));
-}
 
 /** Shares a recording's duration among its passages in proportion to their length. */
 function estimateStartsSec(passages: string[], durationSec: number): number[] {

@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+
 import * as z from 'zod';
 
 export const AUDIO_MANIFEST_FILE_NAME = 'manifest.json';
@@ -17,3 +19,7 @@ export const audioManifestSchema = z.record(z.string(), audioManifestEntrySchema
 
 export type AudioManifestEntry = z.infer<typeof audioManifestEntrySchema>;
 export type AudioManifest = z.infer<typeof audioManifestSchema>;
+
+export function hashPassages(passages: string[]): string {
+  return createHash('sha256').update(passages.join('\n')).digest('hex');
+}
