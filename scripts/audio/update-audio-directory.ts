@@ -27,8 +27,7 @@ export type AudioDirectoryReport = {
   outdatedRecordings: string[];
 };
 
-const computeSha256 = (data: Buffer): string =>
-  createHash('sha256').update(data).digest('hex');
+const computeSha256 = (data: Buffer): string => createHash('sha256').update(data).digest('hex');
 
 const roundToTenth = (value: number): number => Math.round(value * 10) / 10;
 

@@ -24,17 +24,23 @@ test("a calendar gets none of the other calendar's seasons", () => {
   expect(seasons.filter((season) => !season.startsWith('karamoja'))).toEqual([]);
 });
 
-test.each(['modules/1-spotting-malnutrition.yaml', '../package.json'])('%s is not served', (path) => {
-  expect(catalog.getFile(path)).toBeUndefined();
-});
+test.each(['modules/1-spotting-malnutrition.yaml', '../package.json'])(
+  '%s is not served',
+  (path) => {
+    expect(catalog.getFile(path)).toBeUndefined();
+  },
+);
 
 test('an attempt is graded against the answer key', () => {
   expect(catalog.gradeAttempt(attempt)).toBe(80);
 });
 
-test.each([{ moduleId: 'unknown' }, { moduleVersion: 9 }])('an attempt with %o has no grade', (changes) => {
-  expect(catalog.gradeAttempt({ ...attempt, ...changes })).toBeNull();
-});
+test.each([{ moduleId: 'unknown' }, { moduleVersion: 9 }])(
+  'an attempt with %o has no grade',
+  (changes) => {
+    expect(catalog.gradeAttempt({ ...attempt, ...changes })).toBeNull();
+  },
+);
 
 describe('edited content', () => {
   let directory: string;

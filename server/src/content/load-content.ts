@@ -1,5 +1,4 @@
 import { createHash } from 'node:crypto';
-import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
@@ -61,7 +60,6 @@ export async function loadContent(directory: string): Promise<ContentCatalog> {
 
   const filesByPath = new Map<string, ContentFile>();
   for (const path of new Set([...contentByLanguage.values()].flatMap(listPaths))) {
-    if (path.endsWith('.svg') && !existsSync(join(directory, path))) continue;
     filesByPath.set(path, await describeFile(directory, path));
   }
 
@@ -78,7 +76,7 @@ export async function loadContent(directory: string): Promise<ContentCatalog> {
           seasons: item.seasons.filter((season) => calendarSeasons.includes(season)),
         }))
         .filter(({ seasons }) => seasons.length > 0);
-      const files = listPaths({ modules, library }).flatMap((path) => filesByPath.get(path) ?? []);
+      const files = listPaths({ modules, library }).map((path) => filesByPath.get(path)!);
       return { modules, library, files };
     },
 

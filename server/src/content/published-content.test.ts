@@ -32,7 +32,14 @@ async function listMediaPaths() {
 }
 
 test('there are five core modules and one optional module', () => {
-  expect(catalog.modules.map(({ isCore }) => isCore)).toEqual([true, true, true, true, true, false]);
+  expect(catalog.modules.map(({ isCore }) => isCore)).toEqual([
+    true,
+    true,
+    true,
+    true,
+    true,
+    false,
+  ]);
 });
 
 test('there are at least 20 recipes', () => {
@@ -120,7 +127,9 @@ describe.each(CONTENT_LANGUAGES)('in %s', (language) => {
       const filter = { season: getSeason(calendar, `2027-${month}-15`), ageMonths: 6 };
 
       expect(filterLibrary(content.library, { ...filter, type: 'foodGuide' })).toHaveLength(1);
-      expect(filterLibrary(content.library, { ...filter, type: 'recipe' }).length).toBeGreaterThan(4);
+      expect(filterLibrary(content.library, { ...filter, type: 'recipe' }).length).toBeGreaterThan(
+        4,
+      );
     });
   });
 });
