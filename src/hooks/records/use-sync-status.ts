@@ -7,14 +7,24 @@ import type { SyncStatus } from '@/services/sync/sync-status';
 
 import { useLocalQuery } from './use-local-query';
 
-/** The counts are 0 until they have been read. */
-export function useSyncStatus(): SyncStatus & SyncItemCounts {
+/** The counts are 0 while `isLoading`. */
+export function useSyncStatus(): SyncStatus & SyncItemCounts & { isLoading: boolean } {
   const { syncEngine } = useWorkerSession();
   const status = useSyncExternalStore(syncEngine.subscribe, syncEngine.getStatus);
   const counts = useLocalQuery(['syncItemCounts'], (database) => database.syncItems.getCounts());
-  return { ...status, unsyncedCount: 0, failedCount: 0, ...counts.data };
+  return {
+    ...status,
+    unsyncedCount: 0,
+    failedCount: 0,
+    ...counts.data,
+    isLoading: counts.isPending,
+  };
 }
 
 export function useUnsyncedItems(): UseQueryResult<UnsyncedItem[]> {
   return useLocalQuery(['unsyncedItems'], (database) => database.syncItems.list());
+}
+
+export function useUnsentAttachmentCount(): UseQueryResult<number> {
+  return useLocalQuery(['unsentAttachmentCount'], (database) => database.attachments.countUnsent());
 }
