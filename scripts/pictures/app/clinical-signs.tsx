@@ -1,8 +1,9 @@
 import { Feet, pittedFoot, PressedFeet } from '../parts/body';
 import { Dots, Emoji, Scene, Stroke, type PictureSet } from '../parts/canvas';
 import { Mat } from '../parts/objects';
+import { MotherAtMat } from '../parts/mother-at-mat';
 import { palette } from '../parts/palette';
-import { Adult, Child } from '../parts/people';
+import { Child } from '../parts/people';
 import { Arrow, Drop, NumberBadge, SoundWaves } from '../parts/symbols';
 import { Cup } from '../parts/tableware';
 
@@ -104,23 +105,12 @@ export const clinicalSignPictures = {
   ),
   unusuallySleepy: (
     <Scene>
-      <Adult
-        role="mother"
-        expression="sad"
-        x={112}
-        y={76}
-        scale={1.05}
-        headTilt={-10}
+      <MotherAtMat
         leftArm={[
           [-36, 40],
           [-50, 60],
         ]}
-        rightArm={[
-          [34, 36],
-          [8, 46],
-        ]}
       />
-      <Mat x={100} y={156} scale={0.95} />
       <Child
         expression="unconscious"
         x={78}

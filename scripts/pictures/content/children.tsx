@@ -1,9 +1,9 @@
 import { villagePictures } from '../app/village';
 import { Emoji, Scene, Stroke, type PictureSet } from '../parts/canvas';
 import { Head } from '../parts/head';
-import { Mat } from '../parts/objects';
+import { MotherAtMat } from '../parts/mother-at-mat';
 import { palette } from '../parts/palette';
-import { Adult, Child, SwaddledBaby } from '../parts/people';
+import { Child, SwaddledBaby } from '../parts/people';
 import { Arrow } from '../parts/symbols';
 
 const { sand, sky, white, indigo, blue, orange, skin, adultSkin, ink } = palette;
@@ -39,23 +39,12 @@ export const childPictures = {
   ),
   'child-ill': (
     <Scene>
-      <Adult
-        role="mother"
-        expression="sad"
-        x={112}
-        y={76}
-        scale={1.05}
-        headTilt={-10}
+      <MotherAtMat
         leftArm={[
           [-44, 32],
           [-66, 46],
         ]}
-        rightArm={[
-          [34, 36],
-          [16, 50],
-        ]}
       />
-      <Mat x={100} y={156} scale={0.95} />
       <rect x={84} y={128} width={88} height={54} rx={16} fill={blue} />
       <Head hair="boy" expression="sad" x={66} y={152} rotate={-40} />
       <Stroke d="M44 124l4 14 10-6" color={adultSkin} width={13} />

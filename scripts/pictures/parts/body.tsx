@@ -28,7 +28,7 @@ export function ChildArm({
 }: ChildArmProps): ReactElement {
   return (
     <>
-      <Stroke d="M30 92L16 144" color={skin} width={armWidth * 0.8} />
+      <Stroke d="M30 92L17 136L36 160" color={skin} width={armWidth * 0.8} />
       <path d="M27 170h76l2 30H40q-7 0-14-3z" fill={palette.indigo} />
       <path d="M26 96q0-20 22-21h40q16 1 16 16v82q-39 8-78 0z" fill={palette.water} />
       <Stroke d="M29 116h72M29 136h72M29 156h72" color={palette.white} width={5} />
