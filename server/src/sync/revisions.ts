@@ -24,3 +24,15 @@ export async function incrementRevision(
   if (!row) throw new Error(`workerId ${workerId} does not exist`);
   return row.revision;
 }
+
+/** Locks several workers in a deadlock-free order. Returns each new revision by worker id. */
+export async function incrementRevisions(
+  transaction: Transaction,
+  workerIds: Iterable<string>,
+): Promise<Map<string, number>> {
+  const revisions = new Map<string, number>();
+  for (const workerId of [...workerIds].sort()) {
+    revisions.set(workerId, await incrementRevision(transaction, workerId));
+  }
+  return revisions;
+}

@@ -1,0 +1,41 @@
+import { compress } from 'hono/compress';
+import { cors } from 'hono/cors';
+
+import type { Config } from './config';
+import type { Dependencies } from './dependencies';
+import { createErrorHandler } from './http/error-handler';
+import { createGuards } from './http/guards';
+import { limitRequestBody } from './http/request-body';
+import { createRequestLog } from './http/request-log';
+import { createRouter, type Router } from './http/router';
+import { createAttachmentRouter } from './routes/attachments/handlers';
+import { createAuthRouter } from './routes/auth/handlers';
+import { createContentRouter } from './routes/content/handlers';
+import { createHealthRouter } from './routes/health/handlers';
+import { createSyncRouter } from './routes/sync/handlers';
+import { createTeamRouter } from './routes/team/handlers';
+
+export function createApp(dependencies: Dependencies, config: Config): Router {
+  const app = createRouter();
+  const guards = createGuards(dependencies, config.MAX_REQUESTS_PER_MINUTE);
+
+  app.use(createRequestLog(dependencies.logger));
+  if (config.CORS_ORIGIN) app.use(cors({ origin: config.CORS_ORIGIN, maxAge: 3600 }));
+  app.use(compress({ encoding: 'gzip' }));
+  app.on(['POST', 'PUT'], '*', limitRequestBody);
+
+  app.route('/', createHealthRouter(dependencies));
+  app.route('/', createAuthRouter(dependencies, guards, config.TRUSTED_PROXY_COUNT));
+  app.route('/', createContentRouter(dependencies, guards));
+  app.route('/', createSyncRouter(dependencies, guards));
+  app.route('/', createAttachmentRouter(dependencies, guards));
+  app.route('/', createTeamRouter(dependencies, guards));
+
+  app.notFound((context) => context.json({ code: 'notFound', message: 'No such route' }, 404));
+  app.onError(createErrorHandler(dependencies.logger));
+  app.openAPIRegistry.registerComponent('securitySchemes', 'session', {
+    type: 'http',
+    scheme: 'bearer',
+  });
+  return app;
+}

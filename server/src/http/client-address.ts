@@ -1,0 +1,9 @@
+import { getConnInfo } from '@hono/node-server/conninfo';
+import type { Context } from 'hono';
+
+/** Each trusted proxy appends its peer to X-Forwarded-For. Earlier entries come from the client. */
+export function getClientAddress(context: Context, trustedProxyCount: number): string {
+  const forwardedAddresses = context.req.header('X-Forwarded-For')?.split(',') ?? [];
+  const addresses = [...forwardedAddresses, getConnInfo(context).remote.address ?? ''];
+  return addresses[Math.max(0, addresses.length - 1 - trustedProxyCount)]!.trim();
+}

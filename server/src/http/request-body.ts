@@ -1,0 +1,43 @@
+import { promisify } from 'node:util';
+import { gunzip } from 'node:zlib';
+
+import { bodyLimit } from 'hono/body-limit';
+import { createMiddleware } from 'hono/factory';
+
+import { ApiError } from './api-error';
+
+/** Applies before and after decompression. A full batch of the largest records is about 250 kB. */
+export const MAX_BODY_BYTE_COUNT = 1_000_000;
+
+const gunzipAsync = promisify(gunzip);
+
+function createTooLargeError(): ApiError {
+  return new ApiError('tooLarge', `Request body exceeds ${MAX_BODY_BYTE_COUNT} bytes`);
+}
+
+export const limitRequestBody = bodyLimit({
+  maxSize: MAX_BODY_BYTE_COUNT,
+  onError: () => {
+    throw createTooLargeError();
+  },
+});
+
+async function decompress(body: ArrayBuffer): Promise<Buffer<ArrayBuffer>> {
+  try {
+    return await gunzipAsync(body, { maxOutputLength: MAX_BODY_BYTE_COUNT });
+  } catch (error) {
+    if (error instanceof RangeError) throw createTooLargeError();
+    throw new ApiError('invalidRequest', 'Request body is not valid gzip');
+  }
+}
+
+export const decompressRequestBody = createMiddleware(async (context, next) => {
+  const encoding = context.req.header('Content-Encoding');
+  if (encoding === 'gzip') {
+    const { raw } = context.req;
+    context.req.raw = new Request(raw, { body: await decompress(await raw.arrayBuffer()) });
+  } else if (encoding !== undefined) {
+    throw new ApiError('unsupportedMediaType', 'Content-Encoding must be gzip or absent');
+  }
+  await next();
+});

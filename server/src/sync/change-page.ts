@@ -1,0 +1,96 @@
+import { eq, type SQL, sql } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+
+import { SYNC_ENTITIES, type SyncEntity, type SyncRecord } from '@domain/sync-protocol';
+
+import type { Database } from '../database/database';
+import { childRemovals } from '../database/schema/screening';
+import { workers } from '../database/schema/teams';
+
+import { aggregateRecords, RECORD_TABLES } from './record-tables';
+
+/** A page of this many records downloads within the phone's 15 s timeout at 50 kbit/s. */
+export const PAGE_RECORD_COUNT = 750;
+
+export type Changes = { [Entity in SyncEntity]?: SyncRecord<Entity>[] };
+
+export interface ChangePage {
+  endRevision: number;
+  hasMore: boolean;
+  changes: Changes;
+  removedChildIds: string[] | null;
+}
+
+type SyncedTable = Record<'ownerId' | 'revision', PgColumn>;
+
+const workerId = sql.placeholder('workerId');
+const pageRecordCount = sql.raw(String(PAGE_RECORD_COUNT));
+
+function isAfterCursor(table: SyncedTable): SQL {
+  return sql`${table.ownerId} = ${workerId} and ${table.revision} > ${sql.placeholder('since')}`;
+}
+
+function isInPage(table: SyncedTable): SQL {
+  return sql`${isAfterCursor(table)} and ${table.revision} <= page.end_revision`;
+}
+
+/** The revision of the record that fills the page, or null when fewer records remain. */
+function selectFullPageRevision(): SQL {
+  const revisionLists = Object.values(RECORD_TABLES).map(
+    (table) => sql`(
+      select revision from ${table} where ${isAfterCursor(table)}
+      order by revision limit ${pageRecordCount}
+    )`,
+  );
+  return sql`(
+    ${sql.join(revisionLists, sql` union all `)}
+    order by revision offset ${pageRecordCount} - 1 limit 1
+  )`;
+}
+
+/**
+ * The returned function reads the changes after revision `since` in one statement, and therefore
+ * from one snapshot. A page ends after a whole revision, so it can exceed `PAGE_RECORD_COUNT`.
+ */
+export function createChangePageReader(
+  database: Database,
+): (workerId: string, since: number) => Promise<ChangePage> {
+  const page = database.$with('page').as(
+    database
+      .select({
+        latestRevision: workers.revision,
+        endRevision: sql`coalesce(${selectFullPageRevision()}, ${workers.revision})`
+          .mapWith(Number)
+          .as('end_revision'),
+      })
+      .from(workers)
+      .where(eq(workers.id, workerId))
+      // Without a limit, PostgreSQL inlines the expression and evaluates it once for each table.
+      .limit(1),
+  );
+  const query = database
+    .with(page)
+    .select({
+      latestRevision: page.latestRevision,
+      endRevision: page.endRevision,
+      records: Object.fromEntries(
+        SYNC_ENTITIES.map((entity) => [
+          entity,
+          aggregateRecords(entity, isInPage(RECORD_TABLES[entity])),
+        ]),
+      ),
+      removedChildIds: sql<string[] | null>`(
+        select json_agg(child_id) from ${childRemovals} where ${isInPage(childRemovals)}
+      )`,
+    })
+    .from(page)
+    .prepare('read_change_page');
+
+  return async (id, since) => {
+    const [row] = await query.execute({ workerId: id, since });
+    if (!row) throw new Error(`workerId ${id} does not exist`);
+    const { endRevision, latestRevision, records, removedChildIds } = row;
+    const changes = Object.fromEntries(Object.entries(records).filter(([, list]) => list !== null));
+    return { endRevision, hasMore: endRevision < latestRevision, changes, removedChildIds };
+  };
+}
