@@ -20,7 +20,7 @@ export type AssessmentResult = Pick<Assessment, 'status' | 'referralReasons' | '
 /** `refer` is shown as the referral symbol, with no colour. */
 export type DisplayStatus = NutritionStatus | 'refer';
 
-const URGENT_REASONS: ReferralReason[] = [
+export const URGENT_REASONS: ReferralReason[] = [
   'dangerSign',
   'oedema',
   'tooThin',

@@ -20,4 +20,7 @@ const document = app.getOpenAPI31Document({
   openapi: '3.1.0',
   info: { title: 'Kula API', version: packageJson.version },
 });
-await writeFile(new URL('../openapi.json', import.meta.url), `${JSON.stringify(document, null, 2)}\n`);
+await writeFile(
+  new URL('../openapi.json', import.meta.url),
+  `${JSON.stringify(document, null, 2)}\n`,
+);

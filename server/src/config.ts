@@ -11,6 +11,8 @@ const environmentSchema = z.object({
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   /** The number of reverse proxies that append to X-Forwarded-For. */
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+  /** For each session, in each process. */
+  MAX_REQUESTS_PER_MINUTE: z.coerce.number().int().min(1).default(3000),
   /** The origin of the browser preview. Phones need none. */
   CORS_ORIGIN: z.url().optional(),
 });

@@ -1,10 +1,10 @@
 import { randomBytes } from 'node:crypto';
 
 import { readMigrationFiles } from 'drizzle-orm/migrator';
-import pg from 'pg';
+import type pg from 'pg';
 
 import { type Database, openDatabase } from '../src/database/database';
-import { migrateDatabase } from '../src/database/migrate-database';
+import { migrateDatabase, withClient } from '../src/database/migrate-database';
 import { calculateVersion } from '../src/hashing';
 import { createLogger } from '../src/logger';
 import { MIGRATIONS_DIRECTORY } from '../src/paths';
@@ -23,16 +23,6 @@ function buildDatabaseUrl(databaseName: string): string {
   const url = new URL(ADMIN_URL);
   url.pathname = databaseName;
   return url.href;
-}
-
-async function withAdminClient(action: (client: pg.Client) => Promise<unknown>): Promise<void> {
-  const client = new pg.Client(ADMIN_URL);
-  await client.connect();
-  try {
-    await action(client);
-  } finally {
-    await client.end();
-  }
 }
 
 /** Returns the name of a migrated database, which is shared by all runs with the same migrations. */
@@ -55,7 +45,7 @@ async function ensureTemplate(client: pg.Client): Promise<string> {
 /** Creates a database with no rows on the PostgreSQL server at DATABASE_URL. */
 export async function createTestDatabase({ isMigrated = true } = {}): Promise<TestDatabase> {
   const name = `kula_test_${randomBytes(6).toString('hex')}`;
-  await withAdminClient(async (client) => {
+  await withClient(ADMIN_URL, async (client) => {
     const templateName = isMigrated ? await ensureTemplate(client) : 'template0';
     await client.query(`create database ${name} template "${templateName}"`);
   });
@@ -66,7 +56,7 @@ export async function createTestDatabase({ isMigrated = true } = {}): Promise<Te
     databaseUrl,
     async drop() {
       await database.$client.end();
-      await withAdminClient((client) => client.query(`drop database ${name} with (force)`));
+      await withClient(ADMIN_URL, (client) => client.query(`drop database ${name} with (force)`));
     },
   };
 }

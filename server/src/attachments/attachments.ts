@@ -6,7 +6,6 @@ import type { Database, Transaction } from '../database/database';
 import { attachments, childRemovals, children } from '../database/schema/screening';
 import { workers } from '../database/schema/teams';
 import { ApiError } from '../http/api-error';
-
 import { getAttachmentFormat } from './attachment-formats';
 
 interface AttachmentKey {
@@ -23,7 +22,10 @@ function isUsedByChild(path: string | typeof attachments.path): SQL<boolean> {
 function assertValidContent(path: string, content: Buffer): void {
   const { maxByteCount, mediaType, signature } = getAttachmentFormat(path);
   if (content.length > maxByteCount) {
-    throw new ApiError('tooLarge', `An attachment of type ${mediaType} exceeds ${maxByteCount} bytes`);
+    throw new ApiError(
+      'tooLarge',
+      `An attachment of type ${mediaType} exceeds ${maxByteCount} bytes`,
+    );
   }
   if (!signature.test(content.toString('hex', 0, 4))) {
     throw new ApiError('unsupportedMediaType', `Request body is not of type ${mediaType}`);

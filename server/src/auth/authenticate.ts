@@ -10,7 +10,6 @@ import { syncEpoch } from '../database/schema/sync';
 import { teams, workers } from '../database/schema/teams';
 import { calculateSha256 } from '../hashing';
 import { workerColumns } from '../team/workers';
-
 import { deleteSignInCode } from './sign-in-codes';
 
 const UPLOAD_GRACE_DAYS = 30;

@@ -29,7 +29,11 @@ export async function countSignInAttempt(
   await deleteExpiredAttempts(database, now);
   const [row] = await database
     .insert(signInAttempts)
-    .values({ clientKey, attemptCount: 1, expiresAt: addMinutes(now, WINDOW_MINUTES).toISOString() })
+    .values({
+      clientKey,
+      attemptCount: 1,
+      expiresAt: addMinutes(now, WINDOW_MINUTES).toISOString(),
+    })
     .onConflictDoUpdate({
       target: signInAttempts.clientKey,
       set: { attemptCount: sql`${signInAttempts.attemptCount} + 1` },

@@ -7,7 +7,6 @@ import { workers } from '../database/schema/teams';
 import { calculateSha256 } from '../hashing';
 import { ApiError } from '../http/api-error';
 import { workerColumns } from '../team/workers';
-
 import { hasAccessEnded } from './authenticate';
 import { createSession } from './sessions';
 import { countSignInAttempt, discountSignInAttempt } from './sign-in-attempts';

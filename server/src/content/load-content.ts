@@ -14,12 +14,16 @@ import type { QuizAttempt } from '@domain/records';
 import { listSeasons } from '@domain/seasons';
 import type { SeasonCalendar } from '@domain/team';
 
+import { calculateVersion } from '../hashing';
+
 import { AUDIO_MANIFEST_FILE_NAME, audioManifestSchema } from './audio-manifest';
 import { readContentSource, readDataFile, type ContentLanguage } from './content-source';
 import { localizeContent, type LocalizedContent } from './localize-content';
 
 export type ContentCatalog = {
   directory: string;
+  /** Changes with any text or file. */
+  version: string;
   /** In English. Ids, versions, pass marks and answers are the same in every language. */
   modules: Module[];
   /** A language that has no content of its own gets English. */
@@ -65,6 +69,7 @@ export async function loadContent(directory: string): Promise<ContentCatalog> {
 
   return {
     directory,
+    version: calculateVersion([...contentByLanguage.values(), ...filesByPath.values()]),
     modules: english.modules,
 
     getLearningContent(language, calendar) {

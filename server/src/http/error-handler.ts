@@ -2,7 +2,6 @@ import type { ErrorHandler } from 'hono';
 import { HTTPException } from 'hono/http-exception';
 
 import type { Logger } from '../logger';
-
 import { ApiError } from './api-error';
 
 function toApiError(error: Error): ApiError {

@@ -3,7 +3,6 @@ import { RateLimiterMemory, type RateLimiterRes } from 'rate-limiter-flexible';
 
 import { type Caller, createAuthenticator } from '../auth/authenticate';
 import type { Dependencies } from '../dependencies';
-
 import { ApiError } from './api-error';
 import type { AppEnvironment } from './router';
 

@@ -4,7 +4,6 @@ import { OpenAPIHono } from '@hono/zod-openapi';
 import { describeIssues } from '@domain/sync-merge';
 
 import type { Caller } from '../auth/authenticate';
-
 import { ApiError } from './api-error';
 
 export interface AppEnvironment {

@@ -80,7 +80,10 @@ function authorizeChildRecord(
 function authorizeSignOff(context: PushContext, signOff: PracticalSignOff): string {
   const { worker } = context.caller;
   assertAllowed(worker.role === 'supervisor' && signOff.supervisorId === worker.id, 'supervisorId');
-  assertAllowed(signOff.workerId !== worker.id && isTeammate(context, signOff.workerId), 'workerId');
+  assertAllowed(
+    signOff.workerId !== worker.id && isTeammate(context, signOff.workerId),
+    'workerId',
+  );
   const stored = context.stored.signOff.get(signOff.id);
   assertAllowed(!stored || stored.ownerId === signOff.workerId, 'id');
   return signOff.workerId;

@@ -6,7 +6,6 @@ import { SYNC_ENTITIES, type SyncEntity, type SyncRecord } from '@domain/sync-pr
 import type { Database } from '../database/database';
 import { childRemovals } from '../database/schema/screening';
 import { workers } from '../database/schema/teams';
-
 import { aggregateRecords, RECORD_TABLES } from './record-tables';
 
 /** A page of this many records downloads within the phone's 15 s timeout at 50 kbit/s. */

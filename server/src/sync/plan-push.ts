@@ -2,7 +2,6 @@ import { areRecordsEqual, clampUpdatedAt, mergeRecord, type PushFailure } from '
 import type { PushResult, SyncEntity, SyncRecord } from '@domain/sync-protocol';
 
 import type { ContentCatalog } from '../content/load-content';
-
 import { authorizeRecord, ItemError } from './authorize-record';
 import type { OwnedRecord, PushContext, ValidItem } from './push-context';
 
@@ -50,7 +49,12 @@ function planItem(
   // An unchanged record is still written when the phone's copy differs, so that it is sent again.
   if (!stored || !areRecordsEqual(record, stored) || !areRecordsEqual(record, item.record)) {
     const key = `${entity}:${record.id}`;
-    plan.writes.set(key, { entity, record, ownerId, isNew: plan.writes.get(key)?.isNew ?? !stored });
+    plan.writes.set(key, {
+      entity,
+      record,
+      ownerId,
+      isNew: plan.writes.get(key)?.isNew ?? !stored,
+    });
     storedRecords.set(record.id, { record, ownerId });
   }
   if (ownerId !== context.caller.worker.id && entity !== 'signOff') {

@@ -9,7 +9,6 @@ import { calculateContentVersion } from '../content/content-version';
 import type { Database } from '../database/database';
 import { workers } from '../database/schema/teams';
 import type { Dependencies } from '../dependencies';
-
 import { type Changes, createChangePageReader } from './change-page';
 import { formatCursor, parseCursor } from './cursor';
 

@@ -10,7 +10,6 @@ import type { Transaction } from '../database/database';
 import { childRemovals } from '../database/schema/screening';
 import { clampedEdits } from '../database/schema/sync';
 import { centres, villages, workers } from '../database/schema/teams';
-
 import { listRows } from './record-tables';
 
 const RECOVERY_DAYS = 30;

@@ -1,6 +1,7 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import pg from 'pg';
 
+import type { Referral } from '@domain/records';
 import { parsePushItem } from '@domain/sync-merge';
 import {
   type PushItem,
@@ -16,7 +17,7 @@ import type { Transaction } from '../database/database';
 import { clampedEdits } from '../database/schema/sync';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/api-error';
-
+import { queueReferralMessages } from '../sms/queue-messages';
 import { saveChildRemovals } from './child-removals';
 import { planPush, type PushPlan } from './plan-push';
 import { loadPushContext, type PushContext } from './push-context';
@@ -35,23 +36,20 @@ function isConflictError(error: unknown): boolean {
 
 async function applyPlan(
   transaction: Transaction,
-  { caller }: PushContext,
+  { caller, now }: PushContext,
   plan: PushPlan,
   revisions: Map<string, number>,
 ): Promise<void> {
-  const writes = [...plan.writes.values()];
-  const listRows = <Entity extends SyncEntity>(entity: Entity, isNew: boolean): RecordRow<Entity>[] =>
-    writes
+  const listRows = (entity: SyncEntity, isNew: boolean): RecordRow[] =>
+    [...plan.writes.values()]
       .filter((write) => write.entity === entity && write.isNew === isNew)
-      .map(
-        ({ record, ownerId }) =>
-          ({ ...record, ownerId, revision: revisions.get(ownerId) }) as RecordRow<Entity>,
-      );
+      .map(({ record, ownerId }) => ({ ...record, ownerId, revision: revisions.get(ownerId)! }));
 
   for (const entity of SYNC_ENTITIES) {
     await insertRows(transaction, entity, listRows(entity, true));
     await replaceRows(transaction, entity, listRows(entity, false));
   }
+  await queueReferralMessages(transaction, listRows('referral', true) as Referral[], now);
   await saveChildRemovals(transaction, {
     ownerId: caller.worker.id,
     revision: revisions.get(caller.worker.id)!,

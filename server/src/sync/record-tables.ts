@@ -75,7 +75,7 @@ export async function listRows<Entity extends SyncEntity>(
   ids: string[],
 ): Promise<RecordRow<Entity>[]> {
   if (ids.length === 0) return [];
-  const table = RECORD_TABLES[entity];
+  const table: RecordTable = RECORD_TABLES[entity];
   const rows = await transaction.select().from(table).where(equalsAny(table.id, ids));
   return rows as RecordRow<Entity>[];
 }

@@ -3,7 +3,6 @@ import { addMonths } from 'date-fns/addMonths';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { and, eq, ne } from 'drizzle-orm';
 
-import { toCalendarDate } from '@domain/calendar-date';
 import type { PracticalSignOff } from '@domain/records';
 import type { TeamDashboard } from '@domain/team-dashboard';
 
@@ -14,13 +13,15 @@ import { workers } from '../database/schema/teams';
 import { signOffs } from '../database/schema/training';
 import type { Dependencies } from '../dependencies';
 import { listRecords } from '../sync/record-tables';
-
 import { listOpenCases } from './open-cases';
+import { toTeamDate } from './team-calendar';
 import { listWorkerActivity } from './worker-activity';
 import { workerColumns } from './workers';
 
 function keepLatestOfEachSkill(signOffList: PracticalSignOff[]): PracticalSignOff[] {
-  const oldestFirst = signOffList.toSorted((first, second) => first.date.localeCompare(second.date));
+  const oldestFirst = signOffList.toSorted((first, second) =>
+    first.date.localeCompare(second.date),
+  );
   return [...new Map(oldestFirst.map((signOff) => [signOff.skill, signOff])).values()];
 }
 
@@ -29,8 +30,8 @@ export async function buildTeamDashboard(
   caller: Caller,
 ): Promise<TeamDashboard> {
   const now = clock.now();
-  const teamNow = new TZDate(now, caller.team.timeZone);
-  const monthStart = startOfMonth(teamNow);
+  const { timeZone } = caller.team;
+  const monthStart = startOfMonth(new TZDate(now, timeZone));
   const month = { start: new Date(monthStart), end: new Date(addMonths(monthStart, 1)) };
 
   const members = await database
@@ -45,7 +46,7 @@ export async function buildTeamDashboard(
   const workerIds = members.map(({ worker }) => worker.id);
   const [activities, openCases, certifications, signOffList] = await Promise.all([
     listWorkerActivity(database, workerIds, month),
-    listOpenCases(database, workerIds, toCalendarDate(teamNow)),
+    listOpenCases(database, workerIds, toTeamDate(now, timeZone)),
     listCertifications(database, { workerIds, modules: content.modules, now }),
     listRecords(database, 'signOff', equalsAny(signOffs.ownerId, workerIds)),
   ]);

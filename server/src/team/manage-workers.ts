@@ -7,7 +7,6 @@ import { equalsAny } from '../database/conditions';
 import type { Database, Queryable } from '../database/database';
 import { villages, workers } from '../database/schema/teams';
 import { ApiError } from '../http/api-error';
-
 import { workerColumns } from './workers';
 
 export interface TeamMember {

@@ -80,7 +80,9 @@ export function moveChildren(
     });
     await transaction
       .delete(childRemovals)
-      .where(and(eq(childRemovals.ownerId, toWorkerId), equalsAny(childRemovals.childId, childIds)));
+      .where(
+        and(eq(childRemovals.ownerId, toWorkerId), equalsAny(childRemovals.childId, childIds)),
+      );
     await addVillages(
       transaction,
       toWorkerId,

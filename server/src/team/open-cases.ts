@@ -74,7 +74,8 @@ export async function listOpenCases(
     };
     for (const referral of history.referrals) {
       const state = deriveReferralState(referral, history.assessments, today);
-      if (state === 'open' || state === 'missed') unresolvedReferrals.push({ child, referral, state });
+      if (state === 'open' || state === 'missed')
+        unresolvedReferrals.push({ child, referral, state });
     }
     const visit = planVisit(history);
     if (visit?.group !== 'needsReferral') continue;

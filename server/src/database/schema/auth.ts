@@ -1,7 +1,6 @@
 import { index, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 
 import { isoTimestamp } from '../column-types';
-
 import { workers } from './teams';
 
 const workerId = uuid()

@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { type AnyColumn, type SQL, sql } from 'drizzle-orm';
 import {
   boolean,
   date,
@@ -11,6 +11,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 
+import { URGENT_REASONS } from '@domain/assessment-result';
 import {
   CARE_EXIT_REASONS,
   DANGER_SIGNS,
@@ -26,9 +27,13 @@ import {
 } from '@domain/records';
 
 import { bytea, isoTimestamp } from '../column-types';
-
 import { syncColumns } from './sync';
 import { centres, villages } from './teams';
+
+/** The reasons are a literal, so that PostgreSQL can match a query to the partial index. */
+export function isUrgent(referralReasons: AnyColumn): SQL {
+  return sql`${referralReasons} && ${sql.raw(`'{${URGENT_REASONS.join(',')}}'`)}`;
+}
 
 /** `workerId` always equals `ownerId`. */
 export const children = pgTable(
@@ -56,7 +61,12 @@ export const children = pgTable(
     updatedAt: isoTimestamp().notNull(),
     ...syncColumns,
   },
-  (table) => [index().on(table.ownerId, table.revision)],
+  (table) => [
+    index().on(table.ownerId, table.revision),
+    index('children_deleted_index')
+      .on(table.id)
+      .where(sql`${table.deleted}`),
+  ],
 );
 
 const childId = uuid()
@@ -91,6 +101,7 @@ export const assessments = pgTable(
     index().on(table.ownerId, table.revision),
     index().on(table.childId, table.takenAt),
     index().on(table.workerId, table.takenAt),
+    index('assessments_urgent_index').on(table.ownerId).where(isUrgent(table.referralReasons)),
     index()
       .on(table.replacesId)
       .where(sql`${table.replacesId} is not null`),

@@ -5,7 +5,6 @@ import { SMS_DROP_REASONS, SMS_STATES } from '@domain/records';
 
 import { SMS_KINDS } from '../../sms/message-templates';
 import { isoTimestamp } from '../column-types';
-
 import { referrals } from './screening';
 
 /** Holds no text and no number: a message is rendered from current records when it is sent. */

@@ -1,7 +1,6 @@
 import { bigint, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { isoTimestamp } from '../column-types';
-
 import { workers } from './teams';
 
 /** The columns of every row that a phone pulls. */

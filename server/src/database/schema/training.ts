@@ -3,7 +3,6 @@ import { date, index, pgTable, primaryKey, smallint, text, uuid } from 'drizzle-
 import { PRACTICAL_SKILLS } from '@domain/records';
 
 import { isoTimestamp } from '../column-types';
-
 import { syncColumns } from './sync';
 import { workers } from './teams';
 

@@ -3,7 +3,6 @@ import { getAttachment, saveAttachment } from '../../attachments/attachments';
 import type { Dependencies } from '../../dependencies';
 import type { Guards } from '../../http/guards';
 import { createRouter, type Router } from '../../http/router';
-
 import { getAttachmentRoute, putAttachmentRoute } from './contract';
 
 export function createAttachmentRouter(

@@ -4,7 +4,6 @@ import type { Dependencies } from '../../dependencies';
 import { getClientAddress } from '../../http/client-address';
 import type { Guards } from '../../http/guards';
 import { createRouter, type Router } from '../../http/router';
-
 import { signInRoute, signOutRoute } from './contract';
 
 export function createAuthRouter(

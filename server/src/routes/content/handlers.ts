@@ -11,7 +11,6 @@ import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/api-error';
 import type { Guards } from '../../http/guards';
 import { createRouter, type Router } from '../../http/router';
-
 import { getContentFileRoute, getContentRoute, getGrowthStandardsRoute } from './contract';
 
 export function createContentRouter(

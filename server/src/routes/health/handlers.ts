@@ -3,7 +3,6 @@ import { sql } from 'drizzle-orm';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/api-error';
 import { createRouter, type Router } from '../../http/router';
-
 import { getHealthRoute } from './contract';
 
 export function createHealthRouter({ database, logger }: Dependencies): Router {

@@ -50,7 +50,7 @@ const pullReplySchema = z
       .describe('The database was restored: push every record again. This reply is the first page'),
     changes: changesSchema.optional(),
     removedChildIds: z.array(idSchema).optional().describe('Children moved to another worker'),
-    certification: certificationSchema.optional().describe('On the last page of any change'),
+    certification: certificationSchema.optional(),
   })
   .meta({ id: 'PullReply' });
 
@@ -90,7 +90,10 @@ export const pullRoute = createRoute({
     }),
   },
   responses: {
-    200: describeJsonResponse(pullReplySchema, 'One page. Empty fields are left out'),
+    200: describeJsonResponse(
+      pullReplySchema,
+      'One page, without its empty fields. The last page after any change has certification',
+    ),
     default: ERROR_RESPONSE,
   },
 });

@@ -8,7 +8,6 @@ import { decompressRequestBody } from '../../http/request-body';
 import { createRouter, type Router } from '../../http/router';
 import { createPuller, recordSyncTime } from '../../sync/pull';
 import { pushItems } from '../../sync/push';
-
 import { pullRoute, pushRoute, pushSignOffsRoute } from './contract';
 
 export function createSyncRouter(dependencies: Dependencies, guards: Guards): Router {

@@ -16,7 +16,6 @@ import {
   setDeactivatedAt,
 } from '../../team/manage-workers';
 import { moveChildren } from '../../team/move-children';
-
 import {
   addWorkerRoute,
   deactivateWorkerRoute,
