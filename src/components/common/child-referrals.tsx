@@ -1,0 +1,90 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, Icon, Picture, PressableCard, spacing, Tag, Text } from '@/design-system';
+import { useDateFormat } from '@/hooks/locale/use-date-format';
+import { type ReferralEntry, useReferralHistory } from '@/hooks/referral/use-referral-history';
+import { useSmsUpdates } from '@/hooks/referral/use-sms-updates';
+import type { Child } from '@domain/records';
+import { isInCare } from '@domain/visits';
+
+import { getSmsStatus, REFERRAL_STATE_ICONS, SMS_STATUS_ICONS } from './referral-status';
+
+/** The child's referrals, newest first, under a Refer button if the child needs one. */
+export function ChildReferrals({ child }: { child: Child }): ReactElement | null {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const history = useReferralHistory(child.id).data;
+  if (!history) return null;
+
+  const { entries, unreferredAssessmentId } = history;
+  return (
+    <>
+      {unreferredAssessmentId !== null && isInCare(child) && (
+        <Button
+          icon="clinic"
+          label={t('visits.reasons.needsReferral')}
+          onPress={() => router.push(`/refer/${unreferredAssessmentId}`)}
+        />
+      )}
+      {entries.map((entry, index) => (
+        <ReferralSummary key={entry.referral.id} entry={entry} isLatest={index === 0} />
+      ))}
+    </>
+  );
+}
+
+interface ReferralSummaryProps {
+  entry: ReferralEntry;
+  isLatest: boolean;
+}
+
+function ReferralSummary({ entry, isLatest }: ReferralSummaryProps): ReactElement {
+  const { referral, state, centre } = entry;
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { formatDate } = useDateFormat();
+  useSmsUpdates(referral);
+
+  const isPending = isLatest && (state === 'open' || state === 'missed');
+  const smsStatus = getSmsStatus(referral.smsState, referral, state);
+  const centreName = centre?.name ?? t('referral.anyCentre');
+  const stateLabel = t(`referral.state.${state}`);
+  const smsLabel = t(`referral.sms.${smsStatus}`);
+  return (
+    <PressableCard
+      variant={isPending ? 'outlined' : 'plain'}
+      label={[t('referral.cardTitle'), centreName, stateLabel, smsLabel].join(', ')}
+      onPress={() => router.push(`/referrals/${referral.id}`)}
+      style={styles.card}
+    >
+      <View style={styles.heading}>
+        <Picture name="healthCentre" size={52} />
+        <View style={styles.text}>
+          <Text variant="label">{centreName}</Text>
+          <Text variant="caption" tone="muted">
+            {t('referral.goBy')} {formatDate(referral.dueBy)}
+          </Text>
+        </View>
+        <Icon name="chevronRight" />
+      </View>
+      <View style={styles.tags}>
+        <Tag
+          icon={REFERRAL_STATE_ICONS[state]}
+          label={stateLabel}
+          variant={isPending ? 'brand' : 'neutral'}
+        />
+        <Tag icon={SMS_STATUS_ICONS[smsStatus]} label={smsLabel} variant="neutral" />
+      </View>
+    </PressableCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: spacing.lg },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1 },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+});

@@ -1,0 +1,54 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CallButton } from '@/components/common/call-button';
+import { ChildRow } from '@/components/common/child-row';
+import { useChildName } from '@/hooks/children/use-child-name';
+import { useDateFormat } from '@/hooks/locale/use-date-format';
+import type { ChildVisit } from '@/hooks/visits/use-visit-sections';
+import type { PromptSegment } from '@/services/voice/prompt';
+import { buildRelativeDatePrompt } from '@/services/voice/relative-date-prompt';
+import { getDisplayStatus } from '@domain/assessment-result';
+import type { CalendarDate } from '@domain/calendar-date';
+
+interface VisitRowProps {
+  visit: ChildVisit;
+  today: CalendarDate;
+}
+
+function getVisitPath({ child, reason, assessmentId, referralId }: ChildVisit): string {
+  if (reason === 'needsReferral') return `/refer/${assessmentId}`;
+  return referralId === null ? `/children/${child.id}` : `/referrals/${referralId}`;
+}
+
+export function VisitRow({ visit, today }: VisitRowProps): ReactElement {
+  const { child, latestAssessment, reason, dueDate } = visit;
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { formatDate } = useDateFormat();
+  const childName = useChildName(child);
+
+  const prompt: PromptSegment[] = [`visits.voice.reasons.${reason}`];
+  let description = reason === 'followUp' ? undefined : t(`visits.reasons.${reason}`);
+  if (reason === 'followUp' && dueDate !== null) {
+    description = formatDate(dueDate);
+    prompt.push('visits.voice.visitDay', ...buildRelativeDatePrompt(dueDate, today));
+  }
+
+  return (
+    <ChildRow
+      child={child}
+      description={description}
+      status={latestAssessment ? getDisplayStatus(latestAssessment) : 'none'}
+      prompt={prompt}
+      action={
+        <CallButton
+          phone={child.caregiverPhone}
+          name={child.caregiverName || t('visits.caregiverOf', { name: childName })}
+        />
+      }
+      onPress={() => router.push(getVisitPath(visit))}
+    />
+  );
+}

@@ -1,0 +1,71 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SectionList, StyleSheet, View } from 'react-native';
+
+import { QueryScreen } from '@/components/common/query-screen';
+import { Screen } from '@/components/common/screen';
+import { Button, EmptyState, Picture, spacing } from '@/design-system';
+import { useToday } from '@/hooks/records/use-today';
+import { useVisitSections, type VisitSection } from '@/hooks/visits/use-visit-sections';
+
+import { VisitGroupHeading } from './visit-group-heading';
+import { VisitRow } from './visit-row';
+
+export function VisitsScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <QueryScreen title={t('visits.title')} query={useVisitSections()}>
+      {(sections) => (sections.length > 0 ? <VisitList sections={sections} /> : <NoVisits />)}
+    </QueryScreen>
+  );
+}
+
+function VisitList({ sections }: { sections: VisitSection[] }): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  return (
+    <Screen title={t('visits.title')} prompt="visits.voice.intro" isScrollable={false}>
+      <SectionList
+        sections={sections.map((section) => ({ ...section, key: section.group }))}
+        keyExtractor={({ child }) => child.id}
+        stickySectionHeadersEnabled={false}
+        contentContainerStyle={styles.list}
+        renderSectionHeader={({ section }) => <VisitGroupHeading section={section} />}
+        renderItem={({ item }) => (
+          <View style={styles.row}>
+            <VisitRow visit={item} today={today} />
+          </View>
+        )}
+      />
+    </Screen>
+  );
+}
+
+function NoVisits(): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  return (
+    <Screen
+      title={t('visits.title')}
+      prompt="visits.voice.empty"
+      footer={
+        <Button
+          icon="child"
+          label={t('visits.openChildren')}
+          onPress={() => router.replace('/children')}
+        />
+      }
+    >
+      <EmptyState
+        picture={<Picture name="childWell" size={160} />}
+        title={t('visits.emptyTitle')}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: spacing.screen, paddingBottom: spacing.md },
+  row: { paddingBottom: spacing.sm },
+});

@@ -1,0 +1,18 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+
+import { useWorkerSession } from '@/hooks/session/use-worker-session';
+import { useNotice } from '@/hooks/voice/use-notice';
+import type { WorkerDatabase } from '@/services/database/worker-database';
+
+/** Writes to the worker's database, offline too, and tells the worker when the write fails. */
+export function useLocalMutation<Variables, Data>(
+  writeData: (database: WorkerDatabase, variables: Variables) => Promise<Data>,
+): UseMutationResult<Data, unknown, Variables> {
+  const { database } = useWorkerSession();
+  const { showSaveError } = useNotice();
+  return useMutation({
+    mutationFn: (variables) => writeData(database, variables),
+    networkMode: 'always',
+    onError: showSaveError,
+  });
+}
