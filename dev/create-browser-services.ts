@@ -11,6 +11,11 @@ import type { Services } from '@/services/services';
 import { BrowserDatePicker } from './fakes/browser-date-picker';
 import { browserPhotoCamera } from './fakes/browser-photo-camera';
 import { FakeNameRecorder } from './fakes/fake-name-recorder';
+import {
+  createFakeTapeCamera,
+  createFakeTextRecognizer,
+  type FakeCameraState,
+} from './fakes/fake-tape-camera';
 
 /** The real adapter where a browser can run it, and a fake otherwise. */
 export function createBrowserServices(apiUrl: string): Services {
@@ -32,6 +37,10 @@ export function createBrowserServices(apiUrl: string): Services {
     },
     speech: expoSpeech,
     sqlite: expoSqliteDriver,
+    tapeCamera: createFakeTapeCamera(
+      (localStorage.getItem('fakeCameraState') ?? 'working') as FakeCameraState,
+    ),
+    textRecognizer: createFakeTextRecognizer(),
     useNameRecorder: () => new FakeNameRecorder(true),
   };
 }

@@ -12,6 +12,8 @@ import type { Services } from './services';
 import { NativeDatePicker } from './device/date-picker';
 import { useExpoNameRecorder } from './device/name-recorder';
 import { expoPhotoCamera } from './device/photo-camera';
+import { expoTapeCamera } from './device/tape-camera';
+import { mlKitTextRecognizer } from './device/text-recognizer';
 
 export function createDeviceServices(apiUrl: string): Services {
   return {
@@ -28,6 +30,8 @@ export function createDeviceServices(apiUrl: string): Services {
     secureStore: expoSecureStore,
     speech: expoSpeech,
     sqlite: expoSqliteDriver,
+    tapeCamera: expoTapeCamera,
+    textRecognizer: mlKitTextRecognizer,
     useNameRecorder: useExpoNameRecorder,
   };
 }

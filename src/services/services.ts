@@ -13,6 +13,8 @@ import type { Location } from './device/location';
 import type { Network } from './device/network';
 import type { SecureStore } from './device/secure-store';
 import type { Speech } from './device/speech';
+import type { TapeCamera } from './device/tape-camera';
+import type { TextRecognizer } from './device/text-recognizer';
 
 /** Everything outside the JavaScript runtime. Each entry point builds one and hands it to `App`. */
 export interface Services {
@@ -30,5 +32,7 @@ export interface Services {
   secureStore: SecureStore;
   speech: Speech;
   sqlite: SqliteDriver;
+  tapeCamera: TapeCamera;
+  textRecognizer: TextRecognizer;
   useNameRecorder(): NameRecorder;
 }

@@ -14,6 +14,7 @@ import { buildProgrammeContent } from '../factories/programme';
 import { FakeDatePicker } from '../../dev/fakes/fake-date-picker';
 import { FakeNameRecorder } from '../../dev/fakes/fake-name-recorder';
 import { FakePhotoCamera } from '../../dev/fakes/fake-photo-camera';
+import { createFakeTapeCamera, createFakeTextRecognizer } from '../../dev/fakes/fake-tape-camera';
 
 export function createTestServices() {
   const clock = { now: () => new Date() };
@@ -39,6 +40,8 @@ export function createTestServices() {
     secureStore: createFakeSecureStore(),
     speech: createFakeSpeech(),
     sqlite: new FakeSqliteDriver(),
+    tapeCamera: createFakeTapeCamera(),
+    textRecognizer: createFakeTextRecognizer(),
     useNameRecorder: () => nameRecorder,
   } satisfies Services;
   return { ...services, nameRecorder, fakeApi, transport };
