@@ -1,0 +1,1 @@
+export { PinSetupScreen as default } from '@/components/sign-in/pin-setup-screen';

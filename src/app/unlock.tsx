@@ -1,0 +1,1 @@
+export { UnlockScreen as default } from '@/components/sign-in/unlock-screen';

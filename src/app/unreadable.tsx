@@ -1,0 +1,1 @@
+export { UnreadableScreen as default } from '@/components/sign-in/unreadable-screen';

@@ -1,0 +1,13 @@
+import type { NativeStackNavigationOptions } from 'expo-router';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { useTheme } from '@/design-system';
+
+/** Each screen draws its own header, as the native one cannot hold a 56-point speaker button. */
+export function useStackOptions(): NativeStackNavigationOptions {
+  return {
+    headerShown: false,
+    animation: useReducedMotion() ? 'none' : 'default',
+    contentStyle: { backgroundColor: useTheme().colors.page },
+  };
+}

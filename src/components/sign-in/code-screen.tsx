@@ -1,0 +1,67 @@
+import { useMutation } from '@tanstack/react-query';
+import { useRouter } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, Callout, NumberPad, spacing } from '@/design-system';
+import { useSession } from '@/hooks/session/use-session';
+import type { TranslationKey } from '@/locales';
+import { useServices } from '@/providers/services-provider';
+import { useVoice } from '@/providers/voice-provider';
+import { isApiError } from '@/services/api/api-error';
+import { SIGN_IN_CODE_LENGTH } from '@domain/team';
+
+import { CodeDigits } from './code-digits';
+import { Screen } from '../common/screen';
+
+function getErrorKey(error: unknown): TranslationKey {
+  if (isApiError(error, 'unauthorized', 'invalid', 'forbidden')) return 'signIn.voice.wrongCode';
+  if (isApiError(error, 'rateLimited')) return 'signIn.voice.tooManyAttempts';
+  return isApiError(error) ? 'signIn.voice.noNetwork' : 'common.voice.error';
+}
+
+export function CodeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const voice = useVoice();
+  const { haptics } = useServices();
+  const { signIn } = useSession();
+  const [code, setCode] = useState('');
+  const request = useMutation({
+    mutationFn: signIn,
+    onError(error) {
+      haptics.play('error');
+      voice.speak(getErrorKey(error));
+    },
+  });
+
+  function changeCode(nextCode: string): void {
+    if (nextCode.length > code.length) voice.speak({ digits: nextCode.slice(-1) });
+    setCode(nextCode);
+    request.reset();
+  }
+
+  // The callback runs only if this screen is still open, which is after renewing a session.
+  const submitCode = (): void => request.mutate(code, { onSuccess: () => router.canGoBack() && router.back() });
+
+  return (
+    <Screen
+      title={t('signIn.codeTitle')}
+      prompt={['signIn.voice.enterCode', { digits: code }]}
+      footer={
+        <>
+          <NumberPad value={code} onChange={changeCode} maxLength={SIGN_IN_CODE_LENGTH} deleteLabel={t('common.deleteDigit')} disabled={request.isPending} />
+          <Button icon="next" label={t('common.next')} disabled={code.length < SIGN_IN_CODE_LENGTH} loading={request.isPending} onPress={submitCode} />
+        </>
+      }
+    >
+      <View style={styles.entry}>
+        <CodeDigits code={code} label={t('signIn.codeTitle')} />
+        {request.isError && <Callout variant="alert" icon={isApiError(request.error, 'timeout', 'unreachable') ? 'offline' : 'error'} message={t(getErrorKey(request.error))} />}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ entry: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm } });

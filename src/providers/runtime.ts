@@ -1,0 +1,53 @@
+import { QueryClient } from '@tanstack/react-query';
+import type { i18n as I18n } from 'i18next';
+
+import { createI18n } from '@/locales';
+import type { Services } from '@/services/services';
+import { createVoice, type Voice } from '@/services/voice/voice';
+import { type LanguageStore, loadLanguageStore } from '@/stores/language-store';
+import { createSessionStore, type SessionStore } from '@/stores/session-store';
+
+/** The app's long-lived objects. They exist outside React, since background sync has no screen. */
+export interface Runtime {
+  services: Services;
+  i18n: I18n;
+  voice: Voice;
+  queryClient: QueryClient;
+  languageStore: LanguageStore;
+  sessionStore: SessionStore;
+}
+
+/** Refreshes the `local` queries after each commit, and empties the cache when the database changes. */
+function connectQueryCache(queryClient: QueryClient, sessionStore: SessionStore): void {
+  let unsubscribe: (() => void) | undefined;
+  sessionStore.subscribe(({ session }, previous) => {
+    if (session?.database === previous.session?.database) return;
+    unsubscribe?.();
+    queryClient.clear();
+    unsubscribe = session?.database.subscribe(() => void queryClient.invalidateQueries({ queryKey: ['local'] }));
+  });
+}
+
+export async function loadRuntime(services: Services): Promise<Runtime> {
+  const languageStore = await loadLanguageStore(services.secureStore);
+  const getLanguage = (): string => languageStore.getState().language;
+  const sessionStore = createSessionStore(services, getLanguage);
+
+  const i18n = createI18n();
+  await i18n.changeLanguage(getLanguage());
+  languageStore.subscribe(({ language }, previous) => {
+    if (language === previous.language) return;
+    void i18n.changeLanguage(language);
+    // Lessons and recipes are downloaded in one language.
+    void sessionStore.getState().session?.syncEngine.requestSync();
+  });
+
+  // By default react-query pauses work while offline, which would hold back local writes.
+  const queryClient = new QueryClient({
+    defaultOptions: { queries: { networkMode: 'always' }, mutations: { networkMode: 'always' } },
+  });
+  connectQueryCache(queryClient, sessionStore);
+  await sessionStore.getState().restore();
+
+  return { services, i18n, voice: createVoice(services, i18n), queryClient, languageStore, sessionStore };
+}

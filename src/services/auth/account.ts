@@ -1,0 +1,36 @@
+import type { Worker } from '@domain/team';
+
+import type { Services } from '../services';
+
+const ACCOUNT_KEY = 'account';
+const INSTALLATION_ID_KEY = 'installationId';
+
+export interface Account {
+  worker: Worker;
+  token: string;
+}
+
+export async function readAccount({ secureStore }: Services): Promise<Account | null> {
+  return JSON.parse((await secureStore.getItem(ACCOUNT_KEY)) ?? 'null');
+}
+
+export function saveAccount({ secureStore }: Services, account: Account): Promise<void> {
+  return secureStore.setItem(ACCOUNT_KEY, JSON.stringify(account));
+}
+
+export function deleteAccount({ secureStore }: Services): Promise<void> {
+  return secureStore.removeItem(ACCOUNT_KEY);
+}
+
+/** The server lets the same installation repeat a single-use code whose reply was lost. */
+async function getInstallationId({ secureStore, crypto }: Services): Promise<string> {
+  const installationId = (await secureStore.getItem(INSTALLATION_ID_KEY)) ?? crypto.createUuid();
+  await secureStore.setItem(INSTALLATION_ID_KEY, installationId);
+  return installationId;
+}
+
+export async function requestAccount(services: Services, code: string): Promise<Account> {
+  const installationId = await getInstallationId(services);
+  const { worker, token } = await services.createApiClient(null).signIn({ code, installationId });
+  return { worker, token };
+}
