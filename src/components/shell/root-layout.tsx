@@ -7,6 +7,7 @@ import Toast, { type ToastConfig } from 'react-native-toast-message';
 
 import { spacing, ToastCard } from '@/design-system';
 import { useAutoLock } from '@/hooks/session/use-auto-lock';
+import { useForegroundSync } from '@/hooks/session/use-foreground-sync';
 import { useSession } from '@/hooks/session/use-session';
 
 import { useStackOptions } from './use-stack-options';
@@ -26,6 +27,7 @@ export function RootLayout(): ReactElement {
   const { phase } = useSession();
   const insets = useSafeAreaInsets();
   const needsCode = phase === 'signedOut' || phase === 'lockedOut';
+  useForegroundSync();
   useEffect(() => hideSplashScreen(), []);
 
   return (

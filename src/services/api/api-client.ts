@@ -22,6 +22,7 @@ export const REQUEST_TIMEOUT_MS = 15_000;
 /** Every method rejects with an `ApiError`. */
 export interface ApiClient {
   signIn(request: SignInRequest): Promise<SignInResponse>;
+  signOut(): Promise<void>;
   push(items: PushItem[]): Promise<PushResponse>;
   pushSignOffs(items: PushItem[]): Promise<PushResponse>;
   /** A null `cursor` pulls from the start. */
@@ -86,6 +87,7 @@ export function createApiClient({ baseUrl, token, adapter }: ApiClientOptions): 
 
   return {
     signIn: (request) => sendRequest({ method: 'POST', url: '/auth/sign-in', data: request }),
+    signOut: () => sendRequest({ method: 'POST', url: '/auth/sign-out' }),
     push: (items) => postItems('/sync/push', items),
     pushSignOffs: (items) => postItems('/signoffs', items),
     pull: (cursor) => sendRequest({ url: '/sync/pull', params: { since: cursor } }),

@@ -1,0 +1,17 @@
+import { registerRootComponent } from 'expo';
+import { router } from 'expo-router';
+
+import { registerApp } from '@/register-app';
+
+import { createBrowserServices } from './create-browser-services';
+import { Gallery } from './gallery/gallery';
+import type { PreviewHandle } from './preview-handle';
+
+if (new URLSearchParams(location.search).has('gallery')) {
+  registerRootComponent(Gallery);
+} else {
+  const services = createBrowserServices(process.env.EXPO_PUBLIC_API_URL ?? '/api');
+  void registerApp(services).then((runtime) => {
+    window.kula = { ...runtime, router } satisfies PreviewHandle;
+  });
+}
