@@ -7,7 +7,8 @@ const sharedConfig = {
 };
 
 module.exports = {
-  testTimeout: 60_000,
+  // With an empty cache, the first screen test of a run compiles the whole app.
+  testTimeout: 180_000,
   projects: [
     {
       ...sharedConfig,

@@ -35,11 +35,16 @@ export interface GrowthHistory {
 }
 
 /** Oldest first. The MUAC series has every visit; the others only those with a value. */
-export function buildGrowthSeries({ child, assessments, referrals }: GrowthHistory, metric: GrowthMetric): GrowthPoint[] {
+export function buildGrowthSeries(
+  { child, assessments, referrals }: GrowthHistory,
+  metric: GrowthMetric,
+): GrowthPoint[] {
   const birthTimeMs = parseISO(child.birthDate).getTime();
   // A correction keeps `takenAt`, so it inherits the referral of the assessment that it replaces.
   const referredIds = new Set(referrals.map(({ assessmentId }) => assessmentId));
-  const referredTimes = new Set(assessments.filter(({ id }) => referredIds.has(id)).map(({ takenAt }) => takenAt));
+  const referredTimes = new Set(
+    assessments.filter(({ id }) => referredIds.has(id)).map(({ takenAt }) => takenAt),
+  );
 
   return getEffectiveAssessments(assessments)
     .filter((assessment) => metric === 'muacMm' || assessment[metric] !== null)
@@ -66,6 +71,9 @@ export function buildReferenceCurves(table: LmsTable, ageRangeMonths: Range): Re
 
   return REFERENCE_Z_SCORES.map((zScore) => ({
     zScore,
-    points: samples.map(({ ageMonths, parameters }) => ({ ageMonths, value: calculateMeasurementAt(parameters, zScore) })),
+    points: samples.map(({ ageMonths, parameters }) => ({
+      ageMonths,
+      value: calculateMeasurementAt(parameters, zScore),
+    })),
   }));
 }

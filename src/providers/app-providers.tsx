@@ -10,10 +10,19 @@ import { ServicesProvider } from './services-provider';
 import { SessionProvider } from './session-provider';
 import { VoiceProvider } from './voice-provider';
 
-export function AppProviders({ runtime, children }: { runtime: Runtime; children: ReactNode }): ReactElement {
+export function AppProviders({
+  runtime,
+  children,
+}: {
+  runtime: Runtime;
+  children: ReactNode;
+}): ReactElement {
   const { services, voice } = runtime;
   const controlFeedback = useMemo<ControlFeedback>(
-    () => ({ onPress: () => services.haptics.play('press'), onLongPress: (text) => voice.speak({ text }) }),
+    () => ({
+      onPress: () => services.haptics.play('press'),
+      onLongPress: (text) => voice.speak({ text }),
+    }),
     [services, voice],
   );
 

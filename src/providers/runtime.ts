@@ -24,7 +24,9 @@ function connectQueryCache(queryClient: QueryClient, sessionStore: SessionStore)
     if (session?.database === previous.session?.database) return;
     unsubscribe?.();
     queryClient.clear();
-    unsubscribe = session?.database.subscribe(() => void queryClient.invalidateQueries({ queryKey: ['local'] }));
+    unsubscribe = session?.database.subscribe(
+      () => void queryClient.invalidateQueries({ queryKey: ['local'] }),
+    );
   });
 }
 
@@ -49,5 +51,12 @@ export async function loadRuntime(services: Services): Promise<Runtime> {
   connectQueryCache(queryClient, sessionStore);
   await sessionStore.getState().restore();
 
-  return { services, i18n, voice: createVoice(services, i18n), queryClient, languageStore, sessionStore };
+  return {
+    services,
+    i18n,
+    voice: createVoice(services, i18n),
+    queryClient,
+    languageStore,
+    sessionStore,
+  };
 }

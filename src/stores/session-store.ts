@@ -1,7 +1,13 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ApiClient } from '@/services/api/api-client';
-import { type Account, deleteAccount, readAccount, requestAccount, saveAccount } from '@/services/auth/account';
+import {
+  type Account,
+  deleteAccount,
+  readAccount,
+  requestAccount,
+  saveAccount,
+} from '@/services/auth/account';
 import { deleteEncryptedDatabase, openEncryptedDatabase } from '@/services/auth/encrypted-database';
 import { checkPin, deletePin, getPinState, type PinCheck, savePin } from '@/services/auth/pin';
 import type { WorkerDatabase } from '@/services/database/worker-database';
@@ -120,7 +126,10 @@ export function createSessionStore(services: Services, getLanguage: () => string
         if (!account) return;
         await deleteEncryptedDatabase(services, account.worker.id);
         // Offline, the token is only forgotten; a supervisor can still revoke it.
-        services.createApiClient(account.token).signOut().catch(() => undefined);
+        services
+          .createApiClient(account.token)
+          .signOut()
+          .catch(() => undefined);
       },
     };
   });

@@ -29,7 +29,9 @@ export async function startApp(services: TestServices = createTestServices()) {
 
   /** Renders the real routes. This turns on Jest's fake timers. */
   function render(initialUrl = '/') {
-    const wrapper = ({ children }: { children: ReactNode }) => <AppProviders runtime={runtime}>{children}</AppProviders>;
+    const wrapper = ({ children }: { children: ReactNode }) => (
+      <AppProviders runtime={runtime}>{children}</AppProviders>
+    );
     return renderRouter('./src/app', { initialUrl, wrapper });
   }
 
@@ -38,7 +40,10 @@ export async function startApp(services: TestServices = createTestServices()) {
 }
 
 /** Signs in, sets the PIN and waits for the first sync. Seed `database`, then call `render`. */
-export async function startSignedInApp({ services = createTestServices(), worker = buildWorker() }: { services?: TestServices; worker?: Worker } = {}) {
+export async function startSignedInApp({
+  services = createTestServices(),
+  worker = buildWorker(),
+}: { services?: TestServices; worker?: Worker } = {}) {
   const app = await startApp(services);
   await app.sessionStore.getState().signIn(services.fakeApi.issueSignInCode(worker));
   await app.sessionStore.getState().setPin(TEST_PIN);

@@ -1,1 +1,1 @@
-export { CodeScreen as default } from '@/components/sign-in/code-screen';
+export { RenewSessionScreen as default } from '@/components/sign-in/renew-session-screen';

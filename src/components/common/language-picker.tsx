@@ -21,7 +21,14 @@ export function LanguagePicker(): ReactElement {
   return (
     <View role="radiogroup" aria-label={t('settings.language')} style={styles.options}>
       {Object.keys(BUNDLED_TRANSLATIONS).map((code) => (
-        <Chip key={code} icon="speech" label={t('common.voice.languageName', { lng: code })} selected={code === language} onPress={() => selectLanguage(code)} style={styles.option} />
+        <Chip
+          key={code}
+          icon="speech"
+          label={t('common.voice.languageName', { lng: code })}
+          selected={code === language}
+          onPress={() => selectLanguage(code)}
+          style={styles.option}
+        />
       ))}
     </View>
   );

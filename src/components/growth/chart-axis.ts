@@ -13,8 +13,10 @@ export interface ChartAxis {
 export function createChartAxis(values: number[], startPixel: number, endPixel: number): ChartAxis {
   const lowest = Math.max(0, Math.min(...values));
   const highest = Math.max(...values, lowest + 1);
-  const countIntervals = (step: number): number => Math.ceil(highest / step) - Math.floor(lowest / step);
-  const step = TICK_STEPS.find((candidate) => countIntervals(candidate) <= MAX_INTERVAL_COUNT) ?? highest;
+  const countIntervals = (step: number): number =>
+    Math.ceil(highest / step) - Math.floor(lowest / step);
+  const step =
+    TICK_STEPS.find((candidate) => countIntervals(candidate) <= MAX_INTERVAL_COUNT) ?? highest;
   const min = Math.floor(lowest / step) * step;
   const max = min + countIntervals(step) * step;
   return {

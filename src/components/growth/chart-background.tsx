@@ -11,7 +11,14 @@ export const CURVE_DASHES = { 0: undefined, [-2]: [8, 5], [-3]: [2, 4] };
 
 function AxisLabel(props: TextProps): ReactElement {
   const { colors } = useTheme();
-  return <SvgText fontFamily={fontFamily.regular} fontSize={textVariants.axis.fontSize} fill={colors.textMuted} {...props} />;
+  return (
+    <SvgText
+      fontFamily={fontFamily.regular}
+      fontSize={textVariants.axis.fontSize}
+      fill={colors.textMuted}
+      {...props}
+    />
+  );
 }
 
 function MuacBands({ layout: { plot, valueAxis } }: { layout: ChartLayout }): ReactElement {
@@ -29,7 +36,13 @@ function MuacBands({ layout: { plot, valueAxis } }: { layout: ChartLayout }): Re
         return (
           <G key={cutOffMm}>
             <Line x1={plot.left} x2={plot.right} y1={y} y2={y} stroke={colors.text} opacity={0.5} />
-            <AxisLabel x={plot.left - 5} y={y + 4} textAnchor="end" fontFamily={fontFamily.bold} fill={colors.text}>
+            <AxisLabel
+              x={plot.left - 5}
+              y={y + 4}
+              textAnchor="end"
+              fontFamily={fontFamily.bold}
+              fill={colors.text}
+            >
               {cutOffMm}
             </AxisLabel>
           </G>
@@ -59,7 +72,9 @@ export function ChartBackground({ layout, hasMuacBands }: ChartBackgroundProps):
         const y = valueAxis.toPixel(tick);
         return (
           <G key={tick}>
-            {!hasMuacBands && <Line x1={plot.left} x2={plot.right} y1={y} y2={y} stroke={colors.divider} />}
+            {!hasMuacBands && (
+              <Line x1={plot.left} x2={plot.right} y1={y} y2={y} stroke={colors.divider} />
+            )}
             <AxisLabel x={plot.left - 5} y={y + 4} textAnchor="end">
               {tick}
             </AxisLabel>
@@ -74,7 +89,11 @@ export function ChartBackground({ layout, hasMuacBands }: ChartBackgroundProps):
       {curves.map(({ zScore, points }) => (
         <Polyline
           key={zScore}
-          points={points.map(({ ageMonths, value }) => `${ageAxis.toPixel(ageMonths)},${valueAxis.toPixel(value)}`).join(' ')}
+          points={points
+            .map(
+              ({ ageMonths, value }) => `${ageAxis.toPixel(ageMonths)},${valueAxis.toPixel(value)}`,
+            )
+            .join(' ')}
           fill="none"
           stroke={colors.border}
           strokeWidth={2}

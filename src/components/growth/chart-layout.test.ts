@@ -1,15 +1,33 @@
 import { calculateChartLayout, findNearestPointIndex } from './chart-layout';
 
 const layOutMuac = (...entries) =>
-  calculateChartLayout(entries.map(([ageMonths, value]) => ({ ageMonths, value })), 'muacMm', null, 300);
+  calculateChartLayout(
+    entries.map(([ageMonths, value]) => ({ ageMonths, value })),
+    'muacMm',
+    null,
+    300,
+  );
 
 test.each([
   ['one point', [[20, 140]]],
-  ['two points on one day', [[20, 140], [20, 112]]],
-  ['both limits', [[0, 70], [59.9, 250]]],
+  [
+    'two points on one day',
+    [
+      [20, 140],
+      [20, 112],
+    ],
+  ],
+  [
+    'both limits',
+    [
+      [0, 70],
+      [59.9, 250],
+    ],
+  ],
 ])('with %s, every point is inside the plot', (_title, entries) => {
   const { plot, points } = layOutMuac(...entries);
-  const isInside = ({ x, y }) => x >= plot.left && x <= plot.right && y > plot.top && y < plot.bottom;
+  const isInside = ({ x, y }) =>
+    x >= plot.left && x <= plot.right && y > plot.top && y < plot.bottom;
   expect(points.filter(isInside)).toHaveLength(entries.length);
 });
 

@@ -1,4 +1,9 @@
-import { buildReferenceCurves, type GrowthMetric, type GrowthPoint, type ReferenceCurve } from '@domain/growth-series';
+import {
+  buildReferenceCurves,
+  type GrowthMetric,
+  type GrowthPoint,
+  type ReferenceCurve,
+} from '@domain/growth-series';
 import type { LmsTable } from '@domain/growth-standards';
 import { MUAC_CUT_OFFS_MM } from '@domain/nutrition-status';
 
@@ -25,10 +30,23 @@ export interface ChartLayout {
 }
 
 /** `points` must not be empty. A point without a value lies on the bottom edge. */
-export function calculateChartLayout(points: GrowthPoint[], metric: GrowthMetric, referenceTable: LmsTable | null, width: number): ChartLayout {
-  const plot = { left: MARGIN.left, right: width - MARGIN.right, top: MARGIN.top, bottom: CHART_HEIGHT - MARGIN.bottom };
+export function calculateChartLayout(
+  points: GrowthPoint[],
+  metric: GrowthMetric,
+  referenceTable: LmsTable | null,
+  width: number,
+): ChartLayout {
+  const plot = {
+    left: MARGIN.left,
+    right: width - MARGIN.right,
+    top: MARGIN.top,
+    bottom: CHART_HEIGHT - MARGIN.bottom,
+  };
   const ageAxis = createChartAxis(
-    points.flatMap(({ ageMonths }) => [ageMonths - AGE_PADDING_MONTHS, ageMonths + AGE_PADDING_MONTHS]),
+    points.flatMap(({ ageMonths }) => [
+      ageMonths - AGE_PADDING_MONTHS,
+      ageMonths + AGE_PADDING_MONTHS,
+    ]),
     plot.left,
     plot.right,
   );
@@ -38,7 +56,11 @@ export function calculateChartLayout(points: GrowthPoint[], metric: GrowthMetric
     ...[...points, ...curves.flatMap((curve) => curve.points)].flatMap(({ value }) => value ?? []),
   ];
   const padding = VALUE_PADDING[metric];
-  const valueAxis = createChartAxis(values.flatMap((value) => [value - padding, value + padding]), plot.bottom, plot.top);
+  const valueAxis = createChartAxis(
+    values.flatMap((value) => [value - padding, value + padding]),
+    plot.bottom,
+    plot.top,
+  );
 
   return {
     plot,

@@ -9,7 +9,11 @@ import { type GrowthPoint, REFERENCE_Z_SCORES } from '@domain/growth-series';
 import { CURVE_DASHES } from './chart-background';
 import { EVENT_MARKER_SIZE } from './chart-overlay';
 
-const CURVE_LABEL_KEYS = { 0: 'growth.median', [-2]: 'growth.low', [-3]: 'growth.veryLow' } as const;
+const CURVE_LABEL_KEYS = {
+  0: 'growth.median',
+  [-2]: 'growth.low',
+  [-3]: 'growth.veryLow',
+} as const;
 
 function LegendItem({ label, children }: { label: string; children: ReactNode }): ReactElement {
   return (
@@ -46,7 +50,14 @@ export function ChartLegend({ points, hasReferenceCurves }: ChartLegendProps): R
         REFERENCE_Z_SCORES.map((zScore) => (
           <LegendItem key={zScore} label={t(CURVE_LABEL_KEYS[zScore])}>
             <Svg width={22} height={4}>
-              <Line x2={22} y1={2} y2={2} stroke={colors.border} strokeWidth={2} strokeDasharray={CURVE_DASHES[zScore]} />
+              <Line
+                x2={22}
+                y1={2}
+                y2={2}
+                stroke={colors.border}
+                strokeWidth={2}
+                strokeDasharray={CURVE_DASHES[zScore]}
+              />
             </Svg>
           </LegendItem>
         ))}
@@ -55,6 +66,12 @@ export function ChartLegend({ points, hasReferenceCurves }: ChartLegendProps): R
 }
 
 const styles = StyleSheet.create({
-  legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: spacing.lg, rowGap: spacing.xs },
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacing.lg,
+    rowGap: spacing.xs,
+  },
   item: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

@@ -17,7 +17,11 @@ interface CenteredProps {
 
 function Centered({ x, y, children }: CenteredProps): ReactElement {
   const styles = useStyles();
-  return <View style={[styles.centered, { left: x - TOOLTIP.width / 2, top: y - TOOLTIP.height / 2 }]}>{children}</View>;
+  return (
+    <View style={[styles.centered, { left: x - TOOLTIP.width / 2, top: y - TOOLTIP.height / 2 }]}>
+      {children}
+    </View>
+  );
 }
 
 interface ChartOverlayProps {
@@ -29,7 +33,12 @@ interface ChartOverlayProps {
 }
 
 /** The status shapes, the oedema and referral markers and the tooltip. It receives no touches. */
-export function ChartOverlay({ layout: { plot, points }, statusShapeSize, selectedPoint, tooltipText }: ChartOverlayProps): ReactElement {
+export function ChartOverlay({
+  layout: { plot, points },
+  statusShapeSize,
+  selectedPoint,
+  tooltipText,
+}: ChartOverlayProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const halfWidth = TOOLTIP.width / 2;

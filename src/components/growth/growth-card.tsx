@@ -49,10 +49,17 @@ export function GrowthCard({ points, metric, referenceTable }: GrowthCardProps):
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
-        <IconButton icon="chevronLeft" label={t('growth.earlier')} disabled={selectedIndex === 0} onPress={() => selectPoint(selectedIndex - 1)} />
+        <IconButton
+          icon="chevronLeft"
+          label={t('growth.earlier')}
+          disabled={selectedIndex === 0}
+          onPress={() => selectPoint(selectedIndex - 1)}
+        />
         <View accessible aria-live="polite" style={styles.hero}>
           <View style={[styles.row, styles.value]}>
-            {metric === 'muacMm' && <StatusShape status={status} size={32} label={t(`common.status.${status}`)} />}
+            {metric === 'muacMm' && (
+              <StatusShape status={status} size={32} label={t(`common.status.${status}`)} />
+            )}
             <Text variant="numeral">
               {formatValue(point)}
               <Text variant="label" tone="muted">{` ${unit}`}</Text>
@@ -62,7 +69,12 @@ export function GrowthCard({ points, metric, referenceTable }: GrowthCardProps):
             {formatDate(toCalendarDate(point.assessment.takenAt))}
           </Text>
         </View>
-        <IconButton icon="chevronRight" label={t('growth.later')} disabled={selectedIndex === lastIndex} onPress={() => selectPoint(selectedIndex + 1)} />
+        <IconButton
+          icon="chevronRight"
+          label={t('growth.later')}
+          disabled={selectedIndex === lastIndex}
+          onPress={() => selectPoint(selectedIndex + 1)}
+        />
       </View>
       <GrowthChart
         points={points}
@@ -71,7 +83,12 @@ export function GrowthCard({ points, metric, referenceTable }: GrowthCardProps):
         selectedIndex={selectedIndex}
         onSelect={selectPoint}
         tooltipText={`${formatValue(point)} ${unit}`}
-        summary={t('growth.summary', { pointCount: points.length, first: formatValue(points[0]!), last: formatValue(points[lastIndex]!), unit })}
+        summary={t('growth.summary', {
+          pointCount: points.length,
+          first: formatValue(points[0]!),
+          last: formatValue(points[lastIndex]!),
+          unit,
+        })}
       />
       <Text variant="caption" tone="muted" align="center">
         {t('growth.ageAxis')}

@@ -26,10 +26,21 @@ interface GrowthChartProps {
   summary: string;
 }
 
-export function GrowthChart({ points, metric, referenceTable, selectedIndex, onSelect, tooltipText, summary }: GrowthChartProps): ReactElement {
+export function GrowthChart({
+  points,
+  metric,
+  referenceTable,
+  selectedIndex,
+  onSelect,
+  tooltipText,
+  summary,
+}: GrowthChartProps): ReactElement {
   const { colors } = useTheme();
   const [width, setWidth] = useState(INITIAL_WIDTH);
-  const layout = useMemo(() => calculateChartLayout(points, metric, referenceTable, width), [points, metric, referenceTable, width]);
+  const layout = useMemo(
+    () => calculateChartLayout(points, metric, referenceTable, width),
+    [points, metric, referenceTable, width],
+  );
   const selectedPoint = layout.points[selectedIndex]!;
   const isMuac = metric === 'muacMm';
   const isSparse = points.length <= MAX_SPARSE_POINT_COUNT;
@@ -43,13 +54,25 @@ export function GrowthChart({ points, metric, referenceTable, selectedIndex, onS
       style={styles.chart}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || INITIAL_WIDTH)}
       onStartShouldSetResponder={() => true}
-      onResponderRelease={({ nativeEvent }) => onSelect(findNearestPointIndex(layout.points, nativeEvent.locationX, nativeEvent.locationY))}
+      onResponderRelease={({ nativeEvent }) =>
+        onSelect(findNearestPointIndex(layout.points, nativeEvent.locationX, nativeEvent.locationY))
+      }
     >
       <Svg width={width} height={CHART_HEIGHT}>
         <ChartBackground layout={layout} hasMuacBands={isMuac} />
-        <Circle cx={selectedPoint.x} cy={selectedPoint.y} r={isSparse ? 16 : 9} fill={colors.card} stroke={colors.brand} strokeWidth={3} />
+        <Circle
+          cx={selectedPoint.x}
+          cy={selectedPoint.y}
+          r={isSparse ? 16 : 9}
+          fill={colors.card}
+          stroke={colors.brand}
+          strokeWidth={3}
+        />
         <Polyline
-          points={layout.points.filter(({ value }) => value !== null).map(({ x, y }) => `${x},${y}`).join(' ')}
+          points={layout.points
+            .filter(({ value }) => value !== null)
+            .map(({ x, y }) => `${x},${y}`)
+            .join(' ')}
           fill="none"
           stroke={lineColor}
           strokeWidth={3}
@@ -59,7 +82,12 @@ export function GrowthChart({ points, metric, referenceTable, selectedIndex, onS
           <Circle key={assessment.id} cx={x} cy={y} r={isSparse ? 6 : 2.5} fill={lineColor} />
         ))}
       </Svg>
-      <ChartOverlay layout={layout} statusShapeSize={isMuac && isSparse ? STATUS_SHAPE_SIZE : null} selectedPoint={selectedPoint} tooltipText={tooltipText} />
+      <ChartOverlay
+        layout={layout}
+        statusShapeSize={isMuac && isSparse ? STATUS_SHAPE_SIZE : null}
+        selectedPoint={selectedPoint}
+        tooltipText={tooltipText}
+      />
     </View>
   );
 }

@@ -12,7 +12,11 @@ import { ChildHeader } from '../common/child-header';
 import { QueryScreen } from '../common/query-screen';
 import { Screen } from '../common/screen';
 
-const METRIC_ICONS: Record<GrowthMetric, IconName> = { muacMm: 'tape', weightKg: 'weight', heightCm: 'height' };
+const METRIC_ICONS: Record<GrowthMetric, IconName> = {
+  muacMm: 'tape',
+  weightKg: 'weight',
+  heightCm: 'height',
+};
 const REFERENCE_INDICATORS = { weightKg: 'weightForAge', heightCm: 'heightForAge' } as const;
 
 function GrowthCharts({ history }: { history: ChildGrowthHistory }): ReactElement {
@@ -22,23 +26,45 @@ function GrowthCharts({ history }: { history: ChildGrowthHistory }): ReactElemen
   const [metric, setMetric] = useState<GrowthMetric>('muacMm');
   const points = useMemo(() => buildGrowthSeries(history, metric), [history, metric]);
   const { child } = history;
-  const options = GROWTH_METRICS.filter((candidate) => buildGrowthSeries(history, candidate).length > 0).map((value) => ({
+  const options = GROWTH_METRICS.filter(
+    (candidate) => buildGrowthSeries(history, candidate).length > 0,
+  ).map((value) => ({
     value,
     label: t(`growth.metrics.${value}`),
     icon: METRIC_ICONS[value],
   }));
-  const referenceTable = standards && metric !== 'muacMm' ? standards[REFERENCE_INDICATORS[metric]][child.sex] : null;
+  const referenceTable =
+    standards && metric !== 'muacMm' ? standards[REFERENCE_INDICATORS[metric]][child.sex] : null;
 
   const isEmpty = points.length === 0;
   return (
     <Screen
       title={<ChildHeader child={child} />}
       prompt={isEmpty ? 'growth.voice.empty' : [`growth.voice.${metric}`, 'growth.voice.tapPoint']}
-      footer={isEmpty && <Button icon="tape" label={t('growth.measure')} onPress={() => router.push(`/assess/${child.id}`)} />}
+      footer={
+        isEmpty && (
+          <Button
+            icon="tape"
+            label={t('growth.measure')}
+            onPress={() => router.push(`/assess/${child.id}`)}
+          />
+        )
+      }
     >
-      {options.length > 1 && <SegmentedControl label={t('growth.title')} options={options} value={metric} onChange={setMetric} />}
+      {options.length > 1 && (
+        <SegmentedControl
+          label={t('growth.title')}
+          options={options}
+          value={metric}
+          onChange={setMetric}
+        />
+      )}
       {isEmpty ? (
-        <EmptyState picture={<Picture name="growthChart" size={180} />} title={t('growth.emptyTitle')} message={t('growth.voice.empty')} />
+        <EmptyState
+          picture={<Picture name="growthChart" size={180} />}
+          title={t('growth.emptyTitle')}
+          message={t('growth.voice.empty')}
+        />
       ) : (
         <GrowthCard key={metric} points={points} metric={metric} referenceTable={referenceTable} />
       )}

@@ -11,9 +11,15 @@ const SPOKEN_UNIT_KEYS = {
 } as const;
 
 /** Says the point's value, when it was taken, and what was found or done at that visit. */
-export function buildPointPrompt({ assessment, value, isReferred }: GrowthPoint, metric: GrowthMetric, today: CalendarDate): PromptSegment[] {
+export function buildPointPrompt(
+  { assessment, value, isReferred }: GrowthPoint,
+  metric: GrowthMetric,
+  today: CalendarDate,
+): PromptSegment[] {
   const segments: PromptSegment[] =
-    value === null ? [`growth.voice.${assessment.missingMuacReason ?? 'cannotMeasure'}`] : [value, SPOKEN_UNIT_KEYS[metric]];
+    value === null
+      ? [`growth.voice.${assessment.missingMuacReason ?? 'cannotMeasure'}`]
+      : [value, SPOKEN_UNIT_KEYS[metric]];
   if (metric === 'muacMm') segments.push(`common.status.${getDisplayStatus(assessment)}`);
   segments.push(...buildRelativeDatePrompt(toCalendarDate(assessment.takenAt), today));
   if (assessment.oedema) segments.push('growth.voice.oedema');

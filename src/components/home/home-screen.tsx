@@ -30,7 +30,11 @@ export function HomeScreen(): ReactElement {
       title={
         <View style={styles.controls}>
           <SyncChip />
-          <IconButton icon="settings" label={t('settings.title')} onPress={() => router.push('/settings')} />
+          <IconButton
+            icon="settings"
+            label={t('settings.title')}
+            onPress={() => router.push('/settings')}
+          />
         </View>
       }
       prompt={prompt}
@@ -45,7 +49,14 @@ export function HomeScreen(): ReactElement {
           icon="syncFailed"
           title={t('home.signInAgain')}
           message={t('home.voice.signInAgain')}
-          action={<IconButton icon="key" variant="primary" label={t('home.signInAgain')} onPress={() => router.push('/renew-session')} />}
+          action={
+            <IconButton
+              icon="key"
+              variant="primary"
+              label={t('home.signInAgain')}
+              onPress={() => router.push('/renew-session')}
+            />
+          }
         />
       )}
       <VisitsCard counts={visitCounts} />

@@ -3,7 +3,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Icon, Picture, type PictureName, PictureTile, PressableCard, spacing, Text } from '@/design-system';
+import {
+  Icon,
+  Picture,
+  type PictureName,
+  PictureTile,
+  PressableCard,
+  spacing,
+  Text,
+} from '@/design-system';
 import type { TranslationKey } from '@/locales';
 
 interface Tile {
@@ -16,7 +24,12 @@ interface Tile {
 const TILE_ROWS: Tile[][] = [
   [
     { labelKey: 'home.children', picture: 'children', href: '/children' },
-    { labelKey: 'home.newAssessment', picture: 'measureArm', href: '/children/choose', isMainAction: true },
+    {
+      labelKey: 'home.newAssessment',
+      picture: 'measureArm',
+      href: '/children/choose',
+      isMainAction: true,
+    },
   ],
   [
     { labelKey: 'home.training', picture: 'training', href: '/training' },
@@ -39,12 +52,23 @@ export function HomeTiles({ role }: { role: keyof typeof FIXED_HEIGHT }): ReactE
       {TILE_ROWS.map((tiles, rowIndex) => (
         <View key={rowIndex} style={styles.row}>
           {tiles.map(({ labelKey, picture, href, isMainAction }) => (
-            <PictureTile key={labelKey} label={t(labelKey)} variant={isMainAction ? 'tint' : 'plain'} picture={<Picture name={picture} size={pictureSize} />} onPress={() => router.push(href)} style={styles.tile} />
+            <PictureTile
+              key={labelKey}
+              label={t(labelKey)}
+              variant={isMainAction ? 'tint' : 'plain'}
+              picture={<Picture name={picture} size={pictureSize} />}
+              onPress={() => router.push(href)}
+              style={styles.tile}
+            />
           ))}
         </View>
       ))}
       {role === 'supervisor' && (
-        <PressableCard label={t('home.team')} onPress={() => router.push('/team')} style={styles.wideTile}>
+        <PressableCard
+          label={t('home.team')}
+          onPress={() => router.push('/team')}
+          style={styles.wideTile}
+        >
           <Picture name="team" size={PICTURE_SIZE.min} />
           <Text variant="label" style={styles.wideLabel}>
             {t('home.team')}
@@ -59,6 +83,11 @@ export function HomeTiles({ role }: { role: keyof typeof FIXED_HEIGHT }): ReactE
 const styles = StyleSheet.create({
   row: { flexGrow: 1, flexDirection: 'row', gap: spacing.list },
   tile: { paddingVertical: spacing.md },
-  wideTile: { flexDirection: 'row', alignItems: 'center', padding: spacing.sm, paddingLeft: spacing.lg },
+  wideTile: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: spacing.sm,
+    paddingLeft: spacing.lg,
+  },
   wideLabel: { flex: 1 },
 });

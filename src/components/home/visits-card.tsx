@@ -3,7 +3,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconName, PressableCard, ProgressRing, Skeleton, spacing, Text, useTheme } from '@/design-system';
+import {
+  Icon,
+  type IconName,
+  PressableCard,
+  ProgressRing,
+  Skeleton,
+  spacing,
+  Text,
+  useTheme,
+} from '@/design-system';
 import type { VisitCounts } from '@domain/visits';
 
 const RING_SIZE = 92;
@@ -31,9 +40,24 @@ export function VisitsCard({ counts }: { counts: VisitCounts | undefined }): Rea
   const urgentCount = byGroup.needsReferral + byGroup.urgent;
   const label = t('home.visitsLabel', { dueCount, overdueCount });
   return (
-    <PressableCard variant="brand" label={label} onPress={() => router.push('/visits')} style={styles.card}>
-      <ProgressRing label={label} size={RING_SIZE} progress={dueCount / Math.max(1, dueCount + byGroup.thisWeek)} color={colors.onBrand} trackColor={colors.brandPressed}>
-        <Text variant={dueCount < 100 ? 'numeral' : 'heading'} allowFontScaling={false} color={colors.onBrand}>
+    <PressableCard
+      variant="brand"
+      label={label}
+      onPress={() => router.push('/visits')}
+      style={styles.card}
+    >
+      <ProgressRing
+        label={label}
+        size={RING_SIZE}
+        progress={dueCount / Math.max(1, dueCount + byGroup.thisWeek)}
+        color={colors.onBrand}
+        trackColor={colors.brandPressed}
+      >
+        <Text
+          variant={dueCount < 100 ? 'numeral' : 'heading'}
+          allowFontScaling={false}
+          color={colors.onBrand}
+        >
           {dueCount}
         </Text>
       </ProgressRing>
@@ -41,11 +65,19 @@ export function VisitsCard({ counts }: { counts: VisitCounts | undefined }): Rea
         <Text variant="heading" color={colors.onBrand}>
           {t(dueCount > 0 ? 'home.visitsDue' : 'home.noVisits')}
         </Text>
-        {urgentCount > 0 && <CountLine icon="urgent" text={t('home.urgentCount', { visitCount: urgentCount })} />}
+        {urgentCount > 0 && (
+          <CountLine icon="urgent" text={t('home.urgentCount', { visitCount: urgentCount })} />
+        )}
         {dueCount > 0 ? (
-          <CountLine icon="calendarMissed" text={t('home.overdueCount', { visitCount: overdueCount })} />
+          <CountLine
+            icon="calendarMissed"
+            text={t('home.overdueCount', { visitCount: overdueCount })}
+          />
         ) : (
-          <CountLine icon="calendar" text={t('home.thisWeekCount', { visitCount: byGroup.thisWeek })} />
+          <CountLine
+            icon="calendar"
+            text={t('home.thisWeekCount', { visitCount: byGroup.thisWeek })}
+          />
         )}
       </View>
       <Icon name="chevronRight" size={28} color={colors.onBrand} />
@@ -54,7 +86,13 @@ export function VisitsCard({ counts }: { counts: VisitCounts | undefined }): Rea
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: 0, padding: spacing.lg, paddingRight: spacing.sm },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 0,
+    padding: spacing.lg,
+    paddingRight: spacing.sm,
+  },
   details: { flex: 1, gap: 2, marginLeft: spacing.lg },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   shrink: { flexShrink: 1 },

@@ -27,17 +27,31 @@ export function SettingsScreen(): ReactElement {
         <ListRow
           label={worker.name}
           description={teamName ?? t(`settings.roles.${worker.role}`)}
-          picture={<Picture name={worker.role === 'supervisor' ? 'supervisor' : 'healthWorker'} size={56} />}
+          picture={
+            <Picture
+              name={worker.role === 'supervisor' ? 'supervisor' : 'healthWorker'}
+              size={56}
+            />
+          }
         />
       </ListGroup>
       <Field label={t('settings.language')}>
         <LanguagePicker />
       </Field>
       <ListGroup>
-        <SwitchRow icon="speaker" label={t('settings.autoplay')} value={isAutoplayEnabled} onChange={(value) => update({ isAutoplayEnabled: value })} />
+        <SwitchRow
+          icon="speaker"
+          label={t('settings.autoplay')}
+          value={isAutoplayEnabled}
+          onChange={(value) => update({ isAutoplayEnabled: value })}
+        />
         <ListRow icon="upload" label={t('settings.sync')} onPress={() => router.push('/sync')} />
         <ListRow icon="lock" label={t('settings.lock')} onPress={lock} />
-        <ListRow icon="signOut" label={t('settings.signOut')} onPress={() => setIsSigningOut(true)} />
+        <ListRow
+          icon="signOut"
+          label={t('settings.signOut')}
+          onPress={() => setIsSigningOut(true)}
+        />
       </ListGroup>
       {isSigningOut && <SignOutSheet onCancel={() => setIsSigningOut(false)} />}
     </Screen>

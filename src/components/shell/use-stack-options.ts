@@ -1,5 +1,4 @@
 import type { NativeStackNavigationOptions } from 'expo-router';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { useTheme } from '@/design-system';
 
@@ -7,7 +6,6 @@ import { useTheme } from '@/design-system';
 export function useStackOptions(): NativeStackNavigationOptions {
   return {
     headerShown: false,
-    animation: useReducedMotion() ? 'none' : 'default',
     contentStyle: { backgroundColor: useTheme().colors.page },
   };
 }

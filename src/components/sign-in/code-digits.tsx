@@ -5,28 +5,38 @@ import { borderWidth, createThemedStyles, radius, spacing, Text } from '@/design
 import { SIGN_IN_CODE_LENGTH } from '@domain/team';
 
 const GROUP_LENGTH = 4;
-const GROUP_START_INDEXES = Array.from({ length: SIGN_IN_CODE_LENGTH / GROUP_LENGTH }, (_, index) => index * GROUP_LENGTH);
+const GROUP_START_INDEXES = Array.from(
+  { length: SIGN_IN_CODE_LENGTH / GROUP_LENGTH },
+  (_, index) => index * GROUP_LENGTH,
+);
 
 /** The code in groups of four digits, as the supervisor's phone shows it. */
 export function CodeDigits({ code, label }: { code: string; label: string }): ReactElement {
   const styles = useStyles();
   return (
-    <View accessible role="group" aria-label={`${label} ${[...code].join(' ')}`} style={styles.groups}>
+    <View
+      accessible
+      role="group"
+      aria-label={`${label} ${[...code].join(' ')}`}
+      style={styles.groups}
+    >
       {GROUP_START_INDEXES.map((startIndex) => {
         const isActive = code.length >= startIndex && code.length < startIndex + GROUP_LENGTH;
         return (
           <View key={startIndex} style={[styles.group, isActive && styles.active]}>
-            {Array.from({ length: GROUP_LENGTH }, (_, offset) => code[startIndex + offset]).map((digit, offset) => (
-              <View key={offset} style={styles.cell}>
-                {digit ? (
-                  <Text variant="title" allowFontScaling={false}>
-                    {digit}
-                  </Text>
-                ) : (
-                  <View style={styles.dot} />
-                )}
-              </View>
-            ))}
+            {Array.from({ length: GROUP_LENGTH }, (_, offset) => code[startIndex + offset]).map(
+              (digit, offset) => (
+                <View key={offset} style={styles.cell}>
+                  {digit ? (
+                    <Text variant="title" allowFontScaling={false}>
+                      {digit}
+                    </Text>
+                  ) : (
+                    <View style={styles.dot} />
+                  )}
+                </View>
+              ),
+            )}
           </View>
         );
       })}

@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import { useRouter } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -21,9 +20,8 @@ function getErrorKey(error: unknown): TranslationKey {
   return isApiError(error) ? 'signIn.voice.noNetwork' : 'common.voice.error';
 }
 
-export function CodeScreen(): ReactElement {
+export function CodeScreen({ onSignedIn }: { onSignedIn?: () => void }): ReactElement {
   const { t } = useTranslation();
-  const router = useRouter();
   const voice = useVoice();
   const { haptics } = useServices();
   const { signIn } = useSession();
@@ -42,8 +40,8 @@ export function CodeScreen(): ReactElement {
     request.reset();
   }
 
-  // The callback runs only if this screen is still open, which is after renewing a session.
-  const submitCode = (): void => request.mutate(code, { onSuccess: () => router.canGoBack() && router.back() });
+  // Unlike the option above, this callback is skipped if a change of phase closed the screen.
+  const submitCode = (): void => request.mutate(code, { onSuccess: onSignedIn });
 
   return (
     <Screen
@@ -51,17 +49,37 @@ export function CodeScreen(): ReactElement {
       prompt={['signIn.voice.enterCode', { digits: code }]}
       footer={
         <>
-          <NumberPad value={code} onChange={changeCode} maxLength={SIGN_IN_CODE_LENGTH} deleteLabel={t('common.deleteDigit')} disabled={request.isPending} />
-          <Button icon="next" label={t('common.next')} disabled={code.length < SIGN_IN_CODE_LENGTH} loading={request.isPending} onPress={submitCode} />
+          <NumberPad
+            value={code}
+            onChange={changeCode}
+            maxLength={SIGN_IN_CODE_LENGTH}
+            deleteLabel={t('common.deleteDigit')}
+            disabled={request.isPending}
+          />
+          <Button
+            icon="next"
+            label={t('common.next')}
+            disabled={code.length < SIGN_IN_CODE_LENGTH}
+            loading={request.isPending}
+            onPress={submitCode}
+          />
         </>
       }
     >
       <View style={styles.entry}>
         <CodeDigits code={code} label={t('signIn.codeTitle')} />
-        {request.isError && <Callout variant="alert" icon={isApiError(request.error, 'timeout', 'unreachable') ? 'offline' : 'error'} message={t(getErrorKey(request.error))} />}
+        {request.isError && (
+          <Callout
+            variant="alert"
+            icon={isApiError(request.error, 'timeout', 'unreachable') ? 'offline' : 'error'}
+            message={t(getErrorKey(request.error))}
+          />
+        )}
       </View>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ entry: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm } });
+const styles = StyleSheet.create({
+  entry: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm },
+});

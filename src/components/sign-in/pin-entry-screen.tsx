@@ -2,13 +2,27 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { borderWidth, Callout, createThemedStyles, NumberPad, Picture, type PictureName, radius, spacing, Text, useIsCompact } from '@/design-system';
+import {
+  borderWidth,
+  Callout,
+  createThemedStyles,
+  NumberPad,
+  Picture,
+  type PictureName,
+  radius,
+  spacing,
+  Text,
+  useIsCompact,
+} from '@/design-system';
 import { useNotice } from '@/hooks/voice/use-notice';
 import { PIN_LENGTH } from '@/services/auth/pin';
 
 import { Screen, type ScreenProps } from '../common/screen';
 
-interface PinEntryScreenProps extends Pick<ScreenProps, 'title' | 'prompt' | 'onBack' | 'headerAccessory'> {
+interface PinEntryScreenProps extends Pick<
+  ScreenProps,
+  'title' | 'prompt' | 'onBack' | 'headerAccessory'
+> {
   picture: PictureName;
   instruction: string;
   /** Replaces the instruction. */
@@ -19,7 +33,14 @@ interface PinEntryScreenProps extends Pick<ScreenProps, 'title' | 'prompt' | 'on
 }
 
 /** Digits are never shown or spoken. */
-export function PinEntryScreen({ picture, instruction, errorMessage, onSubmit, padAccessory, ...screenProps }: PinEntryScreenProps): ReactElement {
+export function PinEntryScreen({
+  picture,
+  instruction,
+  errorMessage,
+  onSubmit,
+  padAccessory,
+  ...screenProps
+}: PinEntryScreenProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { showSaveError } = useNotice();
@@ -35,10 +56,26 @@ export function PinEntryScreen({ picture, instruction, errorMessage, onSubmit, p
   }
 
   return (
-    <Screen {...screenProps} footer={<NumberPad value={pin} onChange={changePin} maxLength={PIN_LENGTH} deleteLabel={t('common.deleteDigit')} accessory={padAccessory} />}>
+    <Screen
+      {...screenProps}
+      footer={
+        <NumberPad
+          value={pin}
+          onChange={changePin}
+          maxLength={PIN_LENGTH}
+          deleteLabel={t('common.deleteDigit')}
+          accessory={padAccessory}
+        />
+      }
+    >
       <View style={styles.entry}>
         <Picture name={picture} size={isCompact ? 72 : 104} />
-        <View accessible role="group" aria-label={t('signIn.pinProgress', { digitCount: pin.length })} style={styles.dots}>
+        <View
+          accessible
+          role="group"
+          aria-label={t('signIn.pinProgress', { digitCount: pin.length })}
+          style={styles.dots}
+        >
           {Array.from({ length: PIN_LENGTH }, (_, index) => (
             <View key={index} style={[styles.dot, index < pin.length && styles.filledDot]} />
           ))}
@@ -60,7 +97,13 @@ export function PinEntryScreen({ picture, instruction, errorMessage, onSubmit, p
 const useStyles = createThemedStyles(({ colors }) => ({
   entry: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.lg },
   dots: { flexDirection: 'row', gap: spacing.xl },
-  dot: { width: 28, height: 28, borderRadius: radius.pill, borderWidth: borderWidth.selected, borderColor: colors.brand },
+  dot: {
+    width: 28,
+    height: 28,
+    borderRadius: radius.pill,
+    borderWidth: borderWidth.selected,
+    borderColor: colors.brand,
+  },
   filledDot: { backgroundColor: colors.brand },
   message: { alignSelf: 'stretch', minHeight: 56 },
 }));

@@ -33,13 +33,23 @@ export function SignInScreen(): ReactElement {
       onBack={null}
       footer={
         <>
-          {isLockedOut && <Button icon="tape" variant="secondary" label={t('signIn.quickCheck')} onPress={() => router.push('/quick-check')} />}
+          {isLockedOut && (
+            <Button
+              icon="tape"
+              variant="secondary"
+              label={t('signIn.quickCheck')}
+              onPress={() => router.push('/quick-check')}
+            />
+          )}
           <Button icon="key" label={t('signIn.signIn')} onPress={() => router.push('/code')} />
         </>
       }
     >
       <View style={styles.hero}>
-        <Picture name={isLockedOut ? 'lock' : 'welcome'} size={height * PICTURE_SHARE_OF_HEIGHT[variant]} />
+        <Picture
+          name={isLockedOut ? 'lock' : 'welcome'}
+          size={height * PICTURE_SHARE_OF_HEIGHT[variant]}
+        />
         <Text variant="heading" align="center">
           {t(`signIn.${variant}Title`)}
         </Text>

@@ -40,9 +40,17 @@ export function UnlockScreen(): ReactElement {
         onBack={null}
         picture="lock"
         instruction={t('signIn.voice.enterPin')}
-        errorMessage={remainingCount === null ? null : `${t('signIn.voice.wrongPin')} ${remainingCount}`}
+        errorMessage={
+          remainingCount === null ? null : `${t('signIn.voice.wrongPin')} ${remainingCount}`
+        }
         onSubmit={submitPin}
-        padAccessory={<IconButton icon="help" label={t('signIn.forgotPin')} onPress={() => setIsHelpOpen(true)} />}
+        padAccessory={
+          <IconButton
+            icon="help"
+            label={t('signIn.forgotPin')}
+            onPress={() => setIsHelpOpen(true)}
+          />
+        }
       />
       <ConfirmSheet
         visible={isHelpOpen}

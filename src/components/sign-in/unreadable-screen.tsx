@@ -22,15 +22,30 @@ export function UnreadableScreen(): ReactElement {
       title=""
       prompt="signIn.voice.unreadable"
       onBack={null}
-      headerAccessory={<IconButton icon="signOut" label={t('settings.signOut')} onPress={() => setIsConfirming(true)} />}
+      headerAccessory={
+        <IconButton
+          icon="signOut"
+          label={t('settings.signOut')}
+          onPress={() => setIsConfirming(true)}
+        />
+      }
       footer={
         <>
-          <Button icon="tape" variant="secondary" label={t('signIn.quickCheck')} onPress={() => router.push('/quick-check')} />
+          <Button
+            icon="tape"
+            variant="secondary"
+            label={t('signIn.quickCheck')}
+            onPress={() => router.push('/quick-check')}
+          />
           <Button icon="retry" label={t('common.tryAgain')} onPress={restore} />
         </>
       }
     >
-      <EmptyState picture={<Picture name="warning" size={120} />} title={t('signIn.unreadableTitle')} message={t('signIn.voice.unreadable')} />
+      <EmptyState
+        picture={<Picture name="warning" size={120} />}
+        title={t('signIn.unreadableTitle')}
+        message={t('signIn.voice.unreadable')}
+      />
       <ConfirmSheet
         visible={isConfirming}
         title={t('settings.signOut')}
