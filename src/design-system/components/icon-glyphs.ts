@@ -76,6 +76,8 @@ export const iconGlyphs = {
   caregiver: 'escalator-warning',
   household: 'family-restroom',
   team: 'groups',
+  agree: 'thumb-up',
+  disagree: 'thumb-down',
   consent: 'handshake',
   village: 'holiday-village',
   location: 'place',
@@ -104,6 +106,7 @@ export const iconGlyphs = {
   calendarDone: 'event-available',
   calendarMissed: 'event-busy',
   clock: 'schedule',
+  month: 'nightlight',
   birthday: 'cake',
   // Learning
   training: 'school',

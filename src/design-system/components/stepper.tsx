@@ -2,7 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing, touchTarget } from '../tokens/dimensions';
+import { Icon } from './icon';
 import { IconButton } from './icon-button';
+import type { IconName } from './icon-glyphs';
 import { Text } from './text';
 
 interface StepperProps {
@@ -13,6 +15,8 @@ interface StepperProps {
   onChange: (value: number) => void;
   /** Rendered under the value, such as "months". */
   unit: string;
+  /** Stands for `unit`, for a user who cannot read it. */
+  icon?: IconName;
   decrementLabel: string;
   incrementLabel: string;
 }
@@ -23,6 +27,7 @@ export function Stepper({
   max,
   onChange,
   unit,
+  icon,
   decrementLabel,
   incrementLabel,
 }: StepperProps): ReactElement {
@@ -37,7 +42,7 @@ export function Stepper({
         onPress={() => onChange(value === null ? min : value - 1)}
       />
       <View accessible aria-live="polite" style={styles.value}>
-        <Text variant="numeral">{value ?? '?'}</Text>
+        <View style={styles.stepper}>{icon && <Icon name={icon} size={28} />}<Text variant="numeral">{value ?? '?'}</Text></View>
         <Text variant="caption" tone="muted" scaleLimit="control" align="center">
           {unit}
         </Text>

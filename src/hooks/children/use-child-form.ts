@@ -22,6 +22,7 @@ export interface ChildForm {
   source: ChildFormSource;
   methods: UseFormReturn<ChildFormValues>;
   draft: ChildDraft;
+  changedFields: ChildFormField[];
   isDirty: boolean;
   showStep(step: ChildFormField | null): void;
   /** Resolves to false after showing and speaking the first error among `fields`. */
@@ -46,7 +47,7 @@ export function useChildForm(source: ChildFormSource): ChildForm {
   const values = useWatch({ control: methods.control }) as ChildFormValues;
   const [step, showStep] = useState(source.draft.step);
   const draft = { ...source.draft, values, step, isTakingPhoto: false };
-  const isDirty = listChangedFields(values, draft.initialValues).length > 0;
+  const changedFields = listChangedFields(values, draft.initialValues);
 
   const isDiscarded = useRef(false);
   const hasReportedWriteError = useRef(false);
@@ -75,7 +76,8 @@ export function useChildForm(source: ChildFormSource): ChildForm {
     source,
     methods,
     draft,
-    isDirty,
+    changedFields,
+    isDirty: changedFields.length > 0,
     showStep,
     storeDraft,
     async validateFields(fields) {

@@ -11,8 +11,10 @@ import { useNotice } from '../voice/use-notice';
 
 export const RECORDING_DURATION_MS = 3500;
 
+export type RecordingPhase = 'idle' | 'starting' | 'recording';
+
 interface NameRecording {
-  phase: 'idle' | 'starting' | 'recording';
+  phase: RecordingPhase;
   /** Records for `RECORDING_DURATION_MS`, then plays the result back. */
   startRecording(): void;
 }
@@ -22,7 +24,7 @@ export function useNameRecording(onRecord: (recording: FormAttachment) => void):
   const recorder = useNameRecorder();
   const voice = useVoice();
   const { showNotice } = useNotice();
-  const [phase, setPhase] = useState<NameRecording['phase']>('idle');
+  const [phase, setPhase] = useState<RecordingPhase>('idle');
 
   async function recordName(): Promise<void> {
     voice.stop();

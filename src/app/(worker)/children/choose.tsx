@@ -1,0 +1,1 @@
+export { ChooseChildScreen as default } from '@/components/children/list/choose-child-screen';

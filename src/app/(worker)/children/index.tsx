@@ -1,0 +1,1 @@
+export { ChildrenScreen as default } from '@/components/children/list/children-screen';

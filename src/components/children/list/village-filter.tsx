@@ -1,0 +1,62 @@
+import { type ReactElement, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SpokenSheet } from '@/components/common/spoken-sheet';
+import { ChoiceCard, Control, IconDisc, Landmark, Picture, touchTarget } from '@/design-system';
+import { useContent } from '@/hooks/records/use-content';
+import type { ChildListItem } from '@/services/children/child-list';
+
+import { VillageChoices } from '../village-choices';
+
+interface VillageFilterProps {
+  items: ChildListItem[];
+  villageId: string | null;
+  onChange: (villageId: string | null) => void;
+}
+
+/** Renders nothing while all of `items` live in one village. */
+export function VillageFilter({ items, villageId, onChange }: VillageFilterProps): ReactElement | null {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const teamVillages = useContent().data?.villages;
+  const villages = useMemo(() => {
+    const usedIds = new Set(items.map(({ child }) => child.villageId));
+    return teamVillages?.filter(({ id }) => usedIds.has(id)) ?? [];
+  }, [items, teamVillages]);
+  if (villages.length < 2 && villageId === null) return null;
+
+  function selectVillage(selectedId: string | null): void {
+    setIsOpen(false);
+    onChange(selectedId);
+  }
+
+  const villageName = villages.find(({ id }) => id === villageId)?.name;
+  return (
+    <>
+      <Control
+        label={`${t('children.village')}: ${villageName ?? t('children.allVillages')}`}
+        onPress={() => setIsOpen(true)}
+      >
+        {villageId === null ? (
+          <Picture name="village" size={touchTarget.minimum} />
+        ) : (
+          <Landmark seed={villageId} size={touchTarget.minimum} />
+        )}
+      </Control>
+      <SpokenSheet
+        visible={isOpen}
+        title={t('children.village')}
+        prompt="children.voice.chooseVillage"
+        onClose={() => setIsOpen(false)}
+      >
+        <ChoiceCard
+          label={t('children.allVillages')}
+          picture={<IconDisc icon="all" />}
+          selected={villageId === null}
+          onPress={() => selectVillage(null)}
+        />
+        <VillageChoices villages={villages} villageId={villageId} onSelect={selectVillage} />
+      </SpokenSheet>
+    </>
+  );
+}

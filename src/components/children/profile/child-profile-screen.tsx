@@ -1,0 +1,109 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ChildHeader } from '@/components/common/child-header';
+import { ChildReferrals } from '@/components/common/child-referrals';
+import { QueryScreen } from '@/components/common/query-screen';
+import { Screen } from '@/components/common/screen';
+import { Button, Callout, IconButton, Landmark, ListGroup, ListRow, Picture, spacing, Text } from '@/design-system';
+import { useChildAgeMonths } from '@/hooks/children/use-child-name';
+import { type ChildProfile, useChildProfile } from '@/hooks/children/use-child-profile';
+import { useToday } from '@/hooks/records/use-today';
+import { buildProfilePrompt } from '@/services/children/profile-prompt';
+import { findMuacDecline } from '@domain/assessment-history';
+
+import { AssessmentHistory } from './assessment-history';
+import { Household } from './household';
+import { LatestResultCard } from './latest-result-card';
+import { NextVisitRow } from './next-visit-row';
+
+export function ChildProfileScreen({ childId }: { childId: string }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <QueryScreen title={t('children.profile.title')} query={useChildProfile(childId)}>
+      {(profile) => <ProfileContent profile={profile} />}
+    </QueryScreen>
+  );
+}
+
+function ProfileContent({ profile }: { profile: ChildProfile }): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { child, village, history } = profile;
+  const { careExitReason } = child;
+  const ageMonths = useChildAgeMonths(child);
+  const prompt = buildProfilePrompt(child, history, useToday());
+  const [latest] = history;
+  const declineMm = latest && !careExitReason ? findMuacDecline(latest, history) : null;
+
+  return (
+    <Screen
+      title={t('children.profile.title')}
+      prompt={prompt}
+      headerAccessory={
+        <IconButton icon="edit" label={t('children.profile.edit')} onPress={() => router.push(`/children/${child.id}/edit`)} />
+      }
+      footer={
+        !careExitReason && (
+          <Button icon="tape" label={t('children.profile.assess')} onPress={() => router.push(`/assess/${child.id}`)} />
+        )
+      }
+    >
+      <ChildHeader child={child} size="large">
+        <Text tone="muted" scaleLimit="control">
+          {t('common.ageMonths', { count: ageMonths })} · {t(`children.sex.${child.sex}`)}
+        </Text>
+        {village && (
+          <View style={styles.village}>
+            <Landmark seed={village.id} size={24} />
+            <Text variant="caption" tone="muted" scaleLimit="control" style={styles.villageName}>
+              {village.name}
+            </Text>
+          </View>
+        )}
+      </ChildHeader>
+      {careExitReason && (
+        <Callout
+          icon="leaveCare"
+          title={t(`children.profile.careExit.${careExitReason}`)}
+          message={t('children.voice.leftCare')}
+        />
+      )}
+      <LatestResultCard assessment={latest} />
+      {declineMm !== null && (
+        <Callout
+          variant="alert"
+          picture={<Picture name="muacDecline" size={56} />}
+          title={t('children.profile.declineTitle', { declineMm })}
+          message={t('children.voice.decline')}
+        />
+      )}
+      <ChildReferrals childId={child.id} />
+      {latest && (
+        <ListGroup>
+          {!careExitReason && <NextVisitRow date={latest.nextVisit} />}
+          <ListRow
+            label={t('children.profile.growth')}
+            picture={<Picture name="growthChart" size={52} />}
+            onPress={() => router.push(`/children/${child.id}/growth`)}
+          />
+        </ListGroup>
+      )}
+      {latest && <AssessmentHistory history={history} />}
+      <Household profile={profile} />
+      <Button
+        icon={careExitReason ? 'undo' : 'leaveCare'}
+        variant="ghost"
+        label={t(careExitReason ? 'children.profile.resumeCare' : 'children.profile.leaveCare')}
+        onPress={() => router.push(`/children/${child.id}/leave-care`)}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  village: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  villageName: { flex: 1 },
+});

@@ -1,0 +1,38 @@
+import { findMuacDecline } from '@domain/assessment-history';
+import type { CalendarDate } from '@domain/calendar-date';
+import type { Assessment, Child } from '@domain/records';
+
+import { getChildStatus } from './child-list';
+import type { PromptSegment } from '../voice/prompt';
+import { buildRelativeDatePrompt } from '../voice/relative-date-prompt';
+
+export function buildAssessmentPrompt(assessment: Assessment | undefined): PromptSegment[] {
+  const status = `children.voice.status.${getChildStatus(assessment)}` as const;
+  return assessment?.muacMm
+    ? [status, 'common.voice.armSize', assessment.muacMm, 'common.voice.millimetres']
+    : [status];
+}
+
+export function buildNextVisitPrompt(date: CalendarDate, today: CalendarDate): PromptSegment[] {
+  const label = date < today ? 'children.voice.visitOverdue' : 'children.voice.nextVisit';
+  return [label, ...buildRelativeDatePrompt(date, today)];
+}
+
+/** `history` is newest first. */
+export function buildProfilePrompt(
+  child: Child,
+  history: Assessment[],
+  today: CalendarDate,
+): PromptSegment[] {
+  if (child.careExitReason) return ['children.voice.leftCare'];
+  const [latest] = history;
+  if (!latest) return [...buildAssessmentPrompt(latest), 'children.voice.assess'];
+  const hasDeclined = findMuacDecline(latest, history) !== null;
+  return [
+    'children.voice.lastResult',
+    ...buildAssessmentPrompt(latest),
+    ...(hasDeclined ? (['children.voice.decline'] as const) : []),
+    ...buildNextVisitPrompt(latest.nextVisit, today),
+    'children.voice.assess',
+  ];
+}
