@@ -13,7 +13,11 @@ interface VillageChoicesProps {
 }
 
 /** Each village has its own emblem and says its name when it is selected. */
-export function VillageChoices({ villages, villageId, onSelect }: VillageChoicesProps): ReactElement {
+export function VillageChoices({
+  villages,
+  villageId,
+  onSelect,
+}: VillageChoicesProps): ReactElement {
   const { t } = useTranslation();
   const voice = useVoice();
   return (

@@ -42,7 +42,10 @@ export function Stepper({
         onPress={() => onChange(value === null ? min : value - 1)}
       />
       <View accessible aria-live="polite" style={styles.value}>
-        <View style={styles.stepper}>{icon && <Icon name={icon} size={28} />}<Text variant="numeral">{value ?? '?'}</Text></View>
+        <View style={styles.stepper}>
+          {icon && <Icon name={icon} size={28} />}
+          <Text variant="numeral">{value ?? '?'}</Text>
+        </View>
         <Text variant="caption" tone="muted" scaleLimit="control" align="center">
           {unit}
         </Text>

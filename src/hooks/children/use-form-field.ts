@@ -1,7 +1,11 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { ChildFormErrorKey, ChildFormField, ChildFormValues } from '@/services/children/child-form';
+import type {
+  ChildFormErrorKey,
+  ChildFormField,
+  ChildFormValues,
+} from '@/services/children/child-form';
 
 import type { ChildForm } from './use-child-form';
 

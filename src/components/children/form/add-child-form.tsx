@@ -46,7 +46,10 @@ export function AddChildForm({ source }: { source: ChildFormSource }): ReactElem
     if (!(await form.validateFields(isLastStep ? steps : [step]))) return;
     if (isLastStep) return saver.save();
     // The phone step may have just cleared the number, which removes the language step.
-    const currentSteps = listRegistrationSteps(initialValues, form.methods.getValues('phone') !== '');
+    const currentSteps = listRegistrationSteps(
+      initialValues,
+      form.methods.getValues('phone') !== '',
+    );
     form.showStep(currentSteps[stepIndex + 1] ?? step);
   }
 
@@ -96,7 +99,13 @@ export function AddChildForm({ source }: { source: ChildFormSource }): ReactElem
               onPress={() => saver.save({ isConfirmedNew: true })}
             />
             {/* Last, so that a repeated tap on Save lands here and adds no duplicate. */}
-            <Button icon="undo" variant="secondary" size="large" label={t('common.cancel')} onPress={saver.dismissDuplicates} />
+            <Button
+              icon="undo"
+              variant="secondary"
+              size="large"
+              label={t('common.cancel')}
+              onPress={saver.dismissDuplicates}
+            />
           </>
         }
       >

@@ -57,7 +57,12 @@ function NoVillagesScreen({ title }: { title: string }): ReactElement {
       title={title}
       prompt="children.voice.noVillages"
       footer={
-        <Button icon="sync" label={t('common.tryAgain')} loading={isSyncing} onPress={syncEngine.syncNow} />
+        <Button
+          icon="sync"
+          label={t('common.tryAgain')}
+          loading={isSyncing}
+          onPress={syncEngine.syncNow}
+        />
       }
     >
       <EmptyState

@@ -51,7 +51,11 @@ export function ConsentStep(props: StepProps): ReactElement {
         </Text>
       </View>
       <Field error={isRefused ? undefined : error}>
-        <View role="radiogroup" aria-label={t('children.form.steps.consentAt')} style={stepStyles.choices}>
+        <View
+          role="radiogroup"
+          aria-label={t('children.form.steps.consentAt')}
+          style={stepStyles.choices}
+        >
           <ChoiceCard
             layout="column"
             label={t('children.form.consentGiven')}

@@ -58,7 +58,12 @@ export function EditChildForm({ source }: { source: ChildFormSource }): ReactEle
       prompt="children.voice.edit"
       onBack={goBack}
       footer={
-        <Button icon="check" label={t('common.save')} loading={saver.isSaving} onPress={saveChanges} />
+        <Button
+          icon="check"
+          label={t('common.save')}
+          loading={saver.isSaving}
+          onPress={saveChanges}
+        />
       }
     >
       <FormOverview form={form} />

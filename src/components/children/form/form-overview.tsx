@@ -47,7 +47,11 @@ export function FormOverview({ form }: { form: ChildForm }): ReactElement {
           <Picture name="camera" size={PICTURE_SIZE} />,
           t(values.photo ? 'children.form.hasPhoto' : 'children.form.noPhoto'),
         )}
-        {renderRow('name', <DraftPortrait draft={form.draft} size={PICTURE_SIZE} />, describeName(values.name))}
+        {renderRow(
+          'name',
+          <DraftPortrait draft={form.draft} size={PICTURE_SIZE} />,
+          describeName(values.name),
+        )}
         {renderRow(
           'sex',
           <Picture name={sex === 'M' ? 'boy' : 'girl'} size={PICTURE_SIZE} />,
@@ -56,10 +60,26 @@ export function FormOverview({ form }: { form: ChildForm }): ReactElement {
         {renderRow('birth', <Picture name="birthday" size={PICTURE_SIZE} />, describeBirth())}
       </ListGroup>
       <ListGroup>
-        {renderRow('caregiver', <Picture name="caregiver" size={PICTURE_SIZE} />, describeName(values.caregiver))}
-        {renderRow('phone', <Picture name="phoneCall" size={PICTURE_SIZE} />, values.phone || t('children.form.noPhone'))}
-        {renderRow('language', <Picture name="sms" size={PICTURE_SIZE} />, t('common.voice.languageName', { lng: values.language }))}
-        {renderRow('villageId', <Landmark seed={values.villageId ?? ''} size={PICTURE_SIZE} />, village?.name)}
+        {renderRow(
+          'caregiver',
+          <Picture name="caregiver" size={PICTURE_SIZE} />,
+          describeName(values.caregiver),
+        )}
+        {renderRow(
+          'phone',
+          <Picture name="phoneCall" size={PICTURE_SIZE} />,
+          values.phone || t('children.form.noPhone'),
+        )}
+        {renderRow(
+          'language',
+          <Picture name="sms" size={PICTURE_SIZE} />,
+          t('common.voice.languageName', { lng: values.language }),
+        )}
+        {renderRow(
+          'villageId',
+          <Landmark seed={values.villageId ?? ''} size={PICTURE_SIZE} />,
+          village?.name,
+        )}
         {initialValues.consentAt === null &&
           renderRow(
             'consentAt',

@@ -61,9 +61,16 @@ export function NameRecorderCard({
             variant="primary"
             size={BUTTON_SIZE}
             label={t('children.form.playRecording')}
-            onPress={() => voice.speak(recordingUri ? { recordingUri } : 'children.voice.nameUnavailable')}
+            onPress={() =>
+              voice.speak(recordingUri ? { recordingUri } : 'children.voice.nameUnavailable')
+            }
           />
-          <IconButton icon="delete" variant="outline" label={t('children.form.removeRecording')} onPress={onRemove} />
+          <IconButton
+            icon="delete"
+            variant="outline"
+            label={t('children.form.removeRecording')}
+            onPress={onRemove}
+          />
         </>
       ) : (
         <Text variant="label" style={stepStyles.fill}>

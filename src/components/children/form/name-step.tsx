@@ -26,7 +26,11 @@ export function NameStep(props: StepProps): ReactElement {
   return (
     <StepScreen {...props} action={{ ...action, disabled: phase !== 'idle' }}>
       <View style={stepStyles.picture}>
-        {field === 'name' ? <DraftPortrait draft={form.draft} size={size} /> : <Picture name="caregiver" size={size} />}
+        {field === 'name' ? (
+          <DraftPortrait draft={form.draft} size={size} />
+        ) : (
+          <Picture name="caregiver" size={size} />
+        )}
       </View>
       <NameRecorderCard
         childId={form.draft.childId}

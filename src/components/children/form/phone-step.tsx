@@ -46,7 +46,9 @@ export function PhoneStep(props: StepProps): ReactElement {
   return (
     <StepScreen {...props} action={{ ...action, onPress: () => setIsConfirming(true) }}>
       <View style={stepStyles.picture}>
-        {(!isCompact || typedPhone === '') && <Picture name="phoneCall" size={isCompact ? 72 : 96} />}
+        {(!isCompact || typedPhone === '') && (
+          <Picture name="phoneCall" size={isCompact ? 72 : 96} />
+        )}
         {(!isCompact || typedPhone !== '') && phoneText}
       </View>
       <NumberPad
@@ -56,7 +58,12 @@ export function PhoneStep(props: StepProps): ReactElement {
         deleteLabel={t('common.deleteDigit')}
         accessory={
           typedPhone === '' && (
-            <IconButton icon="noPhone" variant="secondary" label={t('children.form.noPhone')} onPress={() => submitPhone('')} />
+            <IconButton
+              icon="noPhone"
+              variant="secondary"
+              label={t('children.form.noPhone')}
+              onPress={() => submitPhone('')}
+            />
           )
         }
       />
@@ -72,9 +79,18 @@ export function PhoneStep(props: StepProps): ReactElement {
         footer={
           <>
             {phone ? (
-              <Button icon="check" label={t('common.yes')} onPress={() => submitPhone(typedPhone)} />
+              <Button
+                icon="check"
+                label={t('common.yes')}
+                onPress={() => submitPhone(typedPhone)}
+              />
             ) : (
-              <Button icon="noPhone" variant="outline" label={t('children.form.continueWithoutPhone')} onPress={() => submitPhone('')} />
+              <Button
+                icon="noPhone"
+                variant="outline"
+                label={t('children.form.continueWithoutPhone')}
+                onPress={() => submitPhone('')}
+              />
             )}
             <Button
               icon="numberPad"

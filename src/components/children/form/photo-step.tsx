@@ -17,7 +17,11 @@ export function PhotoStep(props: StepProps): ReactElement {
   return (
     <StepScreen {...props} action={{ ...props.action, disabled: isCapturing }}>
       <View style={stepStyles.picture}>
-        {photo ? <DraftPortrait draft={props.form.draft} size={size} /> : <Picture name="camera" size={size} />}
+        {photo ? (
+          <DraftPortrait draft={props.form.draft} size={size} />
+        ) : (
+          <Picture name="camera" size={size} />
+        )}
       </View>
       <View style={stepStyles.row}>
         <Button

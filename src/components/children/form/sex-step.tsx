@@ -18,7 +18,11 @@ export function SexStep(props: StepProps): ReactElement {
     <StepScreen {...props}>
       <View style={stepStyles.centred}>
         <Field error={error}>
-          <View role="radiogroup" aria-label={t('children.form.steps.sex')} style={stepStyles.choices}>
+          <View
+            role="radiogroup"
+            aria-label={t('children.form.steps.sex')}
+            style={stepStyles.choices}
+          >
             {SEXES.map((sex) => (
               <ChoiceCard
                 key={sex}

@@ -31,7 +31,12 @@ export function StepScreen({
     <Screen
       title={
         <View style={styles.title}>
-          <Text role="heading" variant={progress ? 'label' : 'heading'} scaleLimit="fixed" numberOfLines={2}>
+          <Text
+            role="heading"
+            variant={progress ? 'label' : 'heading'}
+            scaleLimit="fixed"
+            numberOfLines={2}
+          >
             {t(`children.form.steps.${step}`)}
           </Text>
           {progress}

@@ -15,7 +15,11 @@ export function VillageStep(props: StepProps): ReactElement {
         <Picture name="village" size={140} />
       </View>
       <Field error={error}>
-        <VillageChoices villages={props.form.source.villages} villageId={value} onSelect={setValue} />
+        <VillageChoices
+          villages={props.form.source.villages}
+          villageId={value}
+          onSelect={setValue}
+        />
       </Field>
     </StepScreen>
   );

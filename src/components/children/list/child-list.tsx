@@ -54,7 +54,13 @@ export function ChildList({ title, prompt, items, onSelect }: ChildListProps): R
           title={t('children.emptyTitle')}
           message={t('children.emptyMessage')}
           action={
-            <IconButton icon="add" variant="primary" size={104} label={t('children.add')} onPress={addChild} />
+            <IconButton
+              icon="add"
+              variant="primary"
+              size={104}
+              label={t('children.add')}
+              onPress={addChild}
+            />
           }
         />
       </Screen>

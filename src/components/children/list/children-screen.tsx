@@ -15,7 +15,12 @@ export function ChildrenScreen(): ReactElement {
   return (
     <QueryScreen title={title} query={useChildList()}>
       {(items) => (
-        <ChildList title={title} prompt="children.voice.list" items={items} onSelect={openProfile} />
+        <ChildList
+          title={title}
+          prompt="children.voice.list"
+          items={items}
+          onSelect={openProfile}
+        />
       )}
     </QueryScreen>
   );

@@ -15,7 +15,11 @@ interface VillageFilterProps {
 }
 
 /** Renders nothing while all of `items` live in one village. */
-export function VillageFilter({ items, villageId, onChange }: VillageFilterProps): ReactElement | null {
+export function VillageFilter({
+  items,
+  villageId,
+  onChange,
+}: VillageFilterProps): ReactElement | null {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const teamVillages = useContent().data?.villages;

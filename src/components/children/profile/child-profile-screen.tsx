@@ -7,7 +7,17 @@ import { ChildHeader } from '@/components/common/child-header';
 import { ChildReferrals } from '@/components/common/child-referrals';
 import { QueryScreen } from '@/components/common/query-screen';
 import { Screen } from '@/components/common/screen';
-import { Button, Callout, IconButton, Landmark, ListGroup, ListRow, Picture, spacing, Text } from '@/design-system';
+import {
+  Button,
+  Callout,
+  IconButton,
+  Landmark,
+  ListGroup,
+  ListRow,
+  Picture,
+  spacing,
+  Text,
+} from '@/design-system';
 import { useChildAgeMonths } from '@/hooks/children/use-child-name';
 import { type ChildProfile, useChildProfile } from '@/hooks/children/use-child-profile';
 import { useToday } from '@/hooks/records/use-today';
@@ -43,11 +53,19 @@ function ProfileContent({ profile }: { profile: ChildProfile }): ReactElement {
       title={t('children.profile.title')}
       prompt={prompt}
       headerAccessory={
-        <IconButton icon="edit" label={t('children.profile.edit')} onPress={() => router.push(`/children/${child.id}/edit`)} />
+        <IconButton
+          icon="edit"
+          label={t('children.profile.edit')}
+          onPress={() => router.push(`/children/${child.id}/edit`)}
+        />
       }
       footer={
         !careExitReason && (
-          <Button icon="tape" label={t('children.profile.assess')} onPress={() => router.push(`/assess/${child.id}`)} />
+          <Button
+            icon="tape"
+            label={t('children.profile.assess')}
+            onPress={() => router.push(`/assess/${child.id}`)}
+          />
         )
       }
     >
@@ -67,7 +85,7 @@ function ProfileContent({ profile }: { profile: ChildProfile }): ReactElement {
       {careExitReason && (
         <Callout
           icon="leaveCare"
-          title={t(`children.profile.careExit.${careExitReason}`)}
+          title={t(`visits.leaveCare.reasons.${careExitReason}`)}
           message={t('children.voice.leftCare')}
         />
       )}
@@ -80,7 +98,7 @@ function ProfileContent({ profile }: { profile: ChildProfile }): ReactElement {
           message={t('children.voice.decline')}
         />
       )}
-      <ChildReferrals childId={child.id} />
+      <ChildReferrals child={child} />
       {latest && (
         <ListGroup>
           {!careExitReason && <NextVisitRow date={latest.nextVisit} />}
@@ -96,7 +114,7 @@ function ProfileContent({ profile }: { profile: ChildProfile }): ReactElement {
       <Button
         icon={careExitReason ? 'undo' : 'leaveCare'}
         variant="ghost"
-        label={t(careExitReason ? 'children.profile.resumeCare' : 'children.profile.leaveCare')}
+        label={t(careExitReason ? 'visits.leaveCare.resume' : 'visits.leaveCare.title')}
         onPress={() => router.push(`/children/${child.id}/leave-care`)}
       />
     </Screen>

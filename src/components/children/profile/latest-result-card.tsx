@@ -3,7 +3,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Picture, PressableCard, spacing, StatusBadge, StatusShape, TapeScale, Text } from '@/design-system';
+import {
+  Card,
+  Picture,
+  PressableCard,
+  spacing,
+  StatusBadge,
+  StatusShape,
+  TapeScale,
+  Text,
+} from '@/design-system';
 import { useDateFormat } from '@/hooks/locale/use-date-format';
 import { useVoice } from '@/providers/voice-provider';
 import { buildAssessmentPrompt } from '@/services/children/profile-prompt';

@@ -19,7 +19,12 @@ export function NextVisitRow({ date }: { date: CalendarDate }): ReactElement {
       label={t(date < today ? 'children.profile.visitOverdue' : 'children.profile.nextVisit')}
       description={formatDate(date)}
       picture={
-        <CalendarLeaf size="small" month={formatMonth(date)} day={parseISO(date).getDate()} label={formatDate(date)} />
+        <CalendarLeaf
+          size="small"
+          month={formatMonth(date)}
+          day={parseISO(date).getDate()}
+          label={formatDate(date)}
+        />
       }
       trailing={<Icon name="speaker" size={28} />}
       onPress={() => voice.speak(buildNextVisitPrompt(date, today))}
