@@ -1,0 +1,1 @@
+export { QuickCheckScreen as default } from '@/components/assessment/quick-check-screen';

@@ -1,0 +1,43 @@
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { CalendarDate } from '@domain/calendar-date';
+import { QueryScreen } from '@/components/common/query-screen';
+import { useVisit } from '@/hooks/assessment/use-visit';
+import { useWorkerSession } from '@/hooks/session/use-worker-session';
+import { useNotice } from '@/hooks/voice/use-notice';
+
+import { AssessmentSteps } from './assessment-steps';
+import { DateStep } from './steps/date-step';
+
+function LoadedAssessment(): ReactElement {
+  const { t } = useTranslation();
+  const { childId, replacesId } = useLocalSearchParams<{ childId: string; replacesId?: string }>();
+  return (
+    <QueryScreen title={t('assessment.title')} query={useVisit(childId, replacesId ?? null)}>
+      {(visit) => <AssessmentSteps key={visit.draft.id} visit={visit} />}
+    </QueryScreen>
+  );
+}
+
+export function AssessmentScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { clock } = useWorkerSession().database;
+  const { showSaveError } = useNotice();
+  const [isDateKnown, setIsDateKnown] = useState(() => !clock.isPlainlyWrong());
+
+  function confirmDate(date: CalendarDate): void {
+    clock.confirmToday(date).then(() => setIsDateKnown(true), showSaveError);
+  }
+
+  return isDateKnown ? (
+    <LoadedAssessment />
+  ) : (
+    <DateStep
+      title={t('assessment.title')}
+      suggestedDate={clock.getToday()}
+      onConfirm={confirmDate}
+    />
+  );
+}

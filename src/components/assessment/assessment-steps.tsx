@@ -1,0 +1,89 @@
+import type { ReactElement } from 'react';
+
+import { findConflictingMuac } from '@domain/assessment-history';
+import { toCalendarDate } from '@domain/calendar-date';
+import { calculateAgeMonths } from '@domain/child-age';
+import { getMeasuringPosition, hasFlaggedScore } from '@domain/z-scores';
+import { ChildHeader } from '@/components/common/child-header';
+import type { AssessmentStep } from '@/hooks/assessment/assessment-draft';
+import { calculateAgeDays, calculateVisitZScores } from '@/hooks/assessment/create-assessment';
+import { useAssessmentFlow } from '@/hooks/assessment/use-assessment-flow';
+import type { Visit } from '@/hooks/assessment/use-visit';
+
+import { BodyMeasurementStep } from './steps/body-measurement-step';
+import { listBodyMeasurements } from './steps/body-measurements';
+import { DangerSignsStep } from './steps/danger-signs-step';
+import { MuacStep } from './steps/muac-step';
+import { OedemaStep } from './steps/oedema-step';
+import { ReviewStep } from './steps/review-step';
+import { StepMarkers } from './steps/step-markers';
+
+const STEPS: Record<AssessmentStep, { stepNumber: number; previous?: AssessmentStep }> = {
+  oedema: { stepNumber: 1 },
+  dangerSigns: { stepNumber: 1, previous: 'oedema' },
+  muac: { stepNumber: 2, previous: 'dangerSigns' },
+  weight: { stepNumber: 3, previous: 'review' },
+  height: { stepNumber: 3, previous: 'review' },
+  review: { stepNumber: 4, previous: 'muac' },
+};
+
+export function AssessmentSteps({ visit }: { visit: Visit }): ReactElement {
+  const flow = useAssessmentFlow(visit);
+  const { form, step, setStep } = flow;
+  const { stepNumber, previous } = STEPS[step];
+  const frame = {
+    title: (
+      <ChildHeader child={visit.child}>
+        <StepMarkers stepNumber={stepNumber} />
+      </ChildHeader>
+    ),
+    onBack: previous && (() => setStep(previous)),
+  };
+  const takenAt = flow.getTakenAt();
+  const date = toCalendarDate(takenAt);
+  const measurements = listBodyMeasurements(getMeasuringPosition(calculateAgeDays(visit, takenAt)));
+
+  switch (step) {
+    case 'oedema':
+      return <OedemaStep {...frame} form={form} onNext={() => setStep('dangerSigns')} />;
+    case 'dangerSigns':
+      return <DangerSignsStep {...frame} form={form} onNext={() => setStep('muac')} />;
+    case 'muac':
+      return (
+        <MuacStep
+          {...frame}
+          form={form}
+          ageMonths={calculateAgeMonths(visit.child.birthDate, date)}
+          preferences={flow.preferences}
+          onPreferencesChange={flow.setPreferences}
+          findConflict={(muacMm) =>
+            findConflictingMuac(muacMm, date, visit.assessments, visit.replaced?.id)
+          }
+          onNext={() => setStep('review')}
+        />
+      );
+    case 'weight':
+    case 'height':
+      return (
+        <BodyMeasurementStep
+          key={step}
+          {...frame}
+          form={form}
+          measurement={measurements[step === 'weight' ? 0 : 1]}
+          onNext={() => setStep(step === 'weight' ? 'height' : 'review')}
+        />
+      );
+    case 'review':
+      return (
+        <ReviewStep
+          {...frame}
+          flow={flow}
+          measurements={measurements}
+          isImplausible={(answers) => {
+            const zScores = calculateVisitZScores(visit, answers, takenAt);
+            return zScores !== null && hasFlaggedScore(zScores);
+          }}
+        />
+      );
+  }
+}

@@ -1,0 +1,85 @@
+import { type ReactElement, useState } from 'react';
+
+import { useTapeCapture } from '@/hooks/assessment/use-tape-capture';
+import { useNotice } from '@/hooks/voice/use-notice';
+import type { CameraFailure } from '@/services/device/tape-camera';
+import type { TapeReading } from '@/services/tape-reader';
+
+import { AimStage } from './aim-stage';
+import { ConfirmStage } from './confirm-stage';
+import { HelpStage } from './help-stage';
+import { PrintCheckStage } from './print-check-stage';
+import { TapMarkStage } from './tap-mark-stage';
+import type { StepFrame } from '../steps/step-screen';
+
+interface CameraStepProps extends StepFrame {
+  isPrintChecked: boolean;
+  onPrintChecked: () => void;
+  onConfirm: (reading: TapeReading) => void;
+  /** Opens the pad for this and later assessments. */
+  onPreferPad: () => void;
+  /** Opens the pad for this measurement only. */
+  onTypeOnce: () => void;
+  onProblem: () => void;
+}
+
+export function CameraStep({
+  isPrintChecked,
+  onPrintChecked,
+  onConfirm,
+  onPreferPad,
+  onTypeOnce,
+  onProblem,
+  ...frame
+}: CameraStepProps): ReactElement {
+  const { state, capture, locateMark, retake } = useTapeCapture();
+  const { showNotice } = useNotice();
+  const [isTorchOn, setIsTorchOn] = useState(false);
+
+  function handleFailure(failure: CameraFailure): void {
+    showNotice(`camera.voice.${failure}`, 'cameraOff');
+    onPreferPad();
+  }
+
+  function handleColourMismatch(): void {
+    showNotice('camera.voice.colourMismatch', 'numberPad');
+    onTypeOnce();
+  }
+
+  const photoFrame = { title: frame.title, onBack: retake };
+  const retryHandlers = { onRetake: retake, onType: onTypeOnce };
+  switch (state.stage) {
+    case 'aim':
+    case 'reading':
+      return (
+        <AimStage
+          {...frame}
+          isReading={state.stage === 'reading'}
+          isTorchOn={isTorchOn}
+          onTorchChange={setIsTorchOn}
+          onCapture={(preview) => capture(preview).catch(() => handleFailure('unavailable'))}
+          onFailure={handleFailure}
+          onUsePad={onPreferPad}
+          onProblem={onProblem}
+        />
+      );
+    case 'help':
+      return <HelpStage {...photoFrame} {...retryHandlers} cause={state.cause} />;
+    case 'tapMark':
+      return (
+        <TapMarkStage {...photoFrame} {...retryHandlers} photo={state.photo} onTap={locateMark} />
+      );
+    case 'confirm':
+      return state.markPoint === null && !isPrintChecked ? (
+        <PrintCheckStage {...photoFrame} onPass={onPrintChecked} onUseAnotherTape={retake} />
+      ) : (
+        <ConfirmStage
+          {...photoFrame}
+          {...retryHandlers}
+          offer={state}
+          onConfirm={() => onConfirm(state.reading)}
+          onColourMismatch={handleColourMismatch}
+        />
+      );
+  }
+}

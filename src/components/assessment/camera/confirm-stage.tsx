@@ -1,0 +1,95 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { classifyMuac } from '@domain/nutrition-status';
+import { Button, Control, radius, spacing, StatusShape, Text, useTheme } from '@/design-system';
+import type { OfferedReading } from '@/hooks/assessment/use-tape-capture';
+
+import { RetryActions, type RetryHandlers } from './retry-actions';
+import { TapePhotoView } from './tape-photo-view';
+import { MeasuredValue } from '../measured-value';
+import { buildMuacPrompt } from '../muac-prompt';
+import { type StepFrame, StepScreen } from '../steps/step-screen';
+import { stepStyles } from '../steps/step-styles';
+
+/** In the order of the tape's bands. */
+const TAPE_COLOURS = ['red', 'yellow', 'green'] as const;
+
+interface ConfirmStageProps extends StepFrame, RetryHandlers {
+  offer: OfferedReading;
+  onConfirm: () => void;
+  onColourMismatch: () => void;
+}
+
+export function ConfirmStage({
+  offer: { photo, reading, kind, markPoint },
+  onConfirm,
+  onColourMismatch,
+  onRetake,
+  onType,
+  ...frame
+}: ConfirmStageProps): ReactElement {
+  const { t } = useTranslation();
+  const { status } = useTheme();
+
+  const colourChoices = (
+    <View style={stepStyles.row}>
+      {TAPE_COLOURS.map((colour) => (
+        <Control
+          key={colour}
+          label={t(`common.status.${colour}`)}
+          onPress={colour === classifyMuac(reading.muacMm) ? onConfirm : onColourMismatch}
+          style={[styles.colour, { backgroundColor: status[colour].fill }]}
+        >
+          <StatusShape status={colour} size={32} isOnFill />
+          <Text variant="captionStrong" scaleLimit="fixed" color={status[colour].onFill}>
+            {t(`common.status.${colour}`)}
+          </Text>
+        </Control>
+      ))}
+    </View>
+  );
+
+  return (
+    <StepScreen
+      {...frame}
+      prompt={[
+        ...buildMuacPrompt(reading.muacMm),
+        kind === 'colour' ? 'camera.voice.colourQuestion' : 'camera.voice.confirm',
+      ]}
+      footer={
+        <RetryActions onRetake={onRetake} onType={onType}>
+          {kind === 'colour' ? (
+            <>
+              <Text variant="label" align="center">
+                {t('camera.colourQuestion')}
+              </Text>
+              {colourChoices}
+            </>
+          ) : (
+            <Button icon="check" label={t('camera.confirm')} onPress={onConfirm} />
+          )}
+        </RetryActions>
+      }
+    >
+      <TapePhotoView photo={photo} markPoint={markPoint} />
+      <View style={stepStyles.centred}>
+        <MeasuredValue
+          variant={kind === 'colour' ? 'display' : 'hero'}
+          value={reading.muacMm}
+          unit={t('common.millimetres')}
+        />
+      </View>
+    </StepScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  colour: {
+    flex: 1,
+    alignItems: 'center',
+    paddingVertical: spacing.sm,
+    borderRadius: radius.choice,
+  },
+});

@@ -1,0 +1,5 @@
+import type { PromptSegment } from '@/services/voice/prompt';
+
+export function buildMuacPrompt(muacMm: number | null): PromptSegment[] {
+  return muacMm === null ? [] : ['common.voice.armSize', muacMm, 'common.voice.millimetres'];
+}

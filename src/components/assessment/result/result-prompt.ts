@@ -1,0 +1,34 @@
+import {
+  type AssessmentResult,
+  type Findings,
+  getDisplayStatus,
+  getRequiredUrgency,
+} from '@domain/assessment-result';
+import type { TranslationKey } from '@/locales';
+import type { PromptSegment } from '@/services/voice/prompt';
+
+import { buildMuacPrompt } from '../muac-prompt';
+
+export type Outcome = Findings & AssessmentResult;
+
+function getInstructionKey(outcome: Outcome): TranslationKey {
+  const displayStatus = getDisplayStatus(outcome);
+  if (displayStatus !== 'refer') return `result.voice.${displayStatus}`;
+  return getRequiredUrgency(outcome.referralReasons) === 'urgent'
+    ? 'result.voice.referUrgent'
+    : 'result.voice.referRoutine';
+}
+
+/** Says the colour with its instruction, then each reason, then the arm size. */
+export function buildOutcomePrompt(outcome: Outcome): PromptSegment[] {
+  return [
+    getInstructionKey(outcome),
+    ...outcome.referralReasons.map((reason) => `result.voice.reason.${reason}` as const),
+    ...buildMuacPrompt(outcome.muacMm),
+  ];
+}
+
+export function getFeedingAdviceKey(ageMonths: number): TranslationKey {
+  if (ageMonths < 9) return 'result.voice.feedingFrom6';
+  return ageMonths < 24 ? 'result.voice.feedingFrom9' : 'result.voice.feedingFrom24';
+}

@@ -1,0 +1,75 @@
+import { useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { getDisplayStatus, getRequiredUrgency } from '@domain/assessment-result';
+import { Screen, type ScreenProps } from '@/components/common/screen';
+import { Card, spacing, StatusShape, Tag, Text, useIsCompact, useTheme } from '@/design-system';
+
+import { FindingsCard } from './findings-card';
+import type { Outcome } from './result-prompt';
+
+interface ResultViewProps extends Pick<ScreenProps, 'title' | 'prompt' | 'footer' | 'onBack'> {
+  outcome: Outcome;
+  /** Shown between the verdict and the findings. */
+  notices?: ReactNode;
+  /** Further actions, shown after the findings. */
+  children?: ReactNode;
+}
+
+/** Fills the screen with the colour. A referral that has no colour gets an outlined card. */
+export function ResultView({
+  outcome,
+  notices,
+  children,
+  ...screenProps
+}: ResultViewProps): ReactElement {
+  const { t } = useTranslation();
+  const { status } = useTheme();
+  const isFocused = useIsFocused();
+  const isCompact = useIsCompact();
+  const displayStatus = getDisplayStatus(outcome);
+  const urgency = getRequiredUrgency(outcome.referralReasons);
+  const colours = displayStatus === 'refer' ? undefined : status[displayStatus];
+  const instruction = t(`result.instruction.${urgency ?? 'none'}`);
+
+  return (
+    <Screen
+      {...screenProps}
+      fill={colours && { backgroundColor: colours.fill, color: colours.onFill }}
+    >
+      {colours && isFocused && <StatusBar style={displayStatus === 'red' ? 'light' : 'dark'} />}
+      {colours ? (
+        <View style={styles.verdict}>
+          <StatusShape status={displayStatus} size={isCompact ? 80 : 128} isOnFill />
+          <Text role="heading" variant="title" color={colours.onFill}>
+            {t(`common.status.${displayStatus}`)}
+          </Text>
+          <Text variant="label" align="center" color={colours.onFill}>
+            {instruction}
+          </Text>
+        </View>
+      ) : (
+        <Card variant="outlined" style={[styles.verdict, styles.referCard]}>
+          <StatusShape status="refer" size={isCompact ? 72 : 112} />
+          <Text role="heading" variant="heading" align="center">
+            {t('result.referTitle')}
+          </Text>
+          <View>
+            <Tag icon={urgency === 'urgent' ? 'urgent' : 'calendar'} label={instruction} />
+          </View>
+        </Card>
+      )}
+      {notices}
+      <FindingsCard outcome={outcome} />
+      {children}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  verdict: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  referCard: { gap: spacing.sm, padding: spacing.lg },
+});

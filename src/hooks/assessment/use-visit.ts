@@ -1,0 +1,71 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useId } from 'react';
+
+import type { GrowthStandards } from '@domain/growth-standards';
+import type { Assessment, Child } from '@domain/records';
+import { useWorkerSession } from '@/hooks/session/use-worker-session';
+import { useServices } from '@/providers/services-provider';
+
+import { type AssessmentDraft, getDraftKey, isDraftCurrent } from './assessment-draft';
+import { EMPTY_ANSWERS, toAnswers } from './assessment-form';
+import {
+  DEFAULT_MUAC_PREFERENCES,
+  MUAC_PREFERENCES_KEY,
+  type MuacPreferences,
+} from './muac-preferences';
+
+/** What an assessment starts from. */
+export interface Visit {
+  child: Child;
+  assessments: Assessment[];
+  /** The assessment that is being corrected. */
+  replaced: Assessment | null;
+  growthStandards: GrowthStandards | null;
+  draft: Omit<AssessmentDraft, 'editedAt'>;
+  preferences: MuacPreferences;
+}
+
+/**
+ * Reads the visit once for each mount: a sync must not disturb a form that is being filled in.
+ * The data is null when the child, or the assessment named by `replacesId`, does not exist.
+ */
+export function useVisit(childId: string, replacesId: string | null): UseQueryResult<Visit | null> {
+  const { database } = useWorkerSession();
+  const { crypto } = useServices();
+
+  async function readVisit(): Promise<Visit | null> {
+    const [child, assessments, growthStandards, storedDraft, preferences] = await Promise.all([
+      database.children.get(childId),
+      database.assessments.listByChild(childId),
+      database.growthStandards.get(),
+      database.drafts.get(getDraftKey(childId, replacesId)),
+      database.drafts.get(MUAC_PREFERENCES_KEY),
+    ]);
+    const replaced = assessments.find(({ id }) => id === replacesId) ?? null;
+    if (!child || child.deleted || (replacesId !== null && !replaced)) return null;
+
+    const isResumable =
+      storedDraft !== null &&
+      isDraftCurrent(storedDraft, database.clock.now()) &&
+      !assessments.some(({ id }) => id === storedDraft.id);
+    const answers = replaced ? toAnswers(replaced) : EMPTY_ANSWERS;
+    return {
+      child,
+      assessments,
+      replaced,
+      growthStandards,
+      draft: isResumable ? storedDraft : { id: crypto.createUuid(), step: 'oedema', answers },
+      preferences: preferences ?? DEFAULT_MUAC_PREFERENCES,
+    };
+  }
+
+  // The key is unique to the mount, so a later visit never starts from this one's draft.
+  return useQuery({
+    queryKey: ['visit', useId(), childId, replacesId],
+    queryFn: readVisit,
+    networkMode: 'always',
+    staleTime: Infinity,
+    gcTime: 0,
+    retry: false,
+  });
+}
