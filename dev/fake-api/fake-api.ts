@@ -16,7 +16,7 @@ type Environment = { Variables: { worker: Worker } };
 type RequestContext = Context<Environment>;
 
 function sendError(context: Context, status: ContentfulStatusCode, code: string): Response {
-  return context.json({ error: { code, message: code } }, status);
+  return context.json({ code, message: code }, status);
 }
 
 async function readItems({ req }: Context): Promise<PushItem[]> {
@@ -49,7 +49,7 @@ export class FakeApi {
       .use(async (context, next) => {
         const token = context.req.header('Authorization')?.replace('Bearer ', '');
         const worker = this.sessions.get(token ?? '');
-        if (!worker) return sendError(context, 401, 'unauthorized');
+        if (!worker) return sendError(context, 401, 'unauthenticated');
         context.set('worker', worker);
         await next();
       })
@@ -90,13 +90,13 @@ export class FakeApi {
   }
 
   updateContent(changes: Partial<ProgrammeContent>): void {
-    const contentVersion = `${this.content.contentVersion}+`;
-    this.content = { ...this.content, ...changes, contentVersion };
+    const version = `${this.content.version}+`;
+    this.content = { ...this.content, ...changes, version };
   }
 
   setGrowthStandards(growthStandards: GrowthStandards): void {
     this.growthStandards = growthStandards;
-    this.updateContent({ growthStandardsVersion: this.content.contentVersion });
+    this.updateContent({ growthStandardsVersion: this.content.version });
   }
 
   private getServerTime(): string {
@@ -126,7 +126,6 @@ export class FakeApi {
     return context.json({
       token,
       worker,
-      team: this.content.team,
       serverTime: this.getServerTime(),
     });
   }
@@ -144,7 +143,7 @@ export class FakeApi {
     return context.json({
       ...this.records.pull(workerId, context.req.query('since')),
       certification: this.getCertification(workerId),
-      contentVersion: this.content.contentVersion,
+      contentVersion: this.content.version,
       serverTime: this.getServerTime(),
     });
   }

@@ -36,7 +36,8 @@ export function buildWorker(overrides: Partial<Worker> = {}): Worker {
 
 export function buildProgrammeContent(overrides: Partial<ProgrammeContent> = {}): ProgrammeContent {
   return {
-    contentVersion: '1',
+    version: '1',
+    worker: buildWorker(),
     growthStandardsVersion: null,
     team: TEST_TEAM,
     villages: [TEST_VILLAGE],

@@ -70,7 +70,7 @@ export function createApiClient({ baseUrl, token, adapter }: ApiClientOptions): 
       if (controller.signal.aborted) throw new ApiError('timeout');
       if (!isAxiosError(error) || !error.response) throw new ApiError('unreachable');
       const { status, data } = error.response;
-      throw new ApiError(getErrorKindForStatus(status), data?.error?.code);
+      throw new ApiError(getErrorKindForStatus(status), data?.code);
     } finally {
       clearTimeout(timer);
       controllers.delete(controller);

@@ -9,7 +9,7 @@ export async function refreshContent(context: SyncContext, contentVersion: strin
   const { database, api } = context;
   const language = context.getLanguage();
   const isCurrent =
-    (await database.content.get())?.contentVersion === contentVersion &&
+    (await database.content.get())?.version === contentVersion &&
     (await database.drafts.get(CONTENT_LANGUAGE_KEY)) === language;
   if (isCurrent) return;
 
