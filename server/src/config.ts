@@ -1,5 +1,7 @@
 import * as z from 'zod';
 
+import { type GatewayConfig, parseGatewayConfig } from './sms/gateway-config';
+
 const environmentSchema = z.object({
   DATABASE_URL: z.url({
     protocol: /^postgres(ql)?$/,
@@ -13,16 +15,18 @@ const environmentSchema = z.object({
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   /** For each session, in each process. */
   MAX_REQUESTS_PER_MINUTE: z.coerce.number().int().min(1).default(3000),
+  /** False makes this process serve requests only: it sends no SMS and queues no reminder. */
+  RUN_JOBS: z.stringbool().default(true),
   /** The origin of the browser preview. Phones need none. */
   CORS_ORIGIN: z.url().optional(),
 });
 
-export type Config = z.infer<typeof environmentSchema>;
+export type Config = z.infer<typeof environmentSchema> & { smsGateway: GatewayConfig | null };
 
 /** Treats an empty variable as unset. Throws an error that names each invalid variable. */
 export function parseConfig(environment: Record<string, string | undefined>): Config {
   const entries = Object.entries(environment).filter(([, value]) => value !== '');
   const result = environmentSchema.safeParse(Object.fromEntries(entries));
   if (!result.success) throw new Error(`Invalid configuration:\n${z.prettifyError(result.error)}`);
-  return result.data;
+  return { ...result.data, smsGateway: parseGatewayConfig(environment) };
 }

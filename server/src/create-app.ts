@@ -12,6 +12,7 @@ import { createAttachmentRouter } from './routes/attachments/handlers';
 import { createAuthRouter } from './routes/auth/handlers';
 import { createContentRouter } from './routes/content/handlers';
 import { createHealthRouter } from './routes/health/handlers';
+import { createSmsRouter } from './routes/sms/handlers';
 import { createSyncRouter } from './routes/sync/handlers';
 import { createTeamRouter } from './routes/team/handlers';
 
@@ -30,6 +31,7 @@ export function createApp(dependencies: Dependencies, config: Config): Router {
   app.route('/', createSyncRouter(dependencies, guards));
   app.route('/', createAttachmentRouter(dependencies, guards));
   app.route('/', createTeamRouter(dependencies, guards));
+  app.route('/', createSmsRouter(dependencies, config.smsGateway?.reportSecret));
 
   app.notFound((context) => context.json({ code: 'notFound', message: 'No such route' }, 404));
   app.onError(createErrorHandler(dependencies.logger));

@@ -10,8 +10,10 @@ import { loadContent } from './content/load-content';
 import { createApp } from './create-app';
 import { openDatabase } from './database/database';
 import type { Dependencies } from './dependencies';
+import { startJobs } from './jobs/start-jobs';
 import type { Logger } from './logger';
 import { CONTENT_DIRECTORY } from './paths';
+import { createSmsGateway } from './sms/gateway';
 
 /** Longer than the 60 s idle timeout of common load balancers, which must close first. */
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
@@ -22,7 +24,7 @@ export interface RunningServer extends Dependencies {
   /** On the loopback interface. */
   url: string;
   port: number;
-  /** Lets the requests in progress finish, then closes the database pool. */
+  /** Lets the requests and jobs in progress finish, then closes the database pool. */
   stop(): Promise<void>;
 }
 
@@ -51,12 +53,16 @@ export async function startServer(
   const { port } = server.address() as AddressInfo;
   logger.info({ host: config.HOST, port }, 'Listening');
 
+  if (!config.smsGateway) logger.warn('SMTP_HOST is not set, so every SMS will fail');
+  const smsGateway = createSmsGateway(config.smsGateway);
+  const stopJobs = config.RUN_JOBS ? startJobs({ ...dependencies, smsGateway }) : undefined;
+
   return {
     ...dependencies,
     url: `http://127.0.0.1:${port}`,
     port,
     async stop() {
-      await closeHttpServer(server);
+      await Promise.all([closeHttpServer(server), stopJobs?.()]);
       await database.$client.end();
       logger.info('Stopped');
     },

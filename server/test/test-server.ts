@@ -83,7 +83,12 @@ export async function startTestServer(
   const clock = new FakeClock();
   const logLines: string[] = [];
   const logger = createLogger('debug', { write: (line) => logLines.push(line) });
-  const config = parseConfig({ DATABASE_URL: databaseUrl, PORT: '0', ...environment });
+  const config = parseConfig({
+    DATABASE_URL: databaseUrl,
+    PORT: '0',
+    RUN_JOBS: 'false',
+    ...environment,
+  });
   const server = await startServer(config, { clock, logger });
   return {
     ...server,

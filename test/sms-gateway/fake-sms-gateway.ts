@@ -24,6 +24,8 @@ export interface FakeSmsGateway {
   /** The environment variables that connect a Kula server to this gateway. */
   environment: Record<string, string>;
   messages: RecordedSms[];
+  /** The queued faults that no message has met yet. */
+  pendingFaults: GatewayFault[];
   /** Applies one fault to each of the next messages, in order. */
   queueFaults(...faults: GatewayFault[]): void;
   /** Posts a delivery report for `message` to the server at `apiUrl`. */
@@ -106,6 +108,7 @@ export async function startFakeSmsGateway(
       SMS_REPORT_SECRET: reportSecret,
     },
     messages,
+    pendingFaults: faults,
     queueFaults: (...newFaults) => faults.push(...newFaults),
     reportDelivery,
     enableDeliveryReports(apiUrl, delayMs = 2_000) {
