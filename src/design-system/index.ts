@@ -19,6 +19,7 @@ export { Landmark } from './components/landmark';
 export { ListGroup } from './components/list-group';
 export { ListRow } from './components/list-row';
 export { Logo } from './components/logo';
+export { Monogram } from './components/monogram';
 export { NumberPad } from './components/number-pad';
 export { PictureTile } from './components/picture-tile';
 export { ProgressBar, SegmentedProgress } from './components/progress-bar';

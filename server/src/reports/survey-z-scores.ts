@@ -11,7 +11,7 @@ import { readTable } from '../tables/read-table';
 const surveyRowSchema = z.object({
   sex: allowEmpty(createKeywordCell({ F: 'F', M: 'M', female: 'F', male: 'M' })),
   age_days: allowEmpty(
-    createNumberCell({ min: 0, max: 50_000 }).refine(Number.isInteger, 'must be whole days'),
+    createNumberCell({ min: -50_000, max: 50_000 }).refine(Number.isInteger, 'must be whole days'),
   ),
   weight_kg: allowEmpty(createNumberCell({ min: 0.1, max: 999.9 })),
   height_cm: allowEmpty(createNumberCell({ min: 0.1, max: 999.9 })),

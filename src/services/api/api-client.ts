@@ -4,7 +4,6 @@ import { gzipSync, strToU8 } from 'fflate';
 
 import type { GrowthStandards } from '@domain/growth-standards';
 import type { PushItem } from '@domain/sync-protocol';
-import type { TeamDashboard } from '@domain/team-dashboard';
 
 import { getAttachmentMediaType } from '../children/attachment-uri';
 import type { Attachment, AttachmentId } from '../database/attachment-repository';
@@ -16,11 +15,12 @@ import type {
   SignInRequest,
   SignInResponse,
 } from './api-types';
+import { createTeamApi, type TeamApi } from './team-api';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 
 /** Every method rejects with an `ApiError`. */
-export interface ApiClient {
+export interface ApiClient extends TeamApi {
   signIn(request: SignInRequest): Promise<SignInResponse>;
   signOut(): Promise<void>;
   push(items: PushItem[]): Promise<PushResponse>;
@@ -29,7 +29,6 @@ export interface ApiClient {
   pull(cursor: string | null): Promise<PullResponse>;
   getContent(language: string): Promise<ProgrammeContent>;
   getGrowthStandards(): Promise<GrowthStandards>;
-  getTeam(): Promise<TeamDashboard>;
   uploadAttachment(attachment: Attachment): Promise<void>;
   /** Resolves to base64. */
   downloadAttachment(id: AttachmentId): Promise<string>;
@@ -93,7 +92,7 @@ export function createApiClient({ baseUrl, token, adapter }: ApiClientOptions): 
     pull: (cursor) => sendRequest({ url: '/sync/pull', params: { since: cursor } }),
     getContent: (language) => sendRequest({ url: '/content', params: { language } }),
     getGrowthStandards: () => sendRequest({ url: '/content/growth-standards' }),
-    getTeam: () => sendRequest({ url: '/team' }),
+    ...createTeamApi(sendRequest),
     uploadAttachment: (attachment) =>
       sendRequest({
         method: 'PUT',

@@ -7,3 +7,5 @@ export type SignInResponse = Schemas['SignInReply'];
 export type PushResponse = Schemas['PushReply'];
 export type PullResponse = Schemas['PullReply'];
 export type ProgrammeContent = Schemas['Content'];
+export type SignInCodeResponse = Schemas['SignInCode'];
+export type ChildMoveRequest = Schemas['ChildMove'];

@@ -1,0 +1,1 @@
+export { WorkerCertificateScreen as default } from '@/components/team/worker-certificate-screen';

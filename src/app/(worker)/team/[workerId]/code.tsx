@@ -1,0 +1,1 @@
+export { IssueCodeScreen as default } from '@/components/team/issue-code-screen';

@@ -1,0 +1,1 @@
+export { MoveChildrenScreen as default } from '@/components/team/move-children-screen';

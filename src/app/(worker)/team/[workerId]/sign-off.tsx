@@ -1,0 +1,1 @@
+export { SignOffScreen as default } from '@/components/team/sign-off-screen';

@@ -1,0 +1,1 @@
+export { AddWorkerScreen as default } from '@/components/team/add-worker-screen';

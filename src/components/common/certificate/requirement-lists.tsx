@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Icon, ListGroup, ListRow, Picture, useTheme } from '@/design-system';
+import type { CertificationStatus } from '@domain/certification';
+import type { Module } from '@domain/learning-content';
+import { PRACTICAL_SKILLS } from '@domain/records';
+
+import { SKILL_PICTURES } from './skill-pictures';
+
+export function DoneMark({ isDone }: { isDone: boolean }): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Icon
+      name={isDone ? 'success' : 'unselected'}
+      size={28}
+      color={isDone ? colors.brand : colors.border}
+    />
+  );
+}
+
+interface RequirementListsProps {
+  status: CertificationStatus;
+  modules: Module[];
+}
+
+export function RequirementLists({ status, modules }: RequirementListsProps): ReactElement {
+  const { t } = useTranslation();
+  const isAwardValid = status.awardState === 'valid';
+  return (
+    <>
+      <ListGroup title={t('certificate.requirements.modules')}>
+        {modules
+          .filter(({ isCore }) => isCore)
+          .map(({ id, title }) => {
+            const isDone = isAwardValid || !status.remainingModuleIds.includes(id);
+            return (
+              <ListRow
+                key={id}
+                icon="training"
+                label={title}
+                description={t(isDone ? 'certificate.passed' : 'certificate.notYet')}
+                trailing={<DoneMark isDone={isDone} />}
+              />
+            );
+          })}
+      </ListGroup>
+      <ListGroup title={t('certificate.requirements.skills')}>
+        {PRACTICAL_SKILLS.map((skill) => {
+          const isDone = isAwardValid || !status.remainingSkills.includes(skill);
+          return (
+            <ListRow
+              key={skill}
+              picture={<Picture name={SKILL_PICTURES[skill]} size={44} />}
+              label={t(`certificate.skills.${skill}`)}
+              description={t(isDone ? 'certificate.signedOff' : 'certificate.notYet')}
+              trailing={<DoneMark isDone={isDone} />}
+            />
+          );
+        })}
+      </ListGroup>
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Callout, IconButton } from '@/design-system';
+import { useElapsedText } from '@/hooks/team/use-elapsed-text';
+
+import type { LoadedTeam } from './team-gate';
+
+/** Says how old the figures are. Renders nothing once they are current. */
+export function CopyAgeNotice({ team }: { team: LoadedTeam }): ReactElement | null {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const formatElapsed = useElapsedText();
+  const { errorKind, isRefreshing, serverTime } = team;
+  if (errorKind === null && !(isRefreshing && team.isOld)) return null;
+
+  const time = new Date(serverTime).toTimeString().slice(0, 5);
+  const action =
+    errorKind === 'signedOut' ? (
+      <IconButton
+        icon="signIn"
+        variant="surface"
+        label={t('team.signIn')}
+        onPress={() => router.push('/renew-session')}
+      />
+    ) : (
+      <IconButton
+        icon="retry"
+        variant="surface"
+        label={t('common.tryAgain')}
+        disabled={isRefreshing}
+        onPress={team.refresh}
+      />
+    );
+  return (
+    <Callout
+      icon={errorKind ? 'offline' : 'sync'}
+      title={errorKind ? t(`team.errorTitles.${errorKind}`) : t('team.updating')}
+      message={t('team.copyAge', { elapsed: formatElapsed(serverTime), time })}
+      action={action}
+    />
+  );
+}

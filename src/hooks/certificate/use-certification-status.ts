@@ -1,0 +1,20 @@
+import {
+  type CertificationEvidence,
+  type CertificationStatus,
+  evaluateCertification,
+} from '@domain/certification';
+import type { Module } from '@domain/learning-content';
+
+import { useToday } from '../records/use-today';
+import { useWorkerSession } from '../session/use-worker-session';
+
+/** Evaluated on the phone's corrected clock, so that an award also expires offline. */
+export function useCertificationStatus(
+  evidence: CertificationEvidence,
+  modules: Module[],
+): CertificationStatus {
+  const { database } = useWorkerSession();
+  // Renders again when the date changes.
+  useToday();
+  return evaluateCertification(evidence, modules, database.clock.now());
+}

@@ -1,0 +1,19 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import type { Child } from '@domain/records';
+
+import { useWorkerSession } from '../session/use-worker-session';
+
+/** Fetches the children of a worker of the team, in order of name. */
+export function useWorkerChildren(workerId: string): UseQueryResult<Child[]> {
+  const { api } = useWorkerSession();
+  return useQuery({
+    queryKey: ['workerChildren', workerId],
+    async queryFn() {
+      const { children } = await api.listWorkerChildren(workerId);
+      return children.sort((first, second) => (first.name < second.name ? -1 : 1));
+    },
+    gcTime: 0,
+    retry: false,
+  });
+}
