@@ -19,6 +19,15 @@ export default defineConfig({
           exclude: ['test/acceptance', 'test/screenshots'],
         },
       },
+      ...['acceptance', 'screenshots'].map((name) => ({
+        extends: true as const,
+        test: {
+          name,
+          include: [`test/${name}/**/*.test.ts`],
+          globalSetup: 'test/browser/export-preview.ts',
+          expect: { poll: { timeout: 20_000 } },
+        },
+      })),
     ],
   },
 });

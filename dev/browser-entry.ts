@@ -11,7 +11,7 @@ if (new URLSearchParams(location.search).has('gallery')) {
   registerRootComponent(Gallery);
 } else {
   const services = createBrowserServices(process.env.EXPO_PUBLIC_API_URL ?? '/api');
-  void registerApp(services).then((runtime) => {
+  void registerApp({ ...services, ...window.kulaServiceOverrides }).then((runtime) => {
     window.kula = { ...runtime, router } satisfies PreviewHandle;
   });
 }

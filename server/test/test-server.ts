@@ -78,9 +78,9 @@ export class TestClient {
 /** Starts the server in this process, on a free port and a new database that `stop` drops. */
 export async function startTestServer(
   environment: Record<string, string> = {},
+  clock = new FakeClock(),
 ): Promise<TestServer> {
   const { databaseUrl, drop } = await createTestDatabase();
-  const clock = new FakeClock();
   const logLines: string[] = [];
   const logger = createLogger('debug', { write: (line) => logLines.push(line) });
   const config = parseConfig({

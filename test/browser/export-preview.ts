@@ -1,0 +1,16 @@
+import { execFileSync } from 'node:child_process';
+import { fileURLToPath } from 'node:url';
+
+const DEV_DIRECTORY = fileURLToPath(new URL('../../dev', import.meta.url));
+export const PREVIEW_DIRECTORY = `${DEV_DIRECTORY}/dist`;
+
+/** Builds the dev entry for the browser. REUSE_EXPORT=1 keeps the previous build. */
+export function setup(): void {
+  if (process.env.REUSE_EXPORT) return;
+  const { EXPO_PUBLIC_API_URL: _apiUrl, ...environment } = process.env;
+  execFileSync('npx', ['expo', 'export', '--platform', 'web'], {
+    cwd: DEV_DIRECTORY,
+    env: { ...environment, NODE_ENV: 'production', EXPO_OFFLINE: '1' },
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
+}
