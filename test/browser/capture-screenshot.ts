@@ -9,7 +9,8 @@ const SETTLE_DELAY_MS = 200;
 const AUDITED_VARIANTS = ['light', 'dark'];
 
 const requestedVariants = process.env.VARIANTS ?? 'light';
-const variantNames = requestedVariants === 'all' ? Object.keys(SCREENSHOT_VARIANTS) : requestedVariants.split(',');
+const variantNames =
+  requestedVariants === 'all' ? Object.keys(SCREENSHOT_VARIANTS) : requestedVariants.split(',');
 
 /** Writes `screenshots/<variant>/<name>.png` for each of VARIANTS, and audits what it shows. */
 export async function captureScreenshot({ page }: Phone, name: string): Promise<void> {
@@ -20,7 +21,8 @@ export async function captureScreenshot({ page }: Phone, name: string): Promise<
     const undoVariant = await applyVariant(page);
     await page.waitForTimeout(SETTLE_DELAY_MS);
     await page.screenshot({ path: `screenshots/${variantName}/${name}.png` });
-    if (AUDITED_VARIANTS.includes(variantName)) expect.soft(await auditAccessibility(page), `${variantName}/${name}`).toEqual([]);
+    if (AUDITED_VARIANTS.includes(variantName))
+      expect.soft(await auditAccessibility(page), `${variantName}/${name}`).toEqual([]);
     await undoVariant();
   }
 }

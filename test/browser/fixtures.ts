@@ -40,13 +40,18 @@ export const test = baseTest.extend<Fixtures>({
     await gateway.stop();
   },
   server: async ({ smsGateway }, provide) => {
-    const server = await startTestServer(smsGateway.environment, new RunningFakeClock());
+    const server = await startTestServer(
+      { RUN_JOBS: 'true', ...smsGateway.environment },
+      new RunningFakeClock(),
+    );
     await provide(server);
     await server.stop();
   },
   staff: async ({ server }, provide) => provide(await seedStaffedTeam(server.database)),
-  worker: async ({ server, staff }, provide) => provide(await createActor(server, staff.worker, staff.village.id)),
-  supervisor: async ({ server, staff }, provide) => provide(await createActor(server, staff.supervisor, staff.village.id)),
+  worker: async ({ server, staff }, provide) =>
+    provide(await createActor(server, staff.worker, staff.village.id)),
+  supervisor: async ({ server, staff }, provide) =>
+    provide(await createActor(server, staff.supervisor, staff.village.id)),
   openPhone: async ({ browser, server, task }, provide) => {
     const previewServer = await startPreviewServer(server.url);
     const phones: Phone[] = [];
@@ -56,7 +61,10 @@ export const test = baseTest.extend<Fixtures>({
       return phone;
     });
     for (const { page } of phones) {
-      if (task.result?.state === 'fail') await page.screenshot({ path: `screenshots/failures/${task.name.replaceAll(/\W+/g, '-')}.png` });
+      if (task.result?.state === 'fail')
+        await page.screenshot({
+          path: `screenshots/failures/${task.name.replaceAll(/\W+/g, '-')}.png`,
+        });
       await page.context().close();
     }
     previewServer.stop();

@@ -11,6 +11,10 @@ export function launchChromium(): Promise<Browser> {
     .split(delimiter)
     .flatMap((directory) => EXECUTABLE_NAMES.map((name) => join(directory, name)));
   const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
-  if (!executablePath) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
-  return chromium.launch({ executablePath, args: ['--disable-quic', '--autoplay-policy=no-user-gesture-required'] });
+  if (!executablePath)
+    throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
+  return chromium.launch({
+    executablePath,
+    args: ['--disable-quic', '--autoplay-policy=no-user-gesture-required'],
+  });
 }

@@ -8,7 +8,8 @@ import type { TestServer } from '../../server/test/test-server';
 export const TEST_PIN = '2580';
 export const DEFAULT_VIEWPORT = { width: 360, height: 640 };
 
-const CONTROL_SELECTOR = ':is([role=button], [role=radio], [role=checkbox], [role=switch], [role=link])';
+const CONTROL_SELECTOR =
+  ':is([role=button], [role=radio], [role=checkbox], [role=switch], [role=link])';
 
 declare global {
   interface Window {
@@ -56,7 +57,8 @@ export class Phone {
     phone.page.on('console', (message) => {
       const isProblem = ['error', 'warning'].includes(message.type());
       // Chromium logs each failed request, and tests cause those on purpose.
-      if (isProblem && !message.text().startsWith('Failed to load resource')) phone.consoleProblems.push(message.text());
+      if (isProblem && !message.text().startsWith('Failed to load resource'))
+        phone.consoleProblems.push(message.text());
     });
     await phone.page.goto(previewUrl);
     await phone.getControl('Sign in').waitFor();

@@ -15,7 +15,12 @@ export async function startPreviewServer(apiUrl: string) {
     .all('/api/*', ({ req }) => proxy(req.url.replace(/^.*?\/api/, apiUrl), req))
     .use(serveStatic({ root: PREVIEW_DIRECTORY }))
     .use(serveStatic({ root: PREVIEW_DIRECTORY, path: 'index.html' }));
-  const server = serve({ fetch: app.fetch, hostname: '127.0.0.1', port: 0, overrideGlobalObjects: false }) as Server;
+  const server = serve({
+    fetch: app.fetch,
+    hostname: '127.0.0.1',
+    port: 0,
+    overrideGlobalObjects: false,
+  }) as Server;
   await once(server, 'listening');
   return {
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,

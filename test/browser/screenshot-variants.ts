@@ -8,7 +8,9 @@ type ApplyVariant = (page: Page) => Promise<() => Promise<unknown>>;
 /** Runs in the page. A browser ignores the system font scale, so this applies each text's limit. */
 function enlargeText(): () => void {
   const SYSTEM_FONT_SCALE = 2;
-  const sizes = [...document.querySelectorAll<HTMLElement>('[dir=auto], [dir=auto] span, input')].map((element) => {
+  const sizes = [
+    ...document.querySelectorAll<HTMLElement>('[dir=auto], [dir=auto] span, input'),
+  ].map((element) => {
     let fiber = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'))?.[1];
     let scale = SYSTEM_FONT_SCALE;
     // The nearest components above the element are the ones that received the Text props.
@@ -23,7 +25,8 @@ function enlargeText(): () => void {
     element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
     element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
   }
-  return () => sizes.forEach(({ element, originalStyle }) => (element.style.cssText = originalStyle));
+  return () =>
+    sizes.forEach(({ element, originalStyle }) => (element.style.cssText = originalStyle));
 }
 
 /** Runs in the page. Digits and icons stay. */
@@ -49,7 +52,8 @@ const resizeViewport =
     return () => page.setViewportSize(DEFAULT_VIEWPORT);
   };
 
-const setLanguage = (page: Page, language: string) => page.evaluate(async (code) => void (await window.kula.i18n.changeLanguage(code)), language);
+const setLanguage = (page: Page, language: string) =>
+  page.evaluate(async (code) => void (await window.kula.i18n.changeLanguage(code)), language);
 
 export const SCREENSHOT_VARIANTS: Record<string, ApplyVariant> = {
   light: async () => async () => undefined,

@@ -42,7 +42,10 @@ test('unlock and lockout', async ({ phone, worker }) => {
 
 test('records that cannot be opened', async ({ phone, worker }) => {
   await phone.signIn(worker);
-  await phone.page.evaluate((workerId) => localStorage.removeItem(`databaseKey.${workerId}`), worker.id);
+  await phone.page.evaluate(
+    (workerId) => localStorage.removeItem(`databaseKey.${workerId}`),
+    worker.id,
+  );
   await phone.page.reload();
   await phone.getText('Your records did not open').waitFor();
   await captureScreenshot(phone, 'sign-in-unreadable');
