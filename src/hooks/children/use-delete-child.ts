@@ -1,25 +1,15 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-
 import type { ChildForm } from './use-child-form';
-import { useWorkerSession } from '../session/use-worker-session';
+import { useLocalMutation } from '../records/use-local-mutation';
 import { useNotice } from '../voice/use-notice';
 
-export function useDeleteChild(
-  form: ChildForm,
-  onDeleted: () => void,
-): UseMutationResult<void, unknown, void> {
-  const { database } = useWorkerSession();
-  const { showNotice, showSaveError } = useNotice();
-  return useMutation({
-    async mutationFn() {
-      await database.children.delete(form.draft.childId);
-      await form.discardDraft();
-    },
-    networkMode: 'always',
-    onError: showSaveError,
-    onSuccess() {
-      showNotice('children.voice.deleted', 'delete');
-      onDeleted();
-    },
+/** Returns a function that deletes the child being edited, with its draft. */
+export function useDeleteChild(form: ChildForm, onDeleted: () => void): () => void {
+  const { showNotice } = useNotice();
+  const { mutate } = useLocalMutation(async (database, childId: string) => {
+    await database.children.delete(childId);
+    await form.discardDraft();
+    showNotice('children.voice.deleted', 'delete');
+    onDeleted();
   });
+  return () => mutate(form.draft.childId);
 }

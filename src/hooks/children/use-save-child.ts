@@ -1,12 +1,13 @@
-import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 
 import { useServices } from '@/providers/services-provider';
 import { findLikelyDuplicates } from '@/services/children/find-duplicates';
 import { saveChild, toEditedChild, toNewChild } from '@/services/children/save-child';
+import type { WorkerDatabase } from '@/services/database/worker-database';
 import type { Child } from '@domain/records';
 
 import type { ChildForm } from './use-child-form';
+import { useLocalMutation } from '../records/use-local-mutation';
 import { useWorkerSession } from '../session/use-worker-session';
 import { useNotice } from '../voice/use-notice';
 
@@ -25,14 +26,17 @@ interface ChildSaver {
 
 /** Saves a form that has been validated. */
 export function useSaveChild(form: ChildForm, onSaved: () => void): ChildSaver {
-  const { database, worker } = useWorkerSession();
+  const { worker } = useWorkerSession();
   const { haptics } = useServices();
-  const { showNotice, showSaveError } = useNotice();
+  const { showNotice } = useNotice();
   const { draft, source } = form;
   // State would not change until the next render, which a second tap can precede.
   const isSubmitted = useRef(false);
 
-  async function saveUnlessDuplicate({ isConfirmedNew }: SaveOptions): Promise<Child[]> {
+  async function saveUnlessDuplicate(
+    database: WorkerDatabase,
+    { isConfirmedNew }: SaveOptions,
+  ): Promise<Child[]> {
     const storedChild = await database.children.get(draft.childId);
     if (source.mode === 'edit' && !storedChild) {
       throw new Error(`Child ${draft.childId} was deleted or reassigned during the edit`);
@@ -55,20 +59,17 @@ export function useSaveChild(form: ChildForm, onSaved: () => void): ChildSaver {
     return [];
   }
 
-  const mutation = useMutation({
-    mutationFn: saveUnlessDuplicate,
-    networkMode: 'always',
-    onError: showSaveError,
-    onSettled(duplicates) {
-      isSubmitted.current = duplicates?.length === 0;
-    },
-  });
+  const mutation = useLocalMutation(saveUnlessDuplicate);
 
   return {
     save(options = { isConfirmedNew: false }) {
       if (isSubmitted.current) return;
       isSubmitted.current = true;
-      mutation.mutate(options);
+      mutation.mutate(options, {
+        onSettled(duplicates) {
+          isSubmitted.current = duplicates?.length === 0;
+        },
+      });
     },
     isSaving: mutation.isPending,
     duplicates: mutation.data ?? [],

@@ -27,7 +27,7 @@ export function EditChildForm({ source }: { source: ChildFormSource }): ReactEle
   const exit = useFormExit(form, `/children/${childId}`);
   const saver = useSaveChild(form, exit.exit);
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
-  const deletion = useDeleteChild(form, () => router.dismissTo('/children'));
+  const deleteChild = useDeleteChild(form, () => router.dismissTo('/children'));
 
   const goBack = (): void => (step === null ? exit.requestExit() : form.showStep(null));
   useBackInterceptor(form.isDirty || step !== null, goBack);
@@ -84,7 +84,7 @@ export function EditChildForm({ source }: { source: ChildFormSource }): ReactEle
         confirmIcon="delete"
         onConfirm={() => {
           setIsConfirmingDelete(false);
-          deletion.mutate();
+          deleteChild();
         }}
         onCancel={() => setIsConfirmingDelete(false)}
       />
