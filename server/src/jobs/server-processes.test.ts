@@ -1,12 +1,9 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
-import { createInterface } from 'node:readline';
-
 import { addMinutes } from 'date-fns/addMinutes';
 import { expect, onTestFinished } from 'vitest';
 
 import { addCalendarDays, toCalendarDate } from '@domain/calendar-date';
 
+import { startServerProcess } from '../../test/server-process';
 import { test } from '../../test/sms-fixtures';
 import { LEASE_MINUTES } from '../sms/outbox';
 
@@ -16,24 +13,9 @@ const POLL_OPTIONS = { timeout: 30_000 };
 const OPEN_REFERRAL = { dueBy: addCalendarDays(toCalendarDate(new Date()), 7) };
 
 async function spawnServer({ databaseUrl }, { environment }) {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'src/main.ts'], {
-    env: {
-      ...process.env,
-      ...environment,
-      DATABASE_URL: databaseUrl,
-      PORT: '0',
-      LOG_LEVEL: 'info',
-    },
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
-  const exit = once(child, 'exit');
-  async function stop(signal) {
-    child.kill(signal);
-    await exit;
-  }
-  onTestFinished(() => stop('SIGKILL'));
-  await once(createInterface(child.stdout), 'line');
-  return { stop };
+  const serverProcess = await startServerProcess({ ...environment, DATABASE_URL: databaseUrl });
+  onTestFinished(() => serverProcess.stop('SIGKILL'));
+  return serverProcess;
 }
 
 test('two server processes send each SMS once', async ({ sms, server, gateway }) => {

@@ -30,6 +30,8 @@ function VisitList({ sections }: { sections: VisitSection[] }): ReactElement {
         sections={sections.map((section) => ({ ...section, key: section.group }))}
         keyExtractor={({ child }) => child.id}
         stickySectionHeadersEnabled={false}
+        // Each section's header and empty footer count as items too.
+        initialNumToRender={16}
         contentContainerStyle={styles.list}
         renderSectionHeader={({ section }) => <VisitGroupHeading section={section} />}
         renderItem={({ item }) => (
