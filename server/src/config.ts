@@ -1,6 +1,8 @@
 import * as z from 'zod';
 
 import { type GatewayConfig, parseGatewayConfig } from './sms/gateway-config';
+/** A page of this many records downloads within the phone's 15 s timeout at 50 kbit/s. */
+export const DEFAULT_PULL_PAGE_SIZE = 750;
 
 const environmentSchema = z.object({
   DATABASE_URL: z.url({
@@ -17,6 +19,7 @@ const environmentSchema = z.object({
   MAX_REQUESTS_PER_MINUTE: z.coerce.number().int().min(1).default(3000),
   /** False makes this process serve requests only: it sends no SMS and queues no reminder. */
   RUN_JOBS: z.stringbool().default(true),
+  PULL_PAGE_SIZE: z.coerce.number().int().min(1).default(DEFAULT_PULL_PAGE_SIZE),
   /** The origin of the browser preview. Phones need none. */
   CORS_ORIGIN: z.url().optional(),
 });

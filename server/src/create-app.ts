@@ -28,7 +28,7 @@ export function createApp(dependencies: Dependencies, config: Config): Router {
   app.route('/', createHealthRouter(dependencies));
   app.route('/', createAuthRouter(dependencies, guards, config.TRUSTED_PROXY_COUNT));
   app.route('/', createContentRouter(dependencies, guards));
-  app.route('/', createSyncRouter(dependencies, guards));
+  app.route('/', createSyncRouter(dependencies, guards, config.PULL_PAGE_SIZE));
   app.route('/', createAttachmentRouter(dependencies, guards));
   app.route('/', createTeamRouter(dependencies, guards));
   app.route('/', createSmsRouter(dependencies, config.smsGateway?.reportSecret));

@@ -8,9 +8,6 @@ import { childRemovals } from '../database/schema/screening';
 import { workers } from '../database/schema/teams';
 import { aggregateRecords, RECORD_TABLES } from './record-tables';
 
-/** A page of this many records downloads within the phone's 15 s timeout at 50 kbit/s. */
-export const PAGE_RECORD_COUNT = 750;
-
 export type Changes = { [Entity in SyncEntity]?: SyncRecord<Entity>[] };
 
 export interface ChangePage {
@@ -23,7 +20,6 @@ export interface ChangePage {
 type SyncedTable = Record<'ownerId' | 'revision', PgColumn>;
 
 const workerId = sql.placeholder('workerId');
-const pageRecordCount = sql.raw(String(PAGE_RECORD_COUNT));
 
 function isAfterCursor(table: SyncedTable): SQL {
   return sql`${table.ownerId} = ${workerId} and ${table.revision} > ${sql.placeholder('since')}`;
@@ -34,7 +30,8 @@ function isInPage(table: SyncedTable): SQL {
 }
 
 /** The revision of the record that fills the page, or null when fewer records remain. */
-function selectFullPageRevision(): SQL {
+function selectFullPageRevision(pageSize: number): SQL {
+  const pageRecordCount = sql.raw(String(pageSize));
   const revisionLists = Object.values(RECORD_TABLES).map(
     (table) => sql`(
       select revision from ${table} where ${isAfterCursor(table)}
@@ -49,16 +46,17 @@ function selectFullPageRevision(): SQL {
 
 /**
  * The returned function reads the changes after revision `since` in one statement, and therefore
- * from one snapshot. A page ends after a whole revision, so it can exceed `PAGE_RECORD_COUNT`.
+ * from one snapshot. A page ends after a whole revision, so it can exceed `pageSize`.
  */
 export function createChangePageReader(
   database: Database,
+  pageSize: number,
 ): (workerId: string, since: number) => Promise<ChangePage> {
   const page = database.$with('page').as(
     database
       .select({
         latestRevision: workers.revision,
-        endRevision: sql`coalesce(${selectFullPageRevision()}, ${workers.revision})`
+        endRevision: sql`coalesce(${selectFullPageRevision(pageSize)}, ${workers.revision})`
           .mapWith(Number)
           .as('end_revision'),
       })

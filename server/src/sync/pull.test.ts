@@ -4,7 +4,7 @@ import { expect } from 'vitest';
 import { seedVillage } from '../../test/seeds';
 import { test } from '../../test/server-fixtures';
 import { children } from '../database/schema/screening';
-import { PAGE_RECORD_COUNT } from './change-page';
+import { DEFAULT_PULL_PAGE_SIZE } from '../config';
 import { incrementRevision } from './revisions';
 
 test('returns only the cursor, times and version when nothing changed', async ({ worker }) => {
@@ -27,7 +27,7 @@ test("returns nothing of another worker's", async ({ worker, teammate }) => {
 
 test('returns each record once across pages', async ({ worker }) => {
   const pushedIds = [];
-  while (pushedIds.length < PAGE_RECORD_COUNT * 1.5) {
+  while (pushedIds.length < DEFAULT_PULL_PAGE_SIZE * 1.5) {
     const child = Array.from({ length: 40 }, () => worker.buildChild());
     const assessment = child.map((parent) => worker.buildAssessment(parent));
     await worker.client.push({ child, assessment });

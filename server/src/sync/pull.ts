@@ -33,12 +33,11 @@ export async function recordSyncTime(database: Database, caller: Caller, now: Da
 }
 
 /** The returned function gives the page after `cursor`, or the first page without one. */
-export function createPuller({
-  database,
-  clock,
-  content,
-}: Dependencies): (caller: Caller, cursor: string | undefined) => Promise<PullReply> {
-  const readChangePage = createChangePageReader(database);
+export function createPuller(
+  { database, clock, content }: Dependencies,
+  pageSize: number,
+): (caller: Caller, cursor: string | undefined) => Promise<PullReply> {
+  const readChangePage = createChangePageReader(database, pageSize);
 
   return async (caller, cursor) => {
     const since = cursor ? parseCursor(caller, cursor) : null;

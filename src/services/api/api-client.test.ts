@@ -7,7 +7,7 @@ function createClient(handleRequest: RequestHandler) {
 }
 
 it('sends the token and the cursor', async () => {
-  const handleRequest = jest.fn((_request: Request) => Response.json({}));
+  const handleRequest = jest.fn((_request: Request) => Response.json({ serverTime: new Date() }));
 
   await createClient(handleRequest).pull('a.7');
 
@@ -34,3 +34,12 @@ it('reports a network error as unreachable', async () => {
 
   await expect(client.pull(null)).rejects.toMatchObject({ kind: 'unreachable' });
 });
+
+it.each(['', '{}', '<html></html>'])(
+  'refuses a pull answered with 200 and the body %j',
+  async (body) => {
+    const client = createClient(() => new Response(body));
+
+    await expect(client.pull(null)).rejects.toMatchObject({ kind: 'serverError' });
+  },
+);

@@ -76,8 +76,17 @@ export function createApiClient({ baseUrl, token, adapter }: ApiClientOptions): 
     }
   }
 
+  /** A proxy can answer 200 with a body of its own, which must not move the cursor or the clock. */
+  async function sendSyncRequest<Body extends { serverTime: string }>(
+    config: AxiosRequestConfig,
+  ): Promise<Body> {
+    const body = await sendRequest<Body | null>(config);
+    if (!body?.serverTime) throw new ApiError('serverError');
+    return body;
+  }
+
   const postItems = (url: string, items: PushItem[]): Promise<PushResponse> =>
-    sendRequest({
+    sendSyncRequest({
       method: 'POST',
       url,
       headers: { 'Content-Type': 'application/json', 'Content-Encoding': 'gzip' },
@@ -89,7 +98,7 @@ export function createApiClient({ baseUrl, token, adapter }: ApiClientOptions): 
     signOut: () => sendRequest({ method: 'POST', url: '/auth/sign-out' }),
     push: (items) => postItems('/sync/push', items),
     pushSignOffs: (items) => postItems('/signoffs', items),
-    pull: (cursor) => sendRequest({ url: '/sync/pull', params: { since: cursor } }),
+    pull: (cursor) => sendSyncRequest({ url: '/sync/pull', params: { since: cursor } }),
     getContent: (language) => sendRequest({ url: '/content', params: { language } }),
     getGrowthStandards: () => sendRequest({ url: '/content/growth-standards' }),
     ...createTeamApi(sendRequest),

@@ -10,10 +10,14 @@ import { createPuller, recordSyncTime } from '../../sync/pull';
 import { pushItems } from '../../sync/push';
 import { pullRoute, pushRoute, pushSignOffsRoute } from './contract';
 
-export function createSyncRouter(dependencies: Dependencies, guards: Guards): Router {
+export function createSyncRouter(
+  dependencies: Dependencies,
+  guards: Guards,
+  pullPageSize: number,
+): Router {
   const { database, clock } = dependencies;
   const router = createRouter();
-  const pullChanges = createPuller(dependencies);
+  const pullChanges = createPuller(dependencies, pullPageSize);
   const pushMiddleware = [guards.requireSession, decompressRequestBody];
 
   async function answerPush(

@@ -1,0 +1,217 @@
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
+
+import { revokeSessions } from '../../server/src/auth/sessions';
+import { moveChildren } from '../../server/src/team/move-children';
+import type { Backup } from './database-backup';
+import { findDisagreements, findLostRecords, findRepeatedMessages } from './invariants';
+import { Ledger } from './ledger';
+import { REQUEST_FAULT_WEIGHTS, REQUEST_FAULTS } from './request-faults';
+import { SeededRandom } from './seeded-random';
+import { SimulatedPhone } from './simulated-phone';
+import type { SimulatedServer } from './simulated-server';
+import { performWorkerAction, WORKER_ACTION_WEIGHTS } from './worker-actions';
+
+const YEAR_MS = 365 * millisecondsInDay;
+const STEP_COUNT = 60;
+const MAX_SETTLING_ROUND_COUNT = 4;
+const STEP_WEIGHTS = {
+  save: 40,
+  sync: 32,
+  reassign: 6,
+  sendMessages: 5,
+  deliverLateRequest: 4,
+  setClock: 4,
+  scheduleKill: 5,
+  revokeSessions: 1,
+  restartServer: 1,
+  backUp: 2,
+  restore: 1,
+};
+const CLOCK_ERRORS_MS = [
+  0,
+  ...[3 * millisecondsInHour, 40 * millisecondsInDay, 9 * YEAR_MS].flatMap((errorMs) => [
+    errorMs,
+    -errorMs,
+  ]),
+  -56 * YEAR_MS,
+];
+
+/** One actor proceeds at a time and every choice is drawn from `seed`, so a run can be replayed. */
+export class SimulationRun {
+  /** What happened, in order. The first word of each line is the kind of event. */
+  readonly trace: string[] = [];
+
+  private readonly random: SeededRandom;
+  private readonly ledger = new Ledger();
+  private readonly phones: SimulatedPhone[] = [];
+  private lateRequests: (() => Promise<Response>)[] = [];
+  private backup!: Backup;
+
+  constructor(
+    private readonly server: SimulatedServer,
+    seed: number,
+  ) {
+    this.random = new SeededRandom(seed);
+  }
+
+  /** Returns a description of each broken invariant. */
+  async findFaults(): Promise<string[]> {
+    await this.setUp();
+    try {
+      for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex++) {
+        this.server.clock.advance({ seconds: this.random.pickItem([1, 20, 600, 14_400]) });
+        await this.runStep();
+      }
+      return await this.settle();
+    } finally {
+      for (const phone of this.phones) await phone.dispose();
+    }
+  }
+
+  private async setUp(): Promise<void> {
+    await this.server.reset();
+    for (const [workerIndex, worker] of this.server.fixture.workers.entries()) {
+      const hasTwoPhones = workerIndex === 0 || this.random.getBoolean(0.25);
+      for (const suffix of hasTwoPhones ? ['a', 'b'] : ['a']) {
+        const name = `phone-${workerIndex}${suffix}`;
+        const phone = new SimulatedPhone(name, worker, this.server, this.random);
+        if (this.random.getBoolean(0.2))
+          phone.clockErrorMs = this.random.pickItem(CLOCK_ERRORS_MS)!;
+        await phone.signIn();
+        this.phones.push(phone);
+      }
+    }
+    this.backup = await this.server.createBackup();
+  }
+
+  private async runStep(): Promise<void> {
+    const { random, server } = this;
+    const phone = random.pickItem(this.phones)!;
+    const step = random.pickWeighted(STEP_WEIGHTS);
+    if (step === 'save') return this.saveRecord(phone);
+    if (step === 'sync') return this.syncWithFaults(phone);
+    if (step === 'reassign') return this.reassignChild(phone);
+    if (step === 'sendMessages') return this.sendMessages();
+
+    this.trace.push(`${step} ${phone.name}`);
+    if (step === 'deliverLateRequest') await this.lateRequests.shift()?.();
+    else if (step === 'setClock') phone.clockErrorMs = random.pickItem(CLOCK_ERRORS_MS)!;
+    else if (step === 'scheduleKill') phone.statementsUntilKill = random.getInteger(1, 50);
+    else if (step === 'revokeSessions') await revokeSessions(server.database, phone.worker.id);
+    else if (step === 'restartServer') server.restart();
+    else if (step === 'backUp') this.backup = await server.createBackup();
+    else await this.restoreBackup();
+  }
+
+  private async saveRecord(phone: SimulatedPhone): Promise<void> {
+    const { random, server, ledger } = this;
+    const action = random.pickWeighted(WORKER_ACTION_WEIGHTS);
+    server.clock.advance({ seconds: 1 });
+    try {
+      const saveIndex = this.trace.length;
+      const saved = await performWorkerAction(action, { phone, server, random, saveIndex });
+      if (!saved) return;
+      const { entity, record } = saved.entry;
+      ledger.recordSave(saved.entry, saved.base, server.clock.now());
+      const times = `at ${server.clock.now().toISOString()} stamped ${record.updatedAt}`;
+      this.trace.push(`save ${phone.name} ${action} ${entity} ${record.id} ${times}`);
+    } catch (error) {
+      if (!phone.isKilled) throw error;
+      if (!phone.isSyncing) await this.relaunch(phone);
+    }
+  }
+
+  private async relaunch(phone: SimulatedPhone): Promise<void> {
+    this.trace.push(`killed ${phone.name}`);
+    await phone.launch();
+  }
+
+  private async syncWithFaults(phone: SimulatedPhone): Promise<void> {
+    const isNested = this.phones.some(({ isSyncing }) => isSyncing);
+    phone.transport.interceptor = (request, forward) => {
+      const fault = phone.isKilled
+        ? 'requestLost'
+        : this.random.pickWeighted(REQUEST_FAULT_WEIGHTS);
+      this.trace.push(`${fault} ${phone.name} ${request.method} ${new URL(request.url).pathname}`);
+      if (isNested && fault.startsWith('activity')) return forward();
+      return REQUEST_FAULTS[fault]({
+        phone,
+        forward,
+        server: this.server,
+        deliverLater: () => this.lateRequests.push(forward),
+        saveRecord: () => this.saveRecord(phone),
+        runOtherActivity: () => this.runOtherActivity(phone),
+      });
+    };
+    phone.isSyncing = true;
+    await (this.random.getBoolean() ? phone.engine.syncNow() : phone.engine.requestSync());
+    phone.isSyncing = false;
+    phone.transport.interceptor = null;
+
+    const { failure, needsSignIn } = phone.engine.getStatus();
+    if (phone.isKilled) return this.relaunch(phone);
+    if (failure === 'device') throw new Error(`The sync engine of ${phone.name} threw`);
+    if (needsSignIn) this.trace.push(`status401 ${phone.name}`);
+    if (needsSignIn && this.random.getBoolean()) await phone.signIn();
+  }
+
+  /** Mostly the same worker's other phone, whose cursor is the one that a race can mislead. */
+  private async runOtherActivity(phone: SimulatedPhone): Promise<void> {
+    const activity = this.random.pickWeighted({ sync: 4, reassign: 1, sendMessages: 1 });
+    if (activity === 'reassign') return this.reassignChild(phone);
+    if (activity === 'sendMessages') return this.sendMessages();
+    const others = this.phones.filter((other) => other !== phone);
+    const other = others.find(({ worker }) => worker === phone.worker);
+    await this.syncWithFaults(other ?? this.random.pickItem(others)!);
+  }
+
+  private async reassignChild({ worker }: SimulatedPhone): Promise<void> {
+    const { database, fixture } = this.server;
+    const { rows } = await database.$client.query(
+      'select id from children where owner_id = $1 order by id',
+      [worker.id],
+    );
+    const childId = this.random.pickItem(rows)?.id;
+    if (!childId) return;
+    const target = this.random.pickItem(fixture.workers.filter((other) => other !== worker))!;
+    this.trace.push(`reassign child ${childId} to worker ${fixture.workers.indexOf(target)}`);
+    const move = { fromWorkerId: worker.id, toWorkerId: target.id, childIds: [childId] };
+    await moveChildren(database, move);
+  }
+
+  private async sendMessages(): Promise<void> {
+    const messages = await this.server.sendMessages();
+    messages.forEach((message) => this.ledger.recordMessage(message));
+    const lines = messages.map(({ referralId, kind }) => `sms ${referralId} ${kind}`);
+    this.trace.push(...lines.sort());
+  }
+
+  private async restoreBackup(): Promise<void> {
+    this.lateRequests = [];
+    await this.server.restore(this.backup);
+    const holders = [this.server, ...this.phones];
+    const copies = await Promise.all(holders.map((holder) => holder.listRecords()));
+    this.ledger.recordRestore(copies.flat());
+  }
+
+  /** Stops the faults, and syncs until the invariants hold or the rounds run out. */
+  private async settle(): Promise<string[]> {
+    for (const deliverRequest of this.lateRequests) await deliverRequest();
+    for (const phone of this.phones) await phone.signIn();
+    let faults: string[] = [];
+    for (let roundIndex = 0; roundIndex < MAX_SETTLING_ROUND_COUNT; roundIndex++) {
+      for (const phone of this.phones) await phone.engine.syncNow();
+      await this.sendMessages();
+      if (roundIndex === 0) continue;
+      const serverRecords = await this.server.listRecords();
+      faults = [
+        ...findLostRecords(this.ledger, serverRecords),
+        ...findRepeatedMessages(this.ledger),
+      ];
+      for (const phone of this.phones)
+        faults.push(...(await findDisagreements(phone, serverRecords)));
+      if (faults.length === 0) break;
+    }
+    return faults;
+  }
+}
