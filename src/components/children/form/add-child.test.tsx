@@ -268,6 +268,8 @@ describe('an unfinished form', () => {
     await typeText('Child’s name', 'Akel');
     await act(async () => app.sessionStore.getState().lock());
     await pressDigits(TEST_PIN);
+    await pressControl('Children');
+    await pressControl('Add child');
     expect(await screen.findByDisplayValue('Akel')).toBeVisible();
   });
 });
