@@ -25,6 +25,20 @@ CREATE TABLE "growth_standards" (
 	"document" json NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "language_files" (
+	"language_code" text NOT NULL,
+	"name" text NOT NULL,
+	"bytes" "bytea" NOT NULL,
+	CONSTRAINT "language_files_language_code_name_pk" PRIMARY KEY("language_code","name")
+);
+--> statement-breakpoint
+CREATE TABLE "language_packs" (
+	"code" text PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"manifest_sha256" text NOT NULL,
+	"sms_templates" json NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "assessments" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"child_id" uuid NOT NULL,
@@ -212,6 +226,7 @@ CREATE TABLE "sign_offs" (
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_worker_id_workers_id_fk" FOREIGN KEY ("worker_id") REFERENCES "public"."workers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_code_hash_sign_in_codes_code_hash_fk" FOREIGN KEY ("code_hash") REFERENCES "public"."sign_in_codes"("code_hash") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sign_in_codes" ADD CONSTRAINT "sign_in_codes_worker_id_workers_id_fk" FOREIGN KEY ("worker_id") REFERENCES "public"."workers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "language_files" ADD CONSTRAINT "language_files_language_code_language_packs_code_fk" FOREIGN KEY ("language_code") REFERENCES "public"."language_packs"("code") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assessments" ADD CONSTRAINT "assessments_child_id_children_id_fk" FOREIGN KEY ("child_id") REFERENCES "public"."children"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assessments" ADD CONSTRAINT "assessments_owner_id_workers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."workers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attachments" ADD CONSTRAINT "attachments_child_id_children_id_fk" FOREIGN KEY ("child_id") REFERENCES "public"."children"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

@@ -13,6 +13,7 @@ import { createAuthRouter } from './routes/auth/handlers';
 import { createContentRouter } from './routes/content/handlers';
 import { createHealthRouter } from './routes/health/handlers';
 import { createSmsRouter } from './routes/sms/handlers';
+import { createLanguageRouter } from './routes/languages/handlers';
 import { createSyncRouter } from './routes/sync/handlers';
 import { createTeamRouter } from './routes/team/handlers';
 
@@ -26,6 +27,7 @@ export function createApp(dependencies: Dependencies, config: Config): Router {
   app.on(['POST', 'PUT'], '*', limitRequestBody);
 
   app.route('/', createHealthRouter(dependencies));
+  app.route('/', createLanguageRouter(dependencies));
   app.route('/', createAuthRouter(dependencies, guards, config.TRUSTED_PROXY_COUNT));
   app.route('/', createContentRouter(dependencies, guards));
   app.route('/', createSyncRouter(dependencies, guards, config.PULL_PAGE_SIZE));

@@ -45,6 +45,7 @@ export function buildProgrammeContent(overrides: Partial<ProgrammeContent> = {})
     modules: [],
     library: [],
     files: [],
+    languages: [],
     ...overrides,
   };
 }

@@ -4,6 +4,7 @@ import { startSyncEpoch } from '../sync/epoch';
 import { addAccountCommands } from './account-commands';
 import type { AdminContext } from './admin-context';
 import { addImportCommands } from './import-commands';
+import { addLanguageCommands } from './language-commands';
 import { addListCommand } from './list-command';
 import { addReportCommands } from './report-commands';
 
@@ -16,6 +17,7 @@ export function createProgram(context: AdminContext, program = new Command()): C
 
   addAccountCommands(program, context);
   addImportCommands(program, context);
+  addLanguageCommands(program, context);
   addListCommand(program, context);
   addReportCommands(program, context);
 

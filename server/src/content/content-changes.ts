@@ -15,6 +15,11 @@ export async function markTeamContentChanged(database: Queryable, teamId: string
     .where(eq(teams.id, teamId));
 }
 
+/** Like `markTeamContentChanged`, for what all teams share. */
+export async function markAllContentChanged(database: Queryable): Promise<void> {
+  await database.update(teams).set({ contentRevision: sql`${teams.contentRevision} + 1` });
+}
+
 /** Replaces the growth standards of every team, and returns their version. */
 export async function saveGrowthStandards(
   database: Queryable,

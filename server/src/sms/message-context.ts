@@ -5,9 +5,11 @@ import type { Child, Referral } from '@domain/records';
 import { deriveReferralState, type ReferralState } from '@domain/referral-state';
 import { findLatestReferral, isInCare } from '@domain/visits';
 
+import { getSmsTemplates, type SmsTemplates } from './message-templates';
 import type { Queryable } from '../database/database';
 import { assessments, children, referrals } from '../database/schema/screening';
 import { centres, teams, workers } from '../database/schema/teams';
+import { loadPackSmsTemplates } from '../languages/pack-store';
 import { toTeamDate } from '../team/team-calendar';
 
 /** The current facts that decide whether a referral's messages are sent, and what they say. */
@@ -19,7 +21,8 @@ export interface MessageContext {
   child: Child;
   centreName: string | null;
   nextVisit: CalendarDate;
-  workerLanguage: string;
+  /** In the caregiver's language, or else the worker's. */
+  templates: SmsTemplates;
   timeZone: string;
   today: CalendarDate;
 }
@@ -61,5 +64,7 @@ export async function loadMessageContext(
     referralState === 'attended' ||
     referralState === 'closed' ||
     findLatestReferral(childReferrals)?.id !== referralId;
-  return { ...row, referralState, isCancelled, today };
+  const languages = [row.child.caregiverLanguage, row.workerLanguage];
+  const templates = getSmsTemplates(languages, await loadPackSmsTemplates(database, languages));
+  return { ...row, templates, referralState, isCancelled, today };
 }

@@ -83,7 +83,10 @@ export const BUILT_IN_SMS_TEMPLATES = {
 } satisfies Record<string, SmsTemplates>;
 
 /** Returns the templates of the first of `languages` that has any, and English if none has. */
-export function getSmsTemplates(languages: string[]): SmsTemplates {
-  const templates = new Map(Object.entries(BUILT_IN_SMS_TEMPLATES));
+export function getSmsTemplates(
+  languages: string[],
+  packTemplates: Record<string, SmsTemplates>,
+): SmsTemplates {
+  const templates = new Map(Object.entries({ ...BUILT_IN_SMS_TEMPLATES, ...packTemplates }));
   return languages.map((code) => templates.get(code)).find(Boolean) ?? BUILT_IN_SMS_TEMPLATES.en;
 }

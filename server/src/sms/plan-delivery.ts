@@ -9,7 +9,6 @@ import { addCalendarDays } from '@domain/calendar-date';
 import type { OutboxMessage } from '../database/schema/sms';
 
 import type { MessageContext } from './message-context';
-import { getSmsTemplates } from './message-templates';
 import type { MessageChanges } from './outbox';
 import { renderMessage } from './render-message';
 
@@ -41,7 +40,7 @@ function findReminderDeferral(context: MessageContext, now: Date): Date | null {
 
 function renderText(message: OutboxMessage, context: MessageContext): string {
   const { child, referral, nextVisit } = context;
-  return renderMessage(getSmsTemplates([child.caregiverLanguage, context.workerLanguage]), {
+  return renderMessage(context.templates, {
     kind: message.kind,
     urgency: referral.urgency,
     childName: child.name,

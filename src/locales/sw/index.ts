@@ -6,6 +6,7 @@ import common from './common.json';
 import growth from './growth.json';
 import home from './home.json';
 import library from './library.json';
+import numbers from './numbers.json';
 import referral from './referral.json';
 import result from './result.json';
 import settings from './settings.json';
@@ -17,6 +18,7 @@ import visits from './visits.json';
 
 export const sw = {
   common,
+  numbers,
   signIn,
   home,
   settings,

@@ -3,6 +3,7 @@ import * as z from 'zod';
 
 import { languageCodeSchema } from '@domain/fields';
 import { growthStandardsSchema } from '@domain/growth-standards';
+import { languageSummarySchema } from '@domain/language-pack';
 import { learningContentSchema } from '@domain/learning-content';
 import { healthCentreSchema, teamSchema, villageSchema, workerSchema } from '@domain/team';
 
@@ -21,6 +22,7 @@ const contentSchema = z
     villages: z.array(villageSchema),
     centres: z.array(healthCentreSchema),
     ...learningContentSchema.shape,
+    languages: z.array(languageSummarySchema),
     growthStandardsVersion: z.string().nullable().describe('Null when none have been imported'),
   })
   .meta({ id: 'Content' });

@@ -11,6 +11,7 @@ import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/api-error';
 import type { Guards } from '../../http/guards';
 import { createRouter, type Router } from '../../http/router';
+import { listLanguages } from '../../languages/pack-store';
 import { getContentFileRoute, getContentRoute, getGrowthStandardsRoute } from './contract';
 
 export function createContentRouter(
@@ -39,6 +40,7 @@ export function createContentRouter(
         .where(eq(centres.teamId, team.id))
         .orderBy(centres.name),
       ...content.getLearningContent(language, team.seasonCalendar),
+      languages: await listLanguages(database),
       growthStandardsVersion: caller.growthStandardsVersion,
     };
     return context.json(reply, 200);
