@@ -1,4 +1,4 @@
-import type { Assessment, Child, Referral } from '@domain/records';
+import type { Referral } from '@domain/records';
 
 import { type FakeSmsGateway, startFakeSmsGateway } from '../../test/sms-gateway/fake-sms-gateway';
 import { referrals } from '../src/database/schema/screening';
@@ -7,20 +7,13 @@ import { createSmsGateway, type SmsGateway } from '../src/sms/gateway';
 import { parseGatewayConfig } from '../src/sms/gateway-config';
 import { queueReminders } from '../src/sms/queue-messages';
 import { sendDueMessages } from '../src/sms/send-due-messages';
+import { type CaseOverrides, pushCase } from './referral-cases';
 import { test as serverTest } from './server-fixtures';
 import { startTestServer } from './test-server';
 
-interface CaseOverrides {
-  child?: Partial<Child>;
-  assessment?: Partial<Assessment>;
-  referral?: Partial<Referral>;
-}
-
 interface SmsScenario {
   /** Pushes a red child with an urgent referral, made on 15 June and due by 16 June. */
-  pushReferral(
-    overrides?: CaseOverrides,
-  ): Promise<{ child: Child; assessment: Assessment; referral: Referral }>;
+  pushReferral(overrides?: CaseOverrides): ReturnType<typeof pushCase>;
   /** Runs the reminder job and then the sender once, at `timestamp` if it is given. */
   runJobs(timestamp?: string, smsGateway?: SmsGateway): Promise<void>;
   /** Returns the referral if it has changed since the worker's previous pull. */
@@ -54,23 +47,11 @@ export const test = serverTest
       const { database, clock } = server;
       const config = parseGatewayConfig({ ...gateway.environment, SMTP_TIMEOUT_MS: '3000' });
       await provide({
-        async pushReferral(overrides = {}) {
-          const child = worker.buildChild(overrides.child);
-          const assessment = worker.buildAssessment(child, {
-            muacMm: 112,
-            ...overrides.assessment,
-          });
-          const referral = worker.buildReferral(assessment, {
-            centreId: staff.centre.id,
-            ...overrides.referral,
-          });
-          await worker.client.push({
-            child: [child],
-            assessment: [assessment],
-            referral: [referral],
-          });
-          return { child, assessment, referral };
-        },
+        pushReferral: (overrides) =>
+          pushCase(worker, {
+            ...overrides,
+            referral: { centreId: staff.centre.id, ...overrides?.referral },
+          }),
         async runJobs(timestamp, smsGateway = createSmsGateway(config)) {
           if (timestamp) clock.set(timestamp);
           await queueReminders(database, clock.now());
