@@ -5,6 +5,9 @@ import { SEASONS, type Season } from './seasons';
 
 export const LIBRARY_ITEM_TYPES = ['foodGuide', 'recipe'] as const;
 
+/** A younger baby takes breast milk only. */
+export const MIN_FOOD_AGE_MONTHS = 6;
+
 /** Relative to `GET /content/files/`, such as `pictures/tape-red.svg`. */
 const contentPathSchema = z.string().regex(/^[a-z0-9-]+(\/[a-z0-9-]+)*\.(svg|mp3)$/);
 
@@ -76,7 +79,7 @@ export const libraryItemSchema = z
     ingredients: z.array(z.string()),
     ingredientImages: z.array(contentPathSchema),
     costLevel: z.int().min(1).max(3),
-    minAgeMonths: z.int().min(6),
+    minAgeMonths: z.int().min(MIN_FOOD_AGE_MONTHS),
   })
   .meta({ id: 'LibraryItem' });
 
