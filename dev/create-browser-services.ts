@@ -8,6 +8,7 @@ import { expoSpeech } from '@/services/device/speech';
 import { expoSqliteDriver } from '@/services/device/sqlite';
 import type { Services } from '@/services/services';
 
+import { BrowserContentFileStore } from './fakes/browser-content-file-store';
 import { BrowserDatePicker } from './fakes/browser-date-picker';
 import { browserPhotoCamera } from './fakes/browser-photo-camera';
 import { FakeNameRecorder } from './fakes/fake-name-recorder';
@@ -23,6 +24,7 @@ export function createBrowserServices(apiUrl: string): Services {
     audioPlayer: expoAudioPlayer,
     clock: { now: () => new Date() },
     createApiClient: (token) => createApiClient({ baseUrl: apiUrl, token }),
+    contentFileStore: new BrowserContentFileStore(),
     crypto: expoCrypto,
     DatePicker: BrowserDatePicker,
     dialer: systemDialer,

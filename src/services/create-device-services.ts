@@ -1,5 +1,6 @@
 import { createApiClient } from './api/api-client';
 import { expoAudioPlayer } from './device/audio-player';
+import { expoContentFileStore } from './device/content-file-store';
 import { expoCrypto } from './device/crypto';
 import { systemDialer } from './device/dialer';
 import { expoHaptics } from './device/haptics';
@@ -20,6 +21,7 @@ export function createDeviceServices(apiUrl: string): Services {
     audioPlayer: expoAudioPlayer,
     clock: { now: () => new Date() },
     createApiClient: (token) => createApiClient({ baseUrl: apiUrl, token }),
+    contentFileStore: expoContentFileStore,
     crypto: expoCrypto,
     DatePicker: NativeDatePicker,
     dialer: systemDialer,

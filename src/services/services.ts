@@ -6,6 +6,7 @@ import type { PhotoCamera } from './device/photo-camera';
 import type { ApiClient } from './api/api-client';
 import type { AudioPlayer } from './device/audio-player';
 import type { SqliteDriver } from './database/sqlite-driver';
+import type { ContentFileStore } from './device/content-file-store';
 import type { Crypto } from './device/crypto';
 import type { Dialer } from './device/dialer';
 import type { Haptics } from './device/haptics';
@@ -22,6 +23,7 @@ export interface Services {
   clock: { now(): Date };
   /** `token` is null before sign-in. */
   createApiClient(token: string | null): ApiClient;
+  contentFileStore: ContentFileStore;
   crypto: Crypto;
   DatePicker: ComponentType<DatePickerProps>;
   dialer: Dialer;

@@ -12,8 +12,10 @@ import { deleteEncryptedDatabase, openEncryptedDatabase } from '@/services/auth/
 import { checkPin, deletePin, getPinState, type PinCheck, savePin } from '@/services/auth/pin';
 import type { WorkerDatabase } from '@/services/database/worker-database';
 import type { Services } from '@/services/services';
-import { createWorkerSyncEngine } from '@/services/sync/create-worker-sync-engine';
-import type { SyncEngine } from '@/services/sync/sync-engine';
+import {
+  createWorkerSyncEngine,
+  type WorkerSyncEngine,
+} from '@/services/sync/create-worker-sync-engine';
 import type { Worker } from '@domain/team';
 
 export type SessionPhase =
@@ -30,7 +32,7 @@ export interface WorkerSession {
   worker: Worker;
   database: WorkerDatabase;
   api: ApiClient;
-  syncEngine: SyncEngine;
+  syncEngine: WorkerSyncEngine;
 }
 
 export interface SessionState {

@@ -4,12 +4,14 @@ import type { Services } from '@/services/services';
 import { FakeApi } from '../../dev/fake-api/fake-api';
 import { createFakeTransport } from '../../dev/fake-api/fake-transport';
 import { createFakeAudioPlayer } from '../../dev/fakes/fake-audio-player';
+import { FakeContentFileStore } from '../../dev/fakes/fake-content-file-store';
 import { FakeLocation } from '../../dev/fakes/fake-location';
 import { createFakeNetwork } from '../../dev/fakes/fake-network';
 import { createFakeSecureStore } from '../../dev/fakes/fake-secure-store';
 import { createFakeSpeech } from '../../dev/fakes/fake-speech';
 import { FakeSqliteDriver } from '../../dev/fakes/fake-sqlite-driver';
 import { nodeCrypto } from '../../dev/fakes/node-crypto';
+import { fetchStubContentFile } from '../factories/learning-content';
 import { buildProgrammeContent } from '../factories/programme';
 import { FakeDatePicker } from '../../dev/fakes/fake-date-picker';
 import { FakeNameRecorder } from '../../dev/fakes/fake-name-recorder';
@@ -30,6 +32,10 @@ export function createTestServices() {
     clock,
     createApiClient: (token) =>
       createApiClient({ baseUrl: 'http://api.test', token, adapter: transport.adapter }),
+    contentFileStore: new FakeContentFileStore(async (request) => {
+      if (!(await network.isConnected())) throw new Error('Network request failed');
+      return fetchStubContentFile(request);
+    }),
     crypto: nodeCrypto,
     DatePicker: FakeDatePicker,
     dialer: { dial: jest.fn().mockResolvedValue(undefined) },

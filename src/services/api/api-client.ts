@@ -16,6 +16,7 @@ import type {
   SignInResponse,
 } from './api-types';
 import { createTeamApi, type TeamApi } from './team-api';
+import type { FileRequest } from '../device/content-file-store';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -28,6 +29,8 @@ export interface ApiClient extends TeamApi {
   /** A null `cursor` pulls from the start. */
   pull(cursor: string | null): Promise<PullResponse>;
   getContent(language: string): Promise<ProgrammeContent>;
+  /** For the file system's downloader, which streams to disk. */
+  getContentFileRequest(path: string): FileRequest;
   getGrowthStandards(): Promise<GrowthStandards>;
   uploadAttachment(attachment: Attachment): Promise<void>;
   /** Resolves to base64. */
@@ -48,9 +51,12 @@ const getAttachmentUrl = ({ childId, path }: AttachmentId): string =>
   `/children/${childId}/attachments/${path}`;
 
 export function createApiClient({ baseUrl, token, adapter }: ApiClientOptions): ApiClient {
+  const authorizationHeader: FileRequest['headers'] = token
+    ? { Authorization: `Bearer ${token}` }
+    : {};
   const http = axios.create({
     baseURL: baseUrl,
-    headers: { Accept: 'application/json', ...(token && { Authorization: `Bearer ${token}` }) },
+    headers: { Accept: 'application/json', ...authorizationHeader },
     // A captive portal answers 200 with HTML, which must fail instead of arriving as a string.
     responseType: 'json',
     transitional: { silentJSONParsing: false },
@@ -100,6 +106,10 @@ export function createApiClient({ baseUrl, token, adapter }: ApiClientOptions): 
     pushSignOffs: (items) => postItems('/signoffs', items),
     pull: (cursor) => sendSyncRequest({ url: '/sync/pull', params: { since: cursor } }),
     getContent: (language) => sendRequest({ url: '/content', params: { language } }),
+    getContentFileRequest: (path) => ({
+      url: http.getUri({ url: `/content/files/${path}` }),
+      headers: authorizationHeader,
+    }),
     getGrowthStandards: () => sendRequest({ url: '/content/growth-standards' }),
     ...createTeamApi(sendRequest),
     uploadAttachment: (attachment) =>

@@ -5,6 +5,8 @@ import {
   randomUUID,
 } from 'expo-crypto';
 
+import { formatHex } from './format-hex';
+
 export interface Crypto {
   createUuid(): string;
   createRandomHex(byteCount: number): Promise<string>;
@@ -16,8 +18,7 @@ export const expoCrypto: Crypto = {
   createUuid: randomUUID,
   async createRandomHex(byteCount) {
     // The synchronous getRandomBytes may fall back to Math.random in development.
-    const bytes = await getRandomBytesAsync(byteCount);
-    return Array.from(bytes, (byte) => byte.toString(16).padStart(2, '0')).join('');
+    return formatHex(await getRandomBytesAsync(byteCount));
   },
   hashText: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text),
 };

@@ -1,4 +1,5 @@
 import type { ApiClient } from '../api/api-client';
+import { type ContentDownloader, createContentDownloader } from '../content/content-downloader';
 import type { WorkerDatabase } from '../database/worker-database';
 import type { Services } from '../services';
 import type { FollowUpStep } from './sync-context';
@@ -11,9 +12,24 @@ interface WorkerSyncOptions {
   getLanguage(): string;
 }
 
+export interface WorkerSyncEngine extends SyncEngine {
+  /** Has its own queue: a download can take half an hour, and must not hold up later steps. */
+  contentDownloader: ContentDownloader;
+}
+
 /** The app's engine, with every feature's follow-up step. */
-export function createWorkerSyncEngine(services: Services, options: WorkerSyncOptions): SyncEngine {
-  const followUpSteps: FollowUpStep[] = [uploadAttachments];
-  const { clock, network } = services;
-  return createSyncEngine({ ...options, clock, network, followUpSteps });
+export function createWorkerSyncEngine(
+  services: Services,
+  options: WorkerSyncOptions,
+): WorkerSyncEngine {
+  const { clock, network, contentFileStore: fileStore } = services;
+  const contentDownloader = createContentDownloader({ ...options, fileStore });
+  const followUpSteps: FollowUpStep[] = [uploadAttachments, contentDownloader.queueUpdates];
+  const engine = createSyncEngine({ ...options, clock, network, followUpSteps });
+  return {
+    ...engine,
+    contentDownloader,
+    waitUntilIdle: () => engine.waitUntilIdle().then(contentDownloader.waitUntilIdle),
+    stop: () => engine.stop().then(contentDownloader.stop),
+  };
 }

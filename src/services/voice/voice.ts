@@ -11,6 +11,8 @@ export interface Voice {
   speakNotice(prompt: Prompt): void;
   speakOnArrival(prompt: Prompt): void;
   stop(): void;
+  /** Stops speaking, for a lesson's audio. The signal aborts when anything else is spoken. */
+  yieldAudio(): AbortSignal;
 }
 
 export function createVoice(
@@ -62,5 +64,9 @@ export function createVoice(
       );
     },
     stop: () => void play([]),
+    yieldAudio() {
+      void play([]);
+      return playback.controller.signal;
+    },
   };
 }
