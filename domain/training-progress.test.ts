@@ -1,7 +1,11 @@
 import { summarizeModule } from './training-progress';
 import { buildModule } from '../test/factories/learning-content';
 
-const buildAttempt = (score, takenAt = '2026-03-01T09:00:00.000Z') => ({ moduleId: 'arm', score, takenAt });
+const buildAttempt = (score, takenAt = '2026-03-01T09:00:00.000Z') => ({
+  moduleId: 'arm',
+  score,
+  takenAt,
+});
 const summarize = (records) =>
   summarizeModule(buildModule(), { progress: [], attempts: [], renewalSince: null, ...records });
 
@@ -24,5 +28,7 @@ test.each([
   ['2027-03-01T09:00:00.000Z', false],
 ])('with a renewal due, a pass at %s has needsRetake %s', (takenAt, expected) => {
   const renewalSince = '2026-04-01T09:00:00.000Z';
-  expect(summarize({ attempts: [buildAttempt(100, takenAt)], renewalSince }).needsRetake).toBe(expected);
+  expect(summarize({ attempts: [buildAttempt(100, takenAt)], renewalSince }).needsRetake).toBe(
+    expected,
+  );
 });

@@ -25,7 +25,9 @@ export interface ModuleSummary {
 export function summarizeModule(module: Module, records: TrainingRecords): ModuleSummary {
   const { renewalSince } = records;
   const lessonsDone = records.progress.find(({ moduleId }) => moduleId === module.id)?.lessonsDone;
-  const doneLessonIds = module.lessons.map(({ id }) => id).filter((id) => lessonsDone?.includes(id));
+  const doneLessonIds = module.lessons
+    .map(({ id }) => id)
+    .filter((id) => lessonsDone?.includes(id));
   const attempts = records.attempts.filter(({ moduleId }) => moduleId === module.id);
   const passes = attempts.filter(({ score }) => isPassingScore(module, score));
   const needsRetake =

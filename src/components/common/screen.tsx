@@ -12,6 +12,8 @@ export interface ScreenProps extends ScreenHeaderProps {
   footer?: ReactNode;
   /** False when the content scrolls by itself, as a list does. It then gets no padding. */
   isScrollable?: boolean;
+  /** False on a screen that starts audio of its own. The speaker button still says `prompt`. */
+  speaksOnArrival?: boolean;
   children: ReactNode;
 }
 
@@ -19,12 +21,13 @@ export interface ScreenProps extends ScreenHeaderProps {
 export function Screen({
   footer,
   isScrollable = true,
+  speaksOnArrival = true,
   children,
   ...headerProps
 }: ScreenProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  useArrivalPrompt(headerProps.prompt);
+  useArrivalPrompt(speaksOnArrival ? headerProps.prompt : []);
 
   const backgroundColor = headerProps.fill?.backgroundColor ?? colors.page;
   return (

@@ -3,10 +3,12 @@ import camera from './camera.json';
 import certificate from './certificate.json';
 import children from './children.json';
 import common from './common.json';
+import downloads from './downloads.json';
 import growth from './growth.json';
 import home from './home.json';
 import library from './library.json';
 import numbers from './numbers.json';
+import player from './player.json';
 import referral from './referral.json';
 import result from './result.json';
 import settings from './settings.json';
@@ -32,6 +34,8 @@ export const sw = {
   sync,
   training,
   library,
+  downloads,
+  player,
   certificate,
   team,
 };

@@ -1,0 +1,1 @@
+export { LibraryItemScreen as default } from '@/components/library/library-item-screen';

@@ -1,0 +1,1 @@
+export { LibraryStepsScreen as default } from '@/components/library/library-steps-screen';

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, EmptyState, Picture } from '@/design-system';
+import { useSyncStatus } from '@/hooks/records/use-sync-status';
+import { useWorkerSession } from '@/hooks/session/use-worker-session';
+
+import { Screen } from './screen';
+
+/** Shown until the first sync has brought the list of modules and foods. */
+export function ContentPendingScreen({ title }: { title: string }): ReactElement {
+  const { t } = useTranslation();
+  const { syncEngine } = useWorkerSession();
+  const { isSyncing } = useSyncStatus();
+  return (
+    <Screen
+      title={title}
+      prompt="downloads.voice.notSynced"
+      footer={
+        <Button
+          icon="retry"
+          label={t('common.tryAgain')}
+          loading={isSyncing}
+          onPress={() => void syncEngine.syncNow()}
+        />
+      }
+    >
+      <EmptyState
+        picture={<Picture name="offline" size={160} />}
+        title={t('downloads.notSynced')}
+        message={t('downloads.voice.notSynced')}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, useTheme } from '@/design-system';
+import type { TranslationKey } from '@/locales';
+
+const COST_KEYS = [
+  'library.voice.cost.low',
+  'library.voice.cost.medium',
+  'library.voice.cost.high',
+] as const;
+
+export function getCostKey(costLevel: number): TranslationKey {
+  return COST_KEYS[costLevel - 1]!;
+}
+
+/** Decorative: the text or control beside it names the cost. */
+export function CostCoins({ costLevel, size }: { costLevel: number; size: number }): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.row}>
+      {COST_KEYS.map((key, index) => (
+        <Icon
+          key={key}
+          name={index < costLevel ? 'cost' : 'unselected'}
+          size={size}
+          color={index < costLevel ? colors.brand : colors.divider}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ row: { flexDirection: 'row' } });

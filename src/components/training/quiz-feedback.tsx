@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button, Card, Text, useIsCompact } from '@/design-system';
+import { useContentAudio } from '@/hooks/content/use-content-audio';
+
+import type { QuizStepProps } from './quiz-question';
+import { Verdict } from './verdict';
+import { ContentPicture } from '../common/content-picture';
+import { Screen } from '../common/screen';
+
+interface QuizFeedbackProps extends QuizStepProps {
+  answer: number;
+  onNext: () => void;
+}
+
+export function QuizFeedback({
+  installed,
+  question,
+  title,
+  answer,
+  onNext,
+}: QuizFeedbackProps): ReactElement {
+  const { t } = useTranslation();
+  const getAudioUri = useContentAudio(installed);
+  const pictureSize = useIsCompact() ? 120 : 184;
+  const { correctIndex } = question;
+  const isCorrect = answer === correctIndex;
+
+  return (
+    <Screen
+      title={title}
+      prompt={[
+        isCorrect ? 'training.voice.correct' : 'training.voice.wrong',
+        { recordingUri: getAudioUri(question.optionAudios[correctIndex]!) },
+        { recordingUri: getAudioUri(question.explanationAudio) },
+      ]}
+      footer={<Button icon="next" label={t('common.next')} onPress={onNext} />}
+    >
+      <Verdict
+        isCorrect={isCorrect}
+        label={t(isCorrect ? 'training.correct' : 'training.quiz.wrong')}
+      />
+      <Card variant="outlined" style={styles.answer}>
+        <ContentPicture
+          installed={installed}
+          path={question.optionImages[correctIndex]}
+          size={pictureSize}
+        />
+        <Text variant="label" align="center">
+          {question.optionLabels[correctIndex]}
+        </Text>
+        <Text align="center">{question.explanation}</Text>
+      </Card>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ answer: { alignItems: 'center' } });

@@ -1,0 +1,34 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { defineValueKey } from '@/services/database/value-store';
+
+import { useWorkerSession } from '../session/use-worker-session';
+
+interface LessonProgress {
+  /** The caption at which the worker left the lesson. */
+  resumeIndexQuery: UseQueryResult<number>;
+  saveCaptionIndex(index: number): void;
+  markDone(): Promise<void>;
+}
+
+export function useLessonProgress(moduleId: string, lessonId: string): LessonProgress {
+  const { worker, database } = useWorkerSession();
+  // An index rather than a time, so that it also holds in another language.
+  const key = defineValueKey<number>(`lessonCaption:${moduleId}:${lessonId}`);
+  const resumeIndexQuery = useQuery({
+    queryKey: ['lessonCaption', worker.id, key.name],
+    queryFn: async () => (await database.drafts.get(key)) ?? 0,
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+
+  return {
+    resumeIndexQuery,
+    // A position that cannot be saved is no reason to interrupt the lesson.
+    saveCaptionIndex: (index) => void database.drafts.set(key, index).catch(() => undefined),
+    async markDone() {
+      await database.moduleProgress.markLessonDone(worker.id, moduleId, lessonId);
+      await database.drafts.delete(key);
+    },
+  };
+}
