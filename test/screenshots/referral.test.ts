@@ -45,6 +45,7 @@ test('making a referral', async ({ phone, worker, server, staff }) => {
 
   await phone.navigate(`/refer/${yellow.assessment.id}`);
   await phone.getControl('Routine').waitFor();
+  await phone.getText('Referral saved').waitFor({ state: 'hidden' });
   await captureScreenshot(phone, 'refer-routine');
   await phone.tap('Save referral');
   await phone.getText('No phone').scrollIntoViewIfNeeded();

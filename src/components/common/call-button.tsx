@@ -29,7 +29,7 @@ export function CallButton({ phone, name }: CallButtonProps): ReactElement {
   return (
     <IconButton
       icon="call"
-      variant="primary"
+      variant="secondary"
       label={t('visits.call', { name })}
       onPress={() =>
         dialer.dial(phone).catch(() => showNotice('visits.voice.cannotCall', 'noPhone'))

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ChoiceCard, Icon, Picture, spacing, Tag, Text } from '@/design-system';
+import { ChoiceCard, Icon, Picture, spacing, Text } from '@/design-system';
 import type { RankedCentre } from '@domain/centre-selection';
 
 import { roundDistanceKm } from './centre-prompt';
@@ -47,7 +47,14 @@ export function CentreCard({
             </Text>
           </View>
         )}
-        {isSuggested && <Tag icon="star" label={t('referral.suggested')} variant="brand" />}
+        {isSuggested && (
+          <View style={styles.fact}>
+            <Icon name="star" size={20} />
+            <Text variant="captionStrong" tone="brand">
+              {t('referral.suggested')}
+            </Text>
+          </View>
+        )}
       </View>
       {services === null && (
         <Text variant="caption" tone="muted">

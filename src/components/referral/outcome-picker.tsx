@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { REFERRAL_STATE_ICONS } from '@/components/common/referral-status';
-import { Button, IconButton, spacing, Text } from '@/design-system';
+import { ChoiceCard, IconButton, Picture, spacing } from '@/design-system';
 import { useLocalMutation } from '@/hooks/records/use-local-mutation';
 import { useServices } from '@/providers/services-provider';
 import { useVoice } from '@/providers/voice-provider';
 import { type Referral, REFERRAL_OUTCOMES } from '@domain/records';
 
-const ANSWER_KEYS = { attended: 'common.yes', missed: 'common.no' } as const;
+/** Pictures, since a tick means "done" elsewhere and would be pressed just to leave the screen. */
+const OUTCOME_PICTURES = { attended: 'healthCentre', missed: 'village' } as const;
 
 export function OutcomePicker({ referral }: { referral: Referral }): ReactElement {
   const { t } = useTranslation();
@@ -29,34 +29,31 @@ export function OutcomePicker({ referral }: { referral: Referral }): ReactElemen
   }
 
   return (
-    <>
-      <Text variant="label" align="center">
-        {t('referral.outcomeQuestion')}
-      </Text>
-      <View style={styles.row}>
+    <View style={styles.row}>
+      <View role="radiogroup" aria-label={t('referral.outcomeQuestion')} style={styles.choices}>
         {REFERRAL_OUTCOMES.map((outcome) => (
-          <Button
+          <ChoiceCard
             key={outcome}
-            icon={REFERRAL_STATE_ICONS[outcome]}
-            label={t(ANSWER_KEYS[outcome])}
-            variant={referral.outcome === outcome ? 'primary' : 'outline'}
+            layout="column"
+            label={t(`referral.outcomes.${outcome}`)}
+            picture={<Picture name={OUTCOME_PICTURES[outcome]} size={48} />}
+            selected={referral.outcome === outcome}
             onPress={() => saveOutcome(outcome)}
-            style={styles.answer}
           />
         ))}
-        {referral.outcome !== null && (
-          <IconButton
-            icon="undo"
-            label={t('referral.clearOutcome')}
-            onPress={() => saveOutcome(null)}
-          />
-        )}
       </View>
-    </>
+      {referral.outcome !== null && (
+        <IconButton
+          icon="undo"
+          label={t('referral.clearOutcome')}
+          onPress={() => saveOutcome(null)}
+        />
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  answer: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  choices: { flex: 1, flexDirection: 'row', gap: spacing.sm },
 });

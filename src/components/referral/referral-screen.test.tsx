@@ -38,8 +38,8 @@ it('shows the corrected measurement', async () => {
 });
 
 it.each([
-  ['Yes', 'attended'],
-  ['No', 'missed'],
+  ['Went', 'attended'],
+  ['Did not go', 'missed'],
 ])('the answer %s records the outcome %s', async (label, expectedOutcome) => {
   const { getOutcome } = await openReferral();
   await pressControl(label);
@@ -56,7 +56,7 @@ it('shows a late "attended" in place of the automatic "missed"', async () => {
   await openReferral({ referral: { dueBy: '2026-06-14' } });
   expect(screen.getByText('Missed')).toBeOnTheScreen();
 
-  await pressControl('Yes');
+  await pressControl('Went');
 
   expect(await screen.findByText('Attended')).toBeOnTheScreen();
 });

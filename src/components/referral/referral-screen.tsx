@@ -36,6 +36,7 @@ function ReferralContent({ details }: { details: ReferralDetails }): ReactElemen
   const smsStatus = getSmsStatus(referral.smsState, referral, state);
   const reminderStatus =
     referral.reminderSmsState && getSmsStatus(referral.reminderSmsState, referral, state);
+  const caregiverName = child.caregiverName || t('referral.caregiver');
 
   const prompt: PromptSegment[] = ['referral.voice.showCard', `referral.voice.state.${state}`];
   if (isPending) prompt.push(`referral.voice.sms.${reminderStatus ?? smsStatus}`);
@@ -54,15 +55,15 @@ function ReferralContent({ details }: { details: ReferralDetails }): ReactElemen
           message={t(`referral.voice.state.${state}`)}
         />
       )}
+      {isPending && state === 'open' && (smsStatus === 'failed' || smsStatus === 'noPhone') && (
+        <Callout
+          icon={SMS_STATUS_ICONS[smsStatus]}
+          message={t(`referral.voice.sms.${smsStatus}`)}
+        />
+      )}
       <ReferralCard details={details} />
       <ListGroup>
-        <ListRow
-          icon={SMS_STATUS_ICONS[smsStatus]}
-          label={t(`referral.sms.${smsStatus}`)}
-          description={
-            isPending && !reminderStatus ? t(`referral.voice.sms.${smsStatus}`) : undefined
-          }
-        />
+        <ListRow icon={SMS_STATUS_ICONS[smsStatus]} label={t(`referral.sms.${smsStatus}`)} />
         {reminderStatus && (
           <ListRow
             icon={SMS_STATUS_ICONS[reminderStatus]}
@@ -73,13 +74,8 @@ function ReferralContent({ details }: { details: ReferralDetails }): ReactElemen
         {child.caregiverPhone !== null && (
           <ListRow
             picture={<Picture name="caregiver" size={44} />}
-            label={child.caregiverName || t('referral.caregiver')}
-            action={
-              <CallButton
-                phone={child.caregiverPhone}
-                name={child.caregiverName || t('referral.caregiver')}
-              />
-            }
+            label={caregiverName}
+            action={<CallButton phone={child.caregiverPhone} name={caregiverName} />}
           />
         )}
         {centre?.phone ? (

@@ -1,9 +1,11 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { CallButton } from '@/components/common/call-button';
 import { ChildRow } from '@/components/common/child-row';
+import { spacing } from '@/design-system';
 import { useChildName } from '@/hooks/children/use-child-name';
 import { useDateFormat } from '@/hooks/locale/use-date-format';
 import type { ChildVisit } from '@/hooks/visits/use-visit-sections';
@@ -43,12 +45,18 @@ export function VisitRow({ visit, today }: VisitRowProps): ReactElement {
       status={latestAssessment ? getDisplayStatus(latestAssessment) : 'none'}
       prompt={prompt}
       action={
-        <CallButton
-          phone={child.caregiverPhone}
-          name={child.caregiverName || t('visits.caregiverOf', { name: childName })}
-        />
+        <View style={styles.callButton}>
+          <CallButton
+            phone={child.caregiverPhone}
+            name={child.caregiverName || t('visits.caregiverOf', { name: childName })}
+          />
+        </View>
       }
       onPress={() => router.push(getVisitPath(visit))}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  callButton: { marginLeft: spacing.sm, marginRight: spacing.xs },
+});
