@@ -65,7 +65,7 @@ export class FakeRecordStore {
     const entry = parsePushItem(item);
     if ('status' in entry) return { id, ...entry };
     if (entry.entity === 'child' && !this.hasVillage(entry.record.villageId)) {
-      return { id, status: 'rejected', reason: 'invalid', detail: 'villageId' };
+      return { id, status: 'retry', reason: 'missingParent', detail: 'villageId' };
     }
     const parent = this.findParent(entry);
     if ('childId' in entry.record && !parent) {
@@ -84,7 +84,7 @@ export class FakeRecordStore {
 
   pull(workerId: string, since: string | undefined): RecordPage {
     const [epoch, sinceRevision = 0] = (since ?? `${this.epoch}.0`).split('.').map(Number);
-    if (epoch !== this.epoch) return { cursor: `${this.epoch}.0`, hasMore: true, reset: true };
+    if (epoch !== this.epoch) return { ...this.pull(workerId, undefined), reset: true };
 
     const isNew = (row: { ownerId: string; revision: number }): boolean =>
       row.ownerId === workerId && row.revision > sinceRevision;

@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import type { QueryBuilder, QueryQueue } from './query-queue';
 import { storedValues } from './schema';
@@ -36,8 +36,11 @@ export async function writeValue<Value>(
   key: ValueKey<Value>,
   value: NoInfer<Value> | null,
 ): Promise<void> {
-  await builder.delete(storedValues).where(eq(storedValues.key, key.name));
-  if (value !== null) await builder.insert(storedValues).values({ key: key.name, value });
+  await (value === null
+    ? builder.delete(storedValues).where(eq(storedValues.key, key.name))
+    : builder.run(
+        sql`replace into ${storedValues} values (${key.name}, ${JSON.stringify(value)})`,
+      ));
 }
 
 export function createValueStore(queue: QueryQueue, onChange?: () => void): ValueStore {

@@ -33,7 +33,7 @@ describe('push', () => {
 
     expect(server.records.list('child')).toHaveLength(2);
     expect(await database.syncItems.list()).toMatchObject([
-      { record: { id: invalid.id }, lastError: 'invalid' },
+      { record: { id: invalid.id }, lastError: 'missingParent' },
     ]);
   });
 
