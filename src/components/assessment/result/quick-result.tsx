@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { evaluateAssessment, type Findings, getDisplayStatus } from '@domain/assessment-result';
 import { toCalendarDate } from '@domain/calendar-date';
 import { Callout } from '@/design-system';
-import { useStepBack } from '@/hooks/assessment/use-step-back';
+import { useBackInterceptor } from '@/hooks/navigation/use-back-interceptor';
 import { useServices } from '@/providers/services-provider';
 import { buildRelativeDatePrompt } from '@/services/voice/relative-date-prompt';
 
@@ -24,7 +24,7 @@ export function QuickResult({
   const router = useRouter();
   const today = toCalendarDate(useServices().clock.now());
   const outcome = { ...findings, ...evaluateAssessment(findings, today) };
-  useStepBack(onBack);
+  useBackInterceptor(true, onBack);
 
   return (
     <ResultView

@@ -28,7 +28,7 @@ function buildResultPrompt(result: StoredResult, today: CalendarDate): PromptSeg
   const prompt = buildOutcomePrompt(assessment);
   if (result.muacDeclineMm)
     prompt.push('result.voice.decline', getFeedingAdviceKey(assessment.ageMonths));
-  if (result.closesReferral) prompt.push('result.voice.referralClosed');
+  if (result.closesReferral) prompt.push('referral.voice.state.closed');
   if (assessment.nextVisit < today) prompt.push('result.voice.visitOverdue');
   else
     prompt.push('result.voice.nextVisit', ...buildRelativeDatePrompt(assessment.nextVisit, today));
@@ -62,7 +62,7 @@ function ResultNotices({ result }: { result: StoredResult }): ReactElement {
       {closesReferral && (
         <Callout
           picture={<Picture name="healthCentre" size={56} />}
-          message={t('result.voice.referralClosed')}
+          message={t('referral.voice.state.closed')}
         />
       )}
     </>

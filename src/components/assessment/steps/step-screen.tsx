@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { Screen, type ScreenProps } from '@/components/common/screen';
 import type { AssessmentForm } from '@/hooks/assessment/assessment-form';
-import { useStepBack } from '@/hooks/assessment/use-step-back';
+import { useBackInterceptor } from '@/hooks/navigation/use-back-interceptor';
 
 /** What a flow gives each of its steps. */
 export interface StepFrame {
@@ -19,6 +19,6 @@ export interface StepProps extends StepFrame {
 type StepScreenProps = StepFrame & Pick<ScreenProps, 'prompt' | 'footer' | 'children'>;
 
 export function StepScreen(props: StepScreenProps): ReactElement {
-  useStepBack(props.onBack);
+  useBackInterceptor(props.onBack !== undefined, () => props.onBack?.());
   return <Screen {...props} />;
 }

@@ -1,0 +1,63 @@
+import { act, screen } from '@testing-library/react-native';
+
+import {
+  answerByPad,
+  answerNoSigns,
+  saveAssessment,
+  startAppWithChild,
+} from '../../../test/jest/assessment-actions';
+import { startApp, TEST_PIN } from '../../../test/jest/render-app';
+import { pressControl, pressDigits } from '../../../test/jest/user-actions';
+
+async function typePartOfMuac() {
+  const app = await startAppWithChild();
+  app.openAssessment();
+  await answerNoSigns();
+  await pressControl('Type the number');
+  await pressDigits('11');
+  return app;
+}
+
+it('resumes at the same digit after the app is killed', async () => {
+  const app = await typePartOfMuac();
+  screen.unmount();
+  await app.syncEngine.stop();
+
+  const restartedApp = await startApp(app.services);
+  await restartedApp.sessionStore.getState().unlock(TEST_PIN);
+  restartedApp.render(`/assess/${app.child.id}`);
+
+  expect(await screen.findByText('11')).toBeOnTheScreen();
+});
+
+it('resumes at the same digit after the app is locked', async () => {
+  const app = await typePartOfMuac();
+
+  await act(async () => app.sessionStore.getState().lock());
+  await screen.findByText(/PIN/);
+  await pressDigits(TEST_PIN);
+
+  expect(await screen.findByText('11')).toBeOnTheScreen();
+});
+
+it("does not reuse an earlier day's answers", async () => {
+  const app = await typePartOfMuac();
+  screen.unmount();
+
+  app.setToday('2026-08-02');
+  app.openAssessment();
+
+  expect(await screen.findByRole('radio', { name: 'No' })).not.toBeChecked();
+});
+
+it('starts the next assessment empty', async () => {
+  const app = await startAppWithChild();
+  app.openAssessment();
+  await answerByPad('140');
+  await saveAssessment();
+  screen.unmount();
+
+  app.openAssessment();
+
+  expect(await screen.findByRole('radio', { name: 'No' })).not.toBeChecked();
+});
