@@ -2,7 +2,11 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { estimateBirthDate } from '@domain/child-age';
 
-import { answerByPad, saveAssessment, startAppWithChild } from '../../../test/jest/assessment-actions';
+import {
+  answerByPad,
+  saveAssessment,
+  startAppWithChild,
+} from '../../../test/jest/assessment-actions';
 import { pressControl } from '../../../test/jest/user-actions';
 
 async function assessChild(app, muacText) {

@@ -34,7 +34,7 @@ it('resumes at the same digit after the app is locked', async () => {
   const app = await typePartOfMuac();
 
   await act(async () => app.sessionStore.getState().lock());
-  await screen.findByText(/PIN/);
+  await screen.findByLabelText('0 of 4 digits entered');
   await pressDigits(TEST_PIN);
 
   expect(await screen.findByText('11')).toBeOnTheScreen();

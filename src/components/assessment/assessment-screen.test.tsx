@@ -19,7 +19,14 @@ describe('saving', () => {
     await saveAssessment();
 
     expect(await app.listAssessments()).toMatchObject([
-      { muacMm: 112, muacSource: 'manual', ocrConfidence: null, ageMonths: 20, status: 'red', nextVisit: '2026-08-03' },
+      {
+        muacMm: 112,
+        muacSource: 'manual',
+        ocrConfidence: null,
+        ageMonths: 20,
+        status: 'red',
+        nextVisit: '2026-08-03',
+      },
     ]);
   });
 
@@ -65,7 +72,8 @@ describe('saving', () => {
     const app = await startAppWithChild();
     app.openAssessment();
 
-    for (const label of ['No', 'Fits', 'Very sleepy', 'Fits', 'Next', 'Type the number']) await pressControl(label);
+    for (const label of ['No', 'Fits', 'Very sleepy', 'Fits', 'Next', 'Type the number'])
+      await pressControl(label);
     await submitNumber('140');
     await saveAssessment();
 
@@ -80,21 +88,26 @@ describe('the oedema check', () => {
 
     fireEvent.press(await screen.findByRole('button', { name: 'Count 3 seconds' }));
 
-    await waitFor(() => expect(app.getSpokenText()).toContain('Press now. 1 2 3 Let go.'), { timeout: 6000 });
+    await waitFor(() => expect(app.getSpokenText()).toContain('Press now. 1 2 3 Let go.'), {
+      timeout: 6000,
+    });
   });
 });
 
 describe('the MUAC', () => {
-  it.each(['69', '251', '11', ''])('is refused with a spoken warning when it is "%s"', async (text) => {
-    const app = await startAppWithChild();
-    app.openAssessment();
+  it.each(['69', '251', '11', ''])(
+    'is refused with a spoken warning when it is "%s"',
+    async (text) => {
+      const app = await startAppWithChild();
+      app.openAssessment();
 
-    await answerByPad(text);
+      await answerByPad(text);
 
-    expect(await screen.findByRole('alert')).toHaveTextContent(/from 70 to 250/);
-    expect(app.getSpokenText()).toContain('from 70 to 250');
-    expect(screen.queryByLabelText('Save')).toBeNull();
-  });
+      expect(await screen.findByRole('alert')).toHaveTextContent(/from 70 to 250/);
+      expect(app.getSpokenText()).toContain('from 70 to 250');
+      expect(screen.queryByLabelText('Save')).toBeNull();
+    },
+  );
 
   it.each(['70', '250'])('is accepted at the limit of %s mm', async (text) => {
     const app = await startAppWithChild();
@@ -192,7 +205,13 @@ describe('a correction', () => {
     await saveAssessment();
 
     expect(await app.listAssessments()).toContainEqual(
-      expect.objectContaining({ replacesId: original.id, takenAt: original.takenAt, muacMm: 112, weightKg: 9.5, status: 'red' }),
+      expect.objectContaining({
+        replacesId: original.id,
+        takenAt: original.takenAt,
+        muacMm: 112,
+        weightKg: 9.5,
+        status: 'red',
+      }),
     );
   });
 

@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildGrowthStandards } from '../../../test/factories/growth-standards';
-import { answerByPad, saveAssessment, startAppWithChild, submitNumber } from '../../../test/jest/assessment-actions';
+import {
+  answerByPad,
+  saveAssessment,
+  startAppWithChild,
+  submitNumber,
+} from '../../../test/jest/assessment-actions';
 import { pressControl, pressDigits } from '../../../test/jest/user-actions';
 
 async function enterMeasurements({ muac = '140', weight, height, hasStandards = true }) {

@@ -1,6 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { answerNoSigns, saveAssessment, startAppWithChild, submitNumber } from '../../../../test/jest/assessment-actions';
+import {
+  answerNoSigns,
+  saveAssessment,
+  startAppWithChild,
+  submitNumber,
+} from '../../../../test/jest/assessment-actions';
 import { pressControl } from '../../../../test/jest/user-actions';
 
 async function openCamera(camera = {}) {
@@ -57,7 +62,9 @@ describe('a confident reading', () => {
     await submitNumber('0');
     await saveAssessment();
 
-    expect(await app.listAssessments()).toMatchObject([{ muacMm: 110, muacSource: 'manual', ocrConfidence: null }]);
+    expect(await app.listAssessments()).toMatchObject([
+      { muacMm: 110, muacSource: 'manual', ocrConfidence: null },
+    ]);
   });
 
   it('leaves no photo on the phone', async () => {
@@ -101,7 +108,8 @@ describe('the print check', () => {
   it('offers no reading of a tape that fails it', async () => {
     await photograph('Kula 111');
 
-    for (const label of ['It does not fit', 'Use another tape', 'Take the photo']) await pressControl(label);
+    for (const label of ['It does not fit', 'Use another tape', 'Take the photo'])
+      await pressControl(label);
 
     expect(await screen.findByLabelText('It fits exactly')).toBeOnTheScreen();
   });
