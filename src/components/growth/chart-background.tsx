@@ -25,6 +25,7 @@ function MuacBands({ layout: { plot, valueAxis } }: { layout: ChartLayout }): Re
   const { colors, status } = useTheme();
   const greenY = valueAxis.toPixel(MUAC_CUT_OFFS_MM.green);
   const yellowY = valueAxis.toPixel(MUAC_CUT_OFFS_MM.yellow);
+  const middleY = (greenY + yellowY) / 2;
   const span = { x: plot.left, width: plot.right - plot.left };
   return (
     <G>
@@ -33,12 +34,15 @@ function MuacBands({ layout: { plot, valueAxis } }: { layout: ChartLayout }): Re
       <Rect {...span} y={yellowY} height={plot.bottom - yellowY} fill={status.red.band} />
       {Object.values(MUAC_CUT_OFFS_MM).map((cutOffMm) => {
         const y = valueAxis.toPixel(cutOffMm);
+        // On a wide range the yellow band is thinner than a label, so the two labels move apart.
+        const labelY =
+          middleY + Math.sign(y - middleY) * Math.max(Math.abs(y - middleY), MIN_LABEL_GAP / 2);
         return (
           <G key={cutOffMm}>
             <Line x1={plot.left} x2={plot.right} y1={y} y2={y} stroke={colors.text} opacity={0.5} />
             <AxisLabel
               x={plot.left - 5}
-              y={y + 4}
+              y={labelY + 4}
               textAnchor="end"
               fontFamily={fontFamily.bold}
               fill={colors.text}
@@ -57,7 +61,7 @@ interface ChartBackgroundProps {
   hasMuacBands: boolean;
 }
 
-/** The bands or grid, the axis labels and the reference curves. */
+/** The bands or grid, the axis labels, the markers' guide lines and the reference curves. */
 export function ChartBackground({ layout, hasMuacBands }: ChartBackgroundProps): ReactElement {
   const { colors } = useTheme();
   const { plot, ageAxis, valueAxis, curves } = layout;
@@ -86,6 +90,20 @@ export function ChartBackground({ layout, hasMuacBands }: ChartBackgroundProps):
           {tick}
         </AxisLabel>
       ))}
+      {layout.points
+        .filter(({ assessment, isReferred }) => assessment.oedema || isReferred)
+        .map(({ assessment, x, y }) => (
+          <Line
+            key={assessment.id}
+            x1={x}
+            x2={x}
+            y1={plot.top - 6}
+            y2={y}
+            stroke={colors.brand}
+            strokeWidth={1.5}
+            strokeDasharray={[3, 3]}
+          />
+        ))}
       {curves.map(({ zScore, points }) => (
         <Polyline
           key={zScore}

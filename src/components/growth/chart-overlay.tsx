@@ -42,7 +42,6 @@ export function ChartOverlay({
   const styles = useStyles();
   const { colors } = useTheme();
   const halfWidth = TOOLTIP.width / 2;
-  const hasRoomAbove = selectedPoint.y - TOOLTIP.offset > plot.top + TOOLTIP.height / 2;
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.overlay]}>
@@ -61,7 +60,7 @@ export function ChartOverlay({
       ))}
       <Centered
         x={Math.min(Math.max(selectedPoint.x, plot.left + halfWidth), plot.right - halfWidth)}
-        y={selectedPoint.y + (hasRoomAbove ? -TOOLTIP.offset : TOOLTIP.offset)}
+        y={Math.max(selectedPoint.y - TOOLTIP.offset, TOOLTIP.height / 2)}
       >
         <View style={styles.tooltip}>
           <Text variant="captionStrong" allowFontScaling={false} color={colors.page}>

@@ -42,13 +42,11 @@ function GrowthCharts({ history }: { history: ChildGrowthHistory }): ReactElemen
       title={<ChildHeader child={child} />}
       prompt={isEmpty ? 'growth.voice.empty' : [`growth.voice.${metric}`, 'growth.voice.tapPoint']}
       footer={
-        isEmpty && (
-          <Button
-            icon="tape"
-            label={t('growth.measure')}
-            onPress={() => router.push(`/assess/${child.id}`)}
-          />
-        )
+        <Button
+          icon="tape"
+          label={t('growth.measure')}
+          onPress={() => router.push(`/assess/${child.id}`)}
+        />
       }
     >
       {options.length > 1 && (
