@@ -1,5 +1,6 @@
-import { eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
+import { eq, getTableColumns, type SQL, sql, type SQLChunk } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 
 import type { Team } from '@domain/team';
 
@@ -15,8 +16,6 @@ import {
   planImport,
   type PlannedRow,
 } from './plan-import';
-
-const WRITE_BATCH_SIZE = 1000;
 
 export interface ImportRequest {
   team: Team;
@@ -41,24 +40,32 @@ interface ImportSource<Entity extends NamedRecord> {
 
 type TeamTable = typeof centres | typeof villages | typeof workers;
 
-/** Updates only `changedFields`, since requests write other columns of a worker meanwhile. */
+/**
+ * Sends all records as one JSON parameter, which takes a fraction of the query builder's time.
+ * Updates only `changedFields`, since requests write other columns of a worker meanwhile.
+ */
 async function saveRecords(
   transaction: Transaction,
   table: TeamTable,
-  records: TeamTable['$inferInsert'][],
+  records: object[],
   changedFields: PropertyKey[],
 ): Promise<void> {
-  const set: Record<string, SQL> = {};
-  for (const field of Object.keys(getTableColumns(table))) {
-    if (field !== 'name' && !changedFields.includes(field)) continue;
-    set[field] = sql`excluded.${sql.identifier(toSnakeCase(field))}`;
-  }
-  for (let index = 0; index < records.length; index += WRITE_BATCH_SIZE) {
-    await transaction
-      .insert(table)
-      .values(records.slice(index, index + WRITE_BATCH_SIZE))
-      .onConflictDoUpdate({ target: table.id, set });
-  }
+  const columns = Object.entries<PgColumn>(getTableColumns(table))
+    .filter(([field]) => field in (records[0] ?? {}))
+    .map(([field, column]) => ({
+      name: sql.identifier(toSnakeCase(field)),
+      definition: sql`${sql.identifier(field)} ${sql.raw(column.getSQLType())}`,
+      isUpdated: field === 'name' || changedFields.includes(field),
+    }));
+  const joinList = (items: SQLChunk[]): SQL => sql.join(items, sql`, `);
+  const assignments = columns
+    .filter(({ isUpdated }) => isUpdated)
+    .map(({ name }) => sql`${name} = excluded.${name}`);
+  await transaction.execute(sql`
+    insert into ${table} (${joinList(columns.map(({ name }) => name))})
+    select * from json_to_recordset(${JSON.stringify(records)})
+      as imported(${joinList(columns.map(({ definition }) => definition))})
+    on conflict (id) do update set ${joinList(assignments)}`);
 }
 
 /** Plans and applies an import in one transaction. Imports into one team run one at a time. */

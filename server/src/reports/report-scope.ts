@@ -2,6 +2,8 @@ import { type SQL, sql } from 'drizzle-orm';
 
 import type { Team } from '@domain/team';
 
+import { isEffectiveAssessment } from '../database/conditions';
+import { assessments } from '../database/schema/screening';
 import { isInPeriod, type Period } from './period';
 
 /** Teams that share a time zone, and so the instants at which the period starts and ends. */
@@ -24,10 +26,7 @@ export function selectEffectiveAssessments({ period, timeZone }: ReportScope): S
   return sql`
     select * from assessments
     where ${isInPeriod(sql`taken_at`, period, timeZone)}
-      and not exists (
-        select from assessments correction
-        where correction.replaces_id = assessments.id and correction.replaces_id is not null
-      )`;
+      and ${isEffectiveAssessment(assessments.id)}`;
 }
 
 /** Joins `childId` to `children`, `villages` and `teams`, dropping deleted children and other teams. */
