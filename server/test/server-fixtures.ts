@@ -34,6 +34,8 @@ export async function createActor(
 }
 
 interface Fixtures {
+  /** The server's variables. A file sets them with `test.override`. */
+  environment: Record<string, string>;
   server: TestServer;
   /** Reset to 2026-06-15 12:00 UTC. */
   clock: FakeClock;
@@ -46,10 +48,10 @@ interface Fixtures {
 
 /** Gives each file one server, and each test a team of its own. */
 export const test = baseTest.extend<Fixtures>({
+  environment: [{}, { scope: 'file' }],
   server: [
-    // eslint-disable-next-line no-empty-pattern -- Vitest requires a destructuring pattern.
-    async ({}, provide) => {
-      const server = await startTestServer();
+    async ({ environment }, provide) => {
+      const server = await startTestServer(environment);
       await provide(server);
       await server.stop();
     },

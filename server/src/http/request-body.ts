@@ -15,11 +15,22 @@ function createTooLargeError(): ApiError {
   return new ApiError('tooLarge', `Request body exceeds ${MAX_BODY_BYTE_COUNT} bytes`);
 }
 
-export const limitRequestBody = bodyLimit({
+const limitStreamedBody = bodyLimit({
   maxSize: MAX_BODY_BYTE_COUNT,
   onError: () => {
     throw createTooLargeError();
   },
+});
+
+/**
+ * `bodyLimit` opens the body even to compare Content-Length. Node then cannot discard a refused
+ * body and drops the connection, which fails the client's next request.
+ */
+export const limitRequestBody = createMiddleware(async (context, next) => {
+  const contentLength = context.req.header('Content-Length');
+  if (contentLength === undefined) return limitStreamedBody(context, next);
+  if (Number(contentLength) > MAX_BODY_BYTE_COUNT) throw createTooLargeError();
+  await next();
 });
 
 async function decompress(body: ArrayBuffer): Promise<Buffer<ArrayBuffer>> {
