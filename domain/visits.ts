@@ -43,6 +43,9 @@ export interface Visit {
   referralId: string | null;
 }
 
+/** A child's next visit, however far ahead. A null `group` means that `dueDate` decides it. */
+export type VisitPlan = Omit<Visit, 'group'> & { group: VisitGroup | null };
+
 export interface VisitCounts {
   byGroup: Record<VisitGroup, number>;
   /** Every group but `thisWeek`. */
@@ -56,7 +59,7 @@ interface CurrentReferral extends VisitReferral {
   origin: VisitAssessment | undefined;
 }
 
-export const VISIT_HORIZON_DAYS = 7;
+const VISIT_HORIZON_DAYS = 7;
 
 /** A child who is not in care has no visits and gets no SMS. */
 export function isInCare(child: Pick<Child, 'deleted' | 'careExitReason'>): boolean {
@@ -95,9 +98,47 @@ function coversAssessment(referral: CurrentReferral | null, latest: VisitAssessm
   return getRequiredUrgency(newReasons) !== 'urgent';
 }
 
-function getDateGroup(dueDate: CalendarDate, today: CalendarDate): VisitGroup {
-  if (dueDate < today) return 'overdue';
-  return dueDate === today ? 'today' : 'thisWeek';
+/** The result depends on `today` only until the latest referral's `dueBy` has passed. */
+export function planNextVisit(history: CareHistory, today: CalendarDate): VisitPlan {
+  const latest = getEffectiveAssessments(history.assessments).pop();
+  const plan = { group: null, dueDate: null, assessmentId: latest?.id ?? null, referralId: null };
+  if (!latest) return { ...plan, group: 'thisWeek', reason: 'firstAssessment' };
+
+  const { nextVisit } = latest;
+  const referral = findCurrentReferral(history, today);
+  if (latest.referralReasons.length > 0 && !coversAssessment(referral, latest)) {
+    return { ...plan, group: 'needsReferral', reason: 'needsReferral', dueDate: nextVisit };
+  }
+
+  const followUp: VisitPlan = { ...plan, reason: 'followUp', dueDate: nextVisit };
+  if (!referral || referral.state === 'attended') return followUp;
+
+  const isUrgent = referral.urgency === 'urgent';
+  const isMissed = referral.state === 'missed';
+  const isSmsFailed = !isMissed && referral.smsState === 'failed';
+  const needsCheck = referral.outcome === null && (isMissed || isSmsFailed);
+  if (!isUrgent && !needsCheck) return followUp;
+
+  // Attendance is checked on the day after `dueBy`; an unsent SMS is replaced by a visit today.
+  const checkDate = isSmsFailed ? today : addCalendarDays(referral.dueBy, 1);
+  return {
+    ...plan,
+    group: isUrgent ? 'urgent' : null,
+    reason: isMissed ? 'referralMissed' : isSmsFailed ? 'smsFailed' : 'referralOpen',
+    dueDate: checkDate < nextVisit ? checkDate : nextVisit,
+    referralId: referral.id,
+  };
+}
+
+/** Returns the last date that the visit list covers. */
+export function getVisitHorizon(today: CalendarDate): CalendarDate {
+  return addCalendarDays(today, VISIT_HORIZON_DAYS);
+}
+
+export function getVisitGroup({ group, dueDate }: VisitPlan, today: CalendarDate): VisitGroup {
+  if (group !== null) return group;
+  if (dueDate === today) return 'today';
+  return dueDate !== null && dueDate < today ? 'overdue' : 'thisWeek';
 }
 
 /**
@@ -105,41 +146,11 @@ function getDateGroup(dueDate: CalendarDate, today: CalendarDate): VisitGroup {
  * visit is due within 7 days. Callers leave out the children who fail `isInCare`.
  */
 export function createVisitPlanner(today: CalendarDate): (history: CareHistory) => Visit | null {
-  const horizonDate = addCalendarDays(today, VISIT_HORIZON_DAYS);
-
+  const horizonDate = getVisitHorizon(today);
   return (history) => {
-    const latest = getEffectiveAssessments(history.assessments).pop();
-    const visit = { dueDate: null, assessmentId: latest?.id ?? null, referralId: null };
-    if (!latest) return { ...visit, group: 'thisWeek', reason: 'firstAssessment' };
-
-    const { nextVisit } = latest;
-    const referral = findCurrentReferral(history, today);
-    if (latest.referralReasons.length > 0 && !coversAssessment(referral, latest)) {
-      return { ...visit, group: 'needsReferral', reason: 'needsReferral', dueDate: nextVisit };
-    }
-
-    if (referral && referral.state !== 'attended') {
-      const isMissed = referral.state === 'missed';
-      const isSmsFailed = !isMissed && referral.smsState === 'failed';
-      // Attendance is checked on the day after `dueBy`; an unsent SMS is replaced by a visit today.
-      const checkDate = isSmsFailed ? today : addCalendarDays(referral.dueBy, 1);
-      const dueDate = checkDate < nextVisit ? checkDate : nextVisit;
-      const isUrgent = referral.urgency === 'urgent';
-      const needsCheck = referral.outcome === null && (isMissed || isSmsFailed);
-      if (isUrgent || needsCheck) {
-        return {
-          ...visit,
-          group: isUrgent ? 'urgent' : getDateGroup(dueDate, today),
-          reason: isMissed ? 'referralMissed' : isSmsFailed ? 'smsFailed' : 'referralOpen',
-          dueDate,
-          referralId: referral.id,
-        };
-      }
-    }
-
-    if (nextVisit > horizonDate) return null;
-    const group = getDateGroup(nextVisit, today);
-    return { ...visit, group, reason: 'followUp', dueDate: nextVisit };
+    const plan = planNextVisit(history, today);
+    if (plan.group === null && plan.dueDate !== null && plan.dueDate > horizonDate) return null;
+    return { ...plan, group: getVisitGroup(plan, today) };
   };
 }
 

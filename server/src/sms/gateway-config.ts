@@ -42,7 +42,9 @@ export interface GatewayConfig {
 }
 
 /** Returns null when no gateway variable is set, and throws when only some are. */
-export function parseGatewayConfig(environment: NodeJS.ProcessEnv): GatewayConfig | null {
+export function parseGatewayConfig(
+  environment: Record<string, string | undefined>,
+): GatewayConfig | null {
   const entries = Object.entries(environment).filter(
     ([name, value]) => name in gatewayEnvironmentSchema.shape && value,
   );

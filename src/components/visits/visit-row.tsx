@@ -8,18 +8,18 @@ import { ChildRow } from '@/components/common/child-row';
 import { spacing } from '@/design-system';
 import { useChildName } from '@/hooks/children/use-child-name';
 import { useDateFormat } from '@/hooks/locale/use-date-format';
-import type { ChildVisit } from '@/hooks/visits/use-visit-sections';
+import type { ListedVisit } from '@/hooks/visits/use-visit-sections';
 import type { PromptSegment } from '@/services/voice/prompt';
 import { buildRelativeDatePrompt } from '@/services/voice/relative-date-prompt';
 import { getDisplayStatus } from '@domain/assessment-result';
 import type { CalendarDate } from '@domain/calendar-date';
 
 interface VisitRowProps {
-  visit: ChildVisit;
+  visit: ListedVisit;
   today: CalendarDate;
 }
 
-function getVisitPath({ child, reason, assessmentId, referralId }: ChildVisit): string {
+function getVisitPath({ child, reason, assessmentId, referralId }: ListedVisit): string {
   if (reason === 'needsReferral') return `/refer/${assessmentId}`;
   return referralId === null ? `/children/${child.id}` : `/referrals/${referralId}`;
 }

@@ -2,10 +2,9 @@ import { type SQL, sql } from 'drizzle-orm';
 
 import type { CareHistory, VisitAssessment } from '@domain/visits';
 
-import { LISTED_CHILD_IDS } from './child-repository';
-import type { QueryQueue } from './query-queue';
+import type { QueryBuilder } from './query-queue';
 
-export interface ChildCareHistory extends CareHistory {
+interface ChildCareHistory extends CareHistory {
   childId: string;
 }
 
@@ -26,33 +25,34 @@ const SLIM_ASSESSMENT: SQL = sql.raw(
 );
 
 /**
- * Returns, for each child in care, only what `createVisitPlanner` reads: the latest referral, and
- * the assessments from that referral's own onward, or from the latest visit if there is no referral.
+ * Returns, for each of `childIds` in care, only what `planNextVisit` reads: the latest referral,
+ * and the assessments from that referral's own onward, or from the latest visit without one.
  */
-export async function listCareHistories(queue: QueryQueue): Promise<ChildCareHistory[]> {
-  const rows = await queue.read((builder) =>
-    builder.values<[string, string | null, string]>(sql`
-      with in_care as materialized (
-        select id, (
-          select record from records where child_id = child.id and entity = 'referral'
-          order by record ->> '$.createdAt' desc, id desc limit 1
-        ) as referral
-        from records as child
-        where entity = 'child' and id in ${LISTED_CHILD_IDS}
-          and record ->> '$.careExitReason' is null
+export async function selectCareHistories(
+  builder: QueryBuilder,
+  childIds: SQL,
+): Promise<ChildCareHistory[]> {
+  const rows = await builder.values<[string, string | null, string]>(sql`
+    with in_care as materialized (
+      select id, (
+        select record from records where child_id = child.id and entity = 'referral'
+        order by record ->> '$.createdAt' desc, id desc limit 1
+      ) as referral
+      from records as child
+      where entity = 'child' and id in ${childIds}
+        and not record ->> '$.deleted' and record ->> '$.careExitReason' is null
+    )
+    select id, referral, (
+      select json_group_array(${SLIM_ASSESSMENT}) from records
+      where child_id = in_care.id and entity = 'assessment' and history_key >= coalesce(
+        (select record ->> '$.takenAt' from records
+          where entity = 'assessment' and id = referral ->> '$.assessmentId'),
+        (select record ->> '$.takenAt' from records
+          where child_id = in_care.id and entity = 'assessment'
+          order by history_key desc limit 1)
       )
-      select id, referral, (
-        select json_group_array(${SLIM_ASSESSMENT}) from records
-        where child_id = in_care.id and entity = 'assessment' and history_key >= coalesce(
-          (select record ->> '$.takenAt' from records
-            where entity = 'assessment' and id = referral ->> '$.assessmentId'),
-          (select record ->> '$.takenAt' from records
-            where child_id = in_care.id and entity = 'assessment'
-            order by history_key desc limit 1)
-        )
-      )
-      from in_care`),
-  );
+    )
+    from in_care`);
   return rows.map(([childId, referral, assessments]) => ({
     childId,
     referrals: referral === null ? [] : [JSON.parse(referral)],

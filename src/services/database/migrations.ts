@@ -45,6 +45,24 @@ const INITIAL_SCHEMA = `
     DELETE FROM attachments WHERE child_id = old.id;
   END;
 
+  -- A cache of planNextVisit: see visit-plans.ts. A row with no valid dates is stale.
+  CREATE TABLE visit_plans (
+    child_id TEXT PRIMARY KEY NOT NULL,
+    valid_from TEXT NOT NULL DEFAULT '',
+    valid_until TEXT NOT NULL DEFAULT '',
+    -- The due date, or '' for a visit that is listed whatever its date.
+    listing_date TEXT,
+    plan TEXT
+  ) WITHOUT ROWID;
+  CREATE TRIGGER invalidate_visit_plan AFTER INSERT ON records WHEN new.child_id IS NOT NULL
+  BEGIN
+    INSERT OR REPLACE INTO visit_plans (child_id) VALUES (new.child_id);
+  END;
+  CREATE TRIGGER delete_visit_plan AFTER DELETE ON records WHEN old.entity = 'child'
+  BEGIN
+    DELETE FROM visit_plans WHERE child_id = old.id;
+  END;
+
   CREATE TABLE stored_values (key TEXT PRIMARY KEY NOT NULL, value TEXT NOT NULL);
 `;
 

@@ -1,7 +1,7 @@
+import type { CalendarDate } from '@domain/calendar-date';
 import type { Certification } from '@domain/certification';
 import type { GrowthStandards } from '@domain/growth-standards';
 
-import { type ChildCareHistory, listCareHistories } from './care-histories';
 import { type AttachmentRepository, createAttachmentRepository } from './attachment-repository';
 import type { ProgrammeContent } from '../api/api-types';
 import { type ChildRepository, createChildRepository } from './child-repository';
@@ -21,6 +21,7 @@ import {
   defineValueKey,
   type ValueStore,
 } from './value-store';
+import { type ChildVisit, listVisits } from './visit-plans';
 import {
   type AssessmentRepository,
   createAssessmentRepository,
@@ -36,7 +37,8 @@ export interface WorkerDatabase extends TrainingRepositories {
   attachments: AttachmentRepository;
   assessments: AssessmentRepository;
   referrals: ReferralRepository;
-  listCareHistories(): Promise<ChildCareHistory[]>;
+  /** The visits of the next 7 days, unordered, for the children in care. */
+  listVisits(today: CalendarDate): Promise<ChildVisit[]>;
   syncItems: SyncItemRepository;
   certification: { get(): Promise<Certification | null> };
   content: CachedValue<ProgrammeContent>;
@@ -92,7 +94,7 @@ export async function openWorkerDatabase(options: WorkerDatabaseOptions): Promis
     attachments: createAttachmentRepository(queue, writer, notifyOther),
     assessments: createAssessmentRepository(queue, writer),
     referrals: createReferralRepository(queue, writer),
-    listCareHistories: () => listCareHistories(queue),
+    listVisits: (today) => listVisits(queue, today),
     ...createTrainingRepositories(queue, writer),
     syncItems: createSyncItemRepository(queue),
     certification: { get: () => values.get(CERTIFICATION_KEY) },
