@@ -3,15 +3,29 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useWorkerSession } from '@/hooks/session/use-worker-session';
 import type { WorkerDatabase } from '@/services/database/worker-database';
 
+type ReadData<Data> = (database: WorkerDatabase) => Promise<Data>;
+
+/** react-query ignores an invalidation during a query's first fetch, which would then stay stale. */
+async function readUntilCurrent<Data>(
+  database: WorkerDatabase,
+  readData: ReadData<Data>,
+  signal: AbortSignal,
+): Promise<Data> {
+  let hasChanged = false;
+  const unsubscribe = database.subscribe(() => (hasChanged = true));
+  const data = await readData(database).finally(unsubscribe);
+  return hasChanged && !signal.aborted ? readUntilCurrent(database, readData, signal) : data;
+}
+
 /** Reads the worker's database. The result stays fresh until a write invalidates `['local']`. */
 export function useLocalQuery<Data>(
   key: unknown[],
-  readData: (database: WorkerDatabase) => Promise<Data>,
+  readData: ReadData<Data>,
 ): UseQueryResult<Data> {
   const { worker, database } = useWorkerSession();
   return useQuery({
     queryKey: ['local', worker.id, ...key],
-    queryFn: () => readData(database),
+    queryFn: ({ signal }) => readUntilCurrent(database, readData, signal),
     // The default would pause the query while the phone is offline.
     networkMode: 'always',
     staleTime: Infinity,
