@@ -73,7 +73,7 @@ function ChildItemRow({ item, child }: { item: UnsyncedItem; child: Child }): Re
     <ListRow
       picture={<ChildAvatar child={child} size={44} />}
       label={useChildName(child)}
-      description={descriptionKeys.map((key) => t(key)).join('. ')}
+      description={descriptionKeys.map((key) => t(key)).join('\n')}
       trailing={<Icon name={item.lastError ? 'syncFailed' : ENTITY_ICONS[item.entity]} />}
       onPress={() => speakChildName(child, [getEntityKey(item), getReasonKey(item)])}
     />

@@ -68,7 +68,7 @@ it('leads to the code screen after a 401', async () => {
 
   await pressControl('Sign in');
 
-  expect(router.getPathname()).toBe('/code');
+  expect(router.getPathname()).toBe('/renew-session');
 });
 
 it('shows the first 20 of 25 waiting records, and counts the rest', async () => {

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/common/screen';
 import { UnsyncedItemList } from '@/components/common/unsynced-item-list';
 import { Button } from '@/design-system';
-import { useSyncStatus } from '@/hooks/records/use-sync-status';
+import { useSyncStatus, useUnsentAttachmentCount } from '@/hooks/records/use-sync-status';
 import { useToday } from '@/hooks/records/use-today';
 import { useWorkerSession } from '@/hooks/session/use-worker-session';
 import type { PromptSegment } from '@/services/voice/prompt';
@@ -22,8 +22,10 @@ export function SyncStatusScreen(): ReactElement {
   const router = useRouter();
   const today = useToday();
   const { syncEngine } = useWorkerSession();
-  const status = useSyncStatus();
-  const manualSync = useMutation({ mutationFn: () => syncEngine.syncNow(), networkMode: 'always' });
+  const recordStatus = useSyncStatus();
+  const { data: attachmentCount = 0 } = useUnsentAttachmentCount();
+  const status = { ...recordStatus, unsyncedCount: recordStatus.unsyncedCount + attachmentCount };
+  const manualSync = useMutation({ mutationFn: () => syncEngine.syncNow() });
 
   // A change of state is spoken, so automatic syncs do not show as `syncing`.
   const state = manualSync.isPending ? 'syncing' : summarizeSync(status);
@@ -41,7 +43,7 @@ export function SyncStatusScreen(): ReactElement {
   }
 
   const mainAction = status.needsSignIn ? (
-    <Button icon="key" label={t('sync.signIn')} onPress={() => router.push('/code')} />
+    <Button icon="key" label={t('sync.signIn')} onPress={() => router.push('/renew-session')} />
   ) : (
     <Button
       icon="sync"
