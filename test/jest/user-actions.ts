@@ -1,8 +1,18 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
+import type { ReactTestInstance } from 'react-test-renderer';
 
-/** Waits for the control with this accessible label, then presses it. */
+function isTouchable(element: ReactTestInstance | null): boolean {
+  if (!element) return true;
+  return (
+    StyleSheet.flatten(element.props.style)?.pointerEvents !== 'none' && isTouchable(element.parent)
+  );
+}
+
+/** Waits until the control with this accessible label takes touches, then presses it. */
 export async function pressControl(label: string | RegExp): Promise<void> {
   const control = await screen.findByLabelText(label);
+  if (!isTouchable(control)) await waitFor(() => expect(isTouchable(control)).toBe(true));
   await act(async () => fireEvent.press(control));
 }
 

@@ -86,10 +86,13 @@ test('a wrong clock', async ({ phone, worker }) => {
 });
 
 test('the quick check', async ({ phone }) => {
-  await phone.tap('Quick check', ...'20');
+  await phone.navigate('/quick-check');
+  await phone.tap(...'20');
   await captureScreenshot(phone, 'quick-check-age');
   await phone.tap('Next', 'No', 'None of these', ...'119', 'Next');
   await captureScreenshot(phone, 'quick-check-result');
+  await phone.tap('Done');
+  await phone.getControl('Sign in').waitFor();
 });
 
 test('the results', async ({ phone, worker }) => {

@@ -94,6 +94,16 @@ describe('the oedema check', () => {
   });
 });
 
+it('does not take a double tap on the oedema answer for "no danger sign"', async () => {
+  const app = await startAppWithChild();
+  app.openAssessment();
+  await pressControl('No');
+
+  fireEvent.press(screen.getByLabelText('None of these'));
+
+  expect(screen.getByText('Any danger sign?')).toBeOnTheScreen();
+});
+
 describe('the MUAC', () => {
   it.each(['69', '251', '11', ''])(
     'is refused with a spoken warning when it is "%s"',
@@ -213,6 +223,16 @@ describe('a correction', () => {
         status: 'red',
       }),
     );
+  });
+
+  it('is not offered twice for one assessment', async () => {
+    const app = await startAppWithChild();
+    const original = await app.addAssessment('2026-07-30', { muacMm: 142 });
+    await app.addAssessment('2026-07-30', { muacMm: 124, replacesId: original.id });
+
+    app.render(`/assess/${app.child.id}?replacesId=${original.id}`);
+
+    expect(await screen.findByText('Nothing here')).toBeOnTheScreen();
   });
 
   it('is not found for an assessment that the child does not have', async () => {

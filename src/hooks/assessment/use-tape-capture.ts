@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import { type ConfirmationKind, getConfirmationKind } from '@domain/camera-reading';
 import { useServices } from '@/providers/services-provider';
@@ -23,15 +23,14 @@ export interface OfferedReading {
 }
 
 export type CaptureState =
-  | { stage: 'aim' | 'reading' }
+  | { stage: 'aim' | 'reading' | 'failed' }
   | { stage: 'help'; cause: HelpCause }
   | { stage: 'tapMark'; photo: TapePhoto; words: RecognizedWord[] }
   | ({ stage: 'confirm' } & OfferedReading);
 
 interface TapeCapture {
   state: CaptureState;
-  /** Rejects when the camera or the text recognition fails. */
-  capture(preview: TapePreviewHandle): Promise<void>;
+  capture(preview: TapePreviewHandle): void;
   locateMark(markPoint: Point): void;
   retake(): void;
 }
@@ -48,24 +47,34 @@ function offerReading(
     : { stage: 'help', cause: 'uncertain' };
 }
 
-/** Takes a photo to a reading. The words in the photo decide which tape it shows. */
-export function useTapeCapture(): TapeCapture {
+/**
+ * Takes a photo to a reading; the words in the photo decide which tape it shows. Calls `onFailure`
+ * when the camera or the text recognition fails, unless the step has closed meanwhile.
+ */
+export function useTapeCapture(onFailure: () => void): TapeCapture {
   const { tapeCamera, textRecognizer } = useServices();
   const [state, setState] = useState<CaptureState>({ stage: 'aim' });
 
+  const reportFailure = useEffectEvent(onFailure);
+  useEffect(() => {
+    if (state.stage === 'failed') reportFailure();
+  }, [state.stage]);
+
+  async function readPhoto(preview: TapePreviewHandle): Promise<CaptureState> {
+    const photo = await preview.takePhoto();
+    const words = await textRecognizer
+      .recognizeWords(photo.fileUri)
+      .finally(() => tapeCamera.deletePhoto(photo));
+    const reading = readKulaTape(words);
+    const isStandardTape = !reading && hasStandardNumerals(words);
+    return isStandardTape ? { stage: 'tapMark', photo, words } : offerReading(reading, photo, null);
+  }
+
   return {
     state,
-    async capture(preview) {
+    capture(preview) {
       setState({ stage: 'reading' });
-      const photo = await preview.takePhoto();
-      const words = await textRecognizer
-        .recognizeWords(photo.fileUri)
-        .finally(() => tapeCamera.deletePhoto(photo));
-      const reading = readKulaTape(words);
-      const isStandardTape = !reading && hasStandardNumerals(words);
-      setState(
-        isStandardTape ? { stage: 'tapMark', photo, words } : offerReading(reading, photo, null),
-      );
+      readPhoto(preview).then(setState, () => setState({ stage: 'failed' }));
     },
     locateMark(markPoint) {
       if (state.stage !== 'tapMark') return;

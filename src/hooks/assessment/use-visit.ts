@@ -1,6 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useId } from 'react';
 
+import { getEffectiveAssessments } from '@domain/assessment-history';
 import type { GrowthStandards } from '@domain/growth-standards';
 import type { Assessment, Child } from '@domain/records';
 import { useWorkerSession } from '@/hooks/session/use-worker-session';
@@ -27,7 +28,7 @@ export interface Visit {
 
 /**
  * Reads the visit once for each mount: a sync must not disturb a form that is being filled in.
- * The data is null when the child, or the assessment named by `replacesId`, does not exist.
+ * The data is null when the child does not exist, or `replacesId` is unknown or already replaced.
  */
 export function useVisit(childId: string, replacesId: string | null): UseQueryResult<Visit | null> {
   const { database } = useWorkerSession();
@@ -41,7 +42,8 @@ export function useVisit(childId: string, replacesId: string | null): UseQueryRe
       database.drafts.get(getDraftKey(childId, replacesId)),
       database.drafts.get(MUAC_PREFERENCES_KEY),
     ]);
-    const replaced = assessments.find(({ id }) => id === replacesId) ?? null;
+    const replaced =
+      getEffectiveAssessments(assessments).find(({ id }) => id === replacesId) ?? null;
     if (!child || child.deleted || (replacesId !== null && !replaced)) return null;
 
     const isResumable =

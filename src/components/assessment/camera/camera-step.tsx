@@ -32,7 +32,7 @@ export function CameraStep({
   onProblem,
   ...frame
 }: CameraStepProps): ReactElement {
-  const { state, capture, locateMark, retake } = useTapeCapture();
+  const { state, capture, locateMark, retake } = useTapeCapture(() => handleFailure('unavailable'));
   const { showNotice } = useNotice();
   const [isTorchOn, setIsTorchOn] = useState(false);
 
@@ -51,13 +51,14 @@ export function CameraStep({
   switch (state.stage) {
     case 'aim':
     case 'reading':
+    case 'failed':
       return (
         <AimStage
           {...frame}
           isReading={state.stage === 'reading'}
           isTorchOn={isTorchOn}
           onTorchChange={setIsTorchOn}
-          onCapture={(preview) => capture(preview).catch(() => handleFailure('unavailable'))}
+          onCapture={capture}
           onFailure={handleFailure}
           onUsePad={onPreferPad}
           onProblem={onProblem}

@@ -10,6 +10,7 @@ import { RetryActions, type RetryHandlers } from './retry-actions';
 import { TapePhotoView } from './tape-photo-view';
 import { MeasuredValue } from '../measured-value';
 import { buildMuacPrompt } from '../muac-prompt';
+import { RepeatedTapGuard } from '../repeated-tap-guard';
 import { type StepFrame, StepScreen } from '../steps/step-screen';
 import { stepStyles } from '../steps/step-styles';
 
@@ -59,7 +60,8 @@ export function ConfirmStage({
         kind === 'colour' ? 'camera.voice.colourQuestion' : 'camera.voice.confirm',
       ]}
       footer={
-        <RetryActions onRetake={onRetake} onType={onType}>
+        <RepeatedTapGuard>
+          <RetryActions onRetake={onRetake} onType={onType} />
           {kind === 'colour' ? (
             <>
               <Text variant="label" align="center">
@@ -70,7 +72,7 @@ export function ConfirmStage({
           ) : (
             <Button icon="check" label={t('camera.confirm')} onPress={onConfirm} />
           )}
-        </RetryActions>
+        </RepeatedTapGuard>
       }
     >
       <TapePhotoView photo={photo} markPoint={markPoint} />

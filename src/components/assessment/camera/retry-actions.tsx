@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -12,32 +12,24 @@ export interface RetryHandlers {
   onType: () => void;
 }
 
-/** `children` is the main action, which goes under the two others. */
-export function RetryActions({
-  onRetake,
-  onType,
-  children,
-}: RetryHandlers & { children?: ReactNode }): ReactElement {
+export function RetryActions({ onRetake, onType }: RetryHandlers): ReactElement {
   const { t } = useTranslation();
   return (
-    <>
-      <View style={stepStyles.row}>
-        <Button
-          icon="camera"
-          variant="outline"
-          label={t('camera.retakeShort')}
-          onPress={onRetake}
-          style={stepStyles.flexible}
-        />
-        <Button
-          icon="numberPad"
-          variant="outline"
-          label={t('camera.typeShort')}
-          onPress={onType}
-          style={stepStyles.flexible}
-        />
-      </View>
-      {children}
-    </>
+    <View style={stepStyles.row}>
+      <Button
+        icon="camera"
+        variant="outline"
+        label={t('camera.retakeShort')}
+        onPress={onRetake}
+        style={stepStyles.flexible}
+      />
+      <Button
+        icon="numberPad"
+        variant="outline"
+        label={t('camera.typeShort')}
+        onPress={onType}
+        style={stepStyles.flexible}
+      />
+    </View>
   );
 }

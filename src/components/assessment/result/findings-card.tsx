@@ -17,8 +17,8 @@ import { stepStyles } from '../steps/step-styles';
 const REASON_PICTURES: Record<Exclude<ReferralReason, 'dangerSign'>, PictureName> = {
   oedema: 'oedemaYes',
   tooThin: 'tooThin',
-  severeMuac: 'measureArm',
-  moderateMuac: 'measureArm',
+  severeMuac: 'tooThin',
+  moderateMuac: 'tapeWrap',
   severeWasting: 'weighChild',
   moderateWasting: 'weighChild',
   severeUnderweight: 'weighChild',

@@ -40,7 +40,7 @@ export function QuickResult({
       footer={
         <DoneButton
           variant={getDisplayStatus(outcome) === 'refer' ? 'primary' : 'surface'}
-          onPress={() => router.replace('/')}
+          onPress={() => (router.canDismiss() ? router.dismiss() : router.replace('/'))}
         />
       }
     >

@@ -6,10 +6,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { getDisplayStatus, getRequiredUrgency } from '@domain/assessment-result';
 import { Screen, type ScreenProps } from '@/components/common/screen';
-import { Card, spacing, StatusShape, Tag, Text, useIsCompact, useTheme } from '@/design-system';
+import { Card, Picture, spacing, StatusShape, Text, useIsCompact, useTheme } from '@/design-system';
 
 import { FindingsCard } from './findings-card';
 import type { Outcome } from './result-prompt';
+import { stepStyles } from '../steps/step-styles';
 
 interface ResultViewProps extends Pick<ScreenProps, 'title' | 'prompt' | 'footer' | 'onBack'> {
   outcome: Outcome;
@@ -53,12 +54,15 @@ export function ResultView({
         </View>
       ) : (
         <Card variant="outlined" style={[styles.verdict, styles.referCard]}>
-          <StatusShape status="refer" size={isCompact ? 72 : 112} />
+          <StatusShape status="refer" size={isCompact ? 64 : 96} />
           <Text role="heading" variant="heading" align="center">
             {t('result.referTitle')}
           </Text>
-          <View>
-            <Tag icon={urgency === 'urgent' ? 'urgent' : 'calendar'} label={instruction} />
+          <View style={stepStyles.centredRow}>
+            <Picture name={urgency ?? 'routine'} size={56} />
+            <Text variant="label" tone="brand" style={styles.instruction}>
+              {instruction}
+            </Text>
           </View>
         </Card>
       )}
@@ -71,5 +75,6 @@ export function ResultView({
 
 const styles = StyleSheet.create({
   verdict: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  instruction: { flexShrink: 1 },
   referCard: { gap: spacing.sm, padding: spacing.lg },
 });

@@ -9,6 +9,7 @@ import { useVoice } from '@/providers/voice-provider';
 
 import { type StepProps, StepScreen } from './step-screen';
 import { stepStyles } from './step-styles';
+import { RepeatedTapGuard } from '../repeated-tap-guard';
 
 const SIGN_ROWS = [DANGER_SIGNS.slice(0, 2), DANGER_SIGNS.slice(2)];
 
@@ -16,7 +17,7 @@ export function DangerSignsStep({ form, onNext, ...frame }: StepProps): ReactEle
   const { t } = useTranslation();
   const voice = useVoice();
   const { field } = useController({ control: form.control, name: 'dangerSigns' });
-  const pictureSize = useIsCompact() ? 84 : 116;
+  const pictureSize = useIsCompact() ? 92 : 120;
   const hasSigns = field.value.length > 0;
 
   function toggleSign(sign: DangerSign): void {
@@ -33,18 +34,22 @@ export function DangerSignsStep({ form, onNext, ...frame }: StepProps): ReactEle
       {...frame}
       prompt="assessment.voice.dangerSigns"
       footer={
-        <Button
-          icon={hasSigns ? 'next' : 'blocked'}
-          label={t(hasSigns ? 'common.next' : 'assessment.dangerSigns.none')}
-          onPress={onNext}
-        />
+        <RepeatedTapGuard>
+          <Button
+            icon={hasSigns ? 'next' : 'blocked'}
+            label={t(hasSigns ? 'common.next' : 'assessment.dangerSigns.none')}
+            onPress={onNext}
+          />
+        </RepeatedTapGuard>
       }
     >
-      <Text role="heading" variant="heading" align="center">
-        {t('assessment.dangerSigns.title')}
-      </Text>
+      <View style={stepStyles.stage}>
+        <Text role="heading" variant="heading" align="center">
+          {t('assessment.dangerSigns.title')}
+        </Text>
+      </View>
       {SIGN_ROWS.map((signs) => (
-        <View key={signs[0]} style={[stepStyles.row, stepStyles.growing]}>
+        <View key={signs[0]} style={stepStyles.row}>
           {signs.map((sign) => (
             <ChoiceCard
               key={sign}
@@ -54,6 +59,7 @@ export function DangerSignsStep({ form, onNext, ...frame }: StepProps): ReactEle
               picture={<Picture name={sign} size={pictureSize} />}
               selected={field.value.includes(sign)}
               onPress={() => toggleSign(sign)}
+              style={stepStyles.topAligned}
             />
           ))}
         </View>

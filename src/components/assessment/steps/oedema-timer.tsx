@@ -63,10 +63,13 @@ export function OedemaTimer(): ReactElement {
         </View>
       </ProgressRing>
       <View style={styles.badge}>
-        {second === null && <Icon name="play" size={20} color={colors.onBrand} />}
-        <Text variant="heading" scaleLimit="fixed" color={colors.onBrand}>
-          {second ?? PRESS_SECONDS}
-        </Text>
+        {second ? (
+          <Text variant="title" scaleLimit="fixed" color={colors.onBrand}>
+            {second}
+          </Text>
+        ) : (
+          <Icon name={second === null ? 'play' : 'pending'} size={32} color={colors.onBrand} />
+        )}
       </View>
     </Control>
   );
@@ -81,7 +84,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     bottom: 0,
     width: BADGE_SIZE,
     height: BADGE_SIZE,
-    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,

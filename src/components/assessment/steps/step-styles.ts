@@ -9,5 +9,5 @@ export const stepStyles = StyleSheet.create({
   stage: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm },
   centred: { alignItems: 'center' },
   flexible: { flex: 1 },
-  growing: { flexGrow: 1 },
+  topAligned: { justifyContent: 'flex-start' },
 });
