@@ -3,13 +3,14 @@ import { addDays } from 'date-fns/addDays';
 
 import { CERTIFICATION_KEY } from '@/services/database/pull-store';
 
+import { buildModule } from '../../../test/factories/learning-content';
 import { buildCertification } from '../../../test/factories/team';
 import { startSignedInApp } from '../../../test/jest/render-app';
 
 const MODULES = [
-  { id: 'arm', title: 'Measuring', isCore: true },
-  { id: 'feeding', title: 'Feeding', isCore: true },
-  { id: 'hygiene', title: 'Hygiene', isCore: false },
+  buildModule({ id: 'arm', title: 'Measuring', isCore: true }),
+  buildModule({ id: 'feeding', title: 'Feeding', isCore: true }),
+  buildModule({ id: 'hygiene', title: 'Hygiene', isCore: false }),
 ];
 
 /** Opens the screen offline, so that the phone alone decides the state. */

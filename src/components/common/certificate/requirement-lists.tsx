@@ -2,10 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Icon, ListGroup, ListRow, Picture, useTheme } from '@/design-system';
+import { useContentPackages } from '@/hooks/content/use-content-packages';
+import { COVERS_PACKAGE_ID } from '@/services/content/content-package';
 import type { CertificationStatus } from '@domain/certification';
 import type { Module } from '@domain/learning-content';
 import { PRACTICAL_SKILLS } from '@domain/records';
 
+import { ContentPicture } from '../content-picture';
 import { SKILL_PICTURES } from './skill-pictures';
 
 export function DoneMark({ isDone }: { isDone: boolean }): ReactElement {
@@ -26,18 +29,19 @@ interface RequirementListsProps {
 
 export function RequirementLists({ status, modules }: RequirementListsProps): ReactElement {
   const { t } = useTranslation();
+  const covers = useContentPackages().data?.findPackage(COVERS_PACKAGE_ID)?.installed;
   const isAwardValid = status.awardState === 'valid';
   return (
     <>
       <ListGroup title={t('certificate.requirements.modules')}>
         {modules
           .filter(({ isCore }) => isCore)
-          .map(({ id, title }) => {
+          .map(({ id, title, imagePath }) => {
             const isDone = isAwardValid || !status.remainingModuleIds.includes(id);
             return (
               <ListRow
                 key={id}
-                icon="training"
+                picture={<ContentPicture installed={covers} path={imagePath} size={44} />}
                 label={title}
                 description={t(isDone ? 'certificate.passed' : 'certificate.notYet')}
                 trailing={<DoneMark isDone={isDone} />}
