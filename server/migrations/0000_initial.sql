@@ -69,6 +69,13 @@ CREATE TABLE "attachments" (
 	CONSTRAINT "attachments_child_id_path_pk" PRIMARY KEY("child_id","path")
 );
 --> statement-breakpoint
+CREATE TABLE "case_candidates" (
+	"child_id" uuid NOT NULL,
+	"team_id" uuid NOT NULL,
+	"since" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "case_candidates_team_id_child_id_pk" PRIMARY KEY("team_id","child_id")
+);
+--> statement-breakpoint
 CREATE TABLE "child_removals" (
 	"child_id" uuid NOT NULL,
 	"owner_id" uuid NOT NULL,
@@ -230,6 +237,8 @@ ALTER TABLE "language_files" ADD CONSTRAINT "language_files_language_code_langua
 ALTER TABLE "assessments" ADD CONSTRAINT "assessments_child_id_children_id_fk" FOREIGN KEY ("child_id") REFERENCES "public"."children"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assessments" ADD CONSTRAINT "assessments_owner_id_workers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."workers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attachments" ADD CONSTRAINT "attachments_child_id_children_id_fk" FOREIGN KEY ("child_id") REFERENCES "public"."children"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "case_candidates" ADD CONSTRAINT "case_candidates_child_id_children_id_fk" FOREIGN KEY ("child_id") REFERENCES "public"."children"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "case_candidates" ADD CONSTRAINT "case_candidates_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "child_removals" ADD CONSTRAINT "child_removals_child_id_children_id_fk" FOREIGN KEY ("child_id") REFERENCES "public"."children"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "child_removals" ADD CONSTRAINT "child_removals_owner_id_workers_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."workers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "children" ADD CONSTRAINT "children_village_id_villages_id_fk" FOREIGN KEY ("village_id") REFERENCES "public"."villages"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -254,7 +263,6 @@ CREATE INDEX "sign_in_codes_worker_id_index" ON "sign_in_codes" USING btree ("wo
 CREATE INDEX "assessments_owner_id_revision_index" ON "assessments" USING btree ("owner_id","revision");--> statement-breakpoint
 CREATE INDEX "assessments_child_id_taken_at_index" ON "assessments" USING btree ("child_id","taken_at");--> statement-breakpoint
 CREATE INDEX "assessments_worker_id_taken_at_index" ON "assessments" USING btree ("worker_id","taken_at");--> statement-breakpoint
-CREATE INDEX "assessments_urgent_index" ON "assessments" USING btree ("owner_id") WHERE "assessments"."referral_reasons" && '{dangerSign,oedema,tooThin,severeMuac,severeWasting}';--> statement-breakpoint
 CREATE INDEX "assessments_replaces_id_index" ON "assessments" USING btree ("replaces_id") WHERE "assessments"."replaces_id" is not null;--> statement-breakpoint
 CREATE INDEX "children_owner_id_revision_index" ON "children" USING btree ("owner_id","revision");--> statement-breakpoint
 CREATE INDEX "children_deleted_index" ON "children" USING btree ("id") WHERE "children"."deleted";--> statement-breakpoint

@@ -15,6 +15,8 @@ export function openDatabase(databaseUrl: string, logger: Logger, poolSize = 10)
     connectionString: databaseUrl,
     max: poolSize,
     connectionTimeoutMillis: 15_000,
+    // Compiling the dashboard's queries takes PostgreSQL several times longer than running them.
+    onConnect: (client) => client.query('set jit = off'),
   });
   // Without a listener, a lost connection ends the process. The pool listens only to idle clients.
   const logConnectionError = (err: Error): void => logger.warn({ err }, 'Database connection lost');

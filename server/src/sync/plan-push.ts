@@ -20,7 +20,16 @@ export interface PushPlan {
 
 export type ParsedItem = ValidItem | (PushFailure & { id: string });
 
-function regradeRecord(item: ValidItem, content: ContentCatalog): SyncRecord<SyncEntity> {
+function normalizeRecord(item: ValidItem, content: ContentCatalog): SyncRecord<SyncEntity> {
+  if (item.entity === 'child') {
+    // A length limit can cut an emoji in half, and PostgreSQL refuses the lone surrogate.
+    const { name, caregiverName } = item.record;
+    return {
+      ...item.record,
+      name: name.toWellFormed(),
+      caregiverName: caregiverName.toWellFormed(),
+    };
+  }
   if (item.entity !== 'quizAttempt') return item.record;
   const score = content.gradeAttempt(item.record);
   // During a deployment, another server process may already have the newer module.
@@ -36,7 +45,7 @@ function planItem(
 ): PushResult {
   const { id, entity } = item;
   const ownerId = authorizeRecord(context, item);
-  const incoming = regradeRecord(item, content);
+  const incoming = normalizeRecord(item, content);
   const storedRecords: Map<string, OwnedRecord<SyncEntity>> = context.stored[entity];
   const stored = storedRecords.get(incoming.id)?.record;
 

@@ -70,6 +70,12 @@ test('rejects an invalid item with its field and applies the others', async ({ w
   ]);
 });
 
+test('stores a name that ends in half an emoji', async ({ worker }) => {
+  await worker.client.push({ child: [worker.buildChild({ name: 'Apio 👶'.slice(0, -1) })] });
+
+  expect((await worker.client.pull()).changes.child[0].name).toBe('Apio \ufffd');
+});
+
 test('asks for a retry of an assessment whose child has not arrived', async ({ worker }) => {
   const assessment = worker.buildAssessment(worker.buildChild());
 

@@ -18,6 +18,7 @@ import { clampedEdits } from '../database/schema/sync';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/api-error';
 import { queueReferralMessages } from '../sms/queue-messages';
+import { refreshCaseCandidates } from '../team/case-candidates';
 import { saveChildRemovals } from './child-removals';
 import { planPush, type PushPlan } from './plan-push';
 import { loadPushContext, type PushContext } from './push-context';
@@ -32,6 +33,13 @@ const CERTIFICATION_ENTITIES: SyncEntity[] = ['assessment', 'quizAttempt', 'sign
 function isConflictError(error: unknown): boolean {
   const cause = error instanceof DrizzleQueryError ? error.cause : undefined;
   return cause instanceof pg.DatabaseError && CONFLICT_ERROR_CODES.includes(cause.code ?? '');
+}
+
+/** Returns the children whose assessments or referrals the plan writes. */
+function listScreenedChildIds(plan: PushPlan): string[] {
+  return [...plan.writes.values()].flatMap(({ record }) =>
+    'childId' in record ? [record.childId] : [],
+  );
 }
 
 async function applyPlan(
@@ -50,6 +58,7 @@ async function applyPlan(
     await replaceRows(transaction, entity, listRows(entity, false));
   }
   await queueReferralMessages(transaction, listRows('referral', true) as Referral[], now);
+  await refreshCaseCandidates(transaction, caller.team.id, listScreenedChildIds(plan));
   await saveChildRemovals(transaction, {
     ownerId: caller.worker.id,
     revision: revisions.get(caller.worker.id)!,

@@ -80,13 +80,22 @@ export async function listRows<Entity extends SyncEntity>(
   return rows as RecordRow<Entity>[];
 }
 
+/** Sends the rows as one JSON parameter, which is several times faster than one for each value. */
+function selectRows(table: RecordTable, rows: RecordRow[]): SQL {
+  const definitions = Object.entries(getTableColumns(table))
+    .map(([name, column]) => `"${name}" ${column.getSQLType()}`)
+    .join(', ');
+  return sql`select * from json_to_recordset(${JSON.stringify(rows)}) as record(${sql.raw(definitions)})`;
+}
+
 /** Fails with a unique violation if a concurrent transaction inserted one of the ids. */
 export async function insertRows(
   database: Queryable,
   entity: SyncEntity,
   rows: RecordRow[],
 ): Promise<void> {
-  if (rows.length > 0) await database.insert(RECORD_TABLES[entity]).values(rows);
+  const table = RECORD_TABLES[entity];
+  if (rows.length > 0) await database.insert(table).select(selectRows(table, rows));
 }
 
 export async function replaceRows(
@@ -102,6 +111,6 @@ export async function replaceRows(
   ]);
   await transaction
     .insert(table)
-    .values(rows)
+    .select(selectRows(table, rows))
     .onConflictDoUpdate({ target: table.id, set: Object.fromEntries(assignments) });
 }

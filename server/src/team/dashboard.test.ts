@@ -111,6 +111,21 @@ describe('a referral made on 10 June', () => {
   });
 });
 
+dashboardTest(
+  'reopens a referral when its green result is corrected',
+  async ({ worker, summarize }) => {
+    const child = worker.buildChild();
+    const origin = worker.buildAssessment(child, { muacMm: 110, ...onJune(10) });
+    const green = worker.buildAssessment(child);
+    const referral = worker.buildReferral(origin);
+    await summarize({ child: [child], assessment: [origin, green], referral: [referral] });
+
+    const correction = worker.buildAssessment(child, { muacMm: 120, replacesId: green.id });
+
+    expect((await summarize({ assessment: [correction] })).unresolvedReferrals).toHaveLength(1);
+  },
+);
+
 describe('the list of unreferred children', () => {
   dashboardTest.for([
     ['has a red child', [{ muacMm: 110 }], 1],

@@ -46,7 +46,7 @@ export async function buildTeamDashboard(
   const workerIds = members.map(({ worker }) => worker.id);
   const [activities, openCases, certifications, signOffList] = await Promise.all([
     listWorkerActivity(database, workerIds, month),
-    listOpenCases(database, workerIds, toTeamDate(now, timeZone)),
+    listOpenCases(database, caller.team.id, toTeamDate(now, timeZone)),
     listCertifications(database, { workerIds, modules: content.modules, now }),
     listRecords(database, 'signOff', equalsAny(signOffs.ownerId, workerIds)),
   ]);

@@ -1,47 +1,45 @@
-import { and, eq, isNull, sql } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
 
 import { getRequiredUrgency } from '@domain/assessment-result';
 import type { CalendarDate } from '@domain/calendar-date';
+import type { Assessment, Child, Referral } from '@domain/records';
 import { deriveReferralState } from '@domain/referral-state';
 import type { UnreferredChild, UnresolvedReferral } from '@domain/team-dashboard';
 import { createVisitPlanner } from '@domain/visits';
 
-import { equalsAny, isEffectiveAssessment } from '../database/conditions';
 import type { Database } from '../database/database';
-import { assessments, children, isUrgent, referrals } from '../database/schema/screening';
+import { assessments, caseCandidates } from '../database/schema/screening';
 import { groupBy } from '../group-by';
-import { listRecords } from '../sync/record-tables';
+import { aggregateRecords } from '../sync/record-tables';
 
 export interface OpenCases {
   unresolvedReferrals: UnresolvedReferral[];
   unreferredChildren: UnreferredChild[];
 }
 
-/**
- * Returns a superset of the children with an open case. The rules in `domain/` decide; this query
- * only leaves out the children who have plainly recovered, who are most of a team's history.
- */
-async function listCandidateChildIds(database: Database, ownerIds: string[]): Promise<string[]> {
-  const later = alias(assessments, 'later');
-  const selectLater = sql`select from ${assessments} as later
-    where later.child_id = ${assessments.childId} and later.taken_at > ${assessments.takenAt}
-      and ${isEffectiveAssessment(later.id)}`;
-  const { rows } = await database.execute<{ child_id: string }>(sql`
-    select ${referrals.childId} from ${referrals}
-    join ${assessments} on ${assessments.id} = ${referrals.assessmentId}
-    where ${equalsAny(referrals.ownerId, ownerIds)}
-      and ${referrals.outcome} is distinct from 'attended'
-      and not exists (
-        ${selectLater} and later.status = 'green' and later.referral_reasons = '{}'
-          and (${assessments.weightKg} is null or later.weight_kg + later.height_cm is not null)
-      )
-    union
-    select child_id from ${assessments}
-    where ${equalsAny(assessments.ownerId, ownerIds)} and ${isUrgent(assessments.referralReasons)}
-      and not exists (${selectLater})
+type Histories = {
+  childList: Child[] | null;
+  assessmentList: Assessment[] | null;
+  referralList: Referral[] | null;
+};
+
+async function loadCandidateHistories(database: Database, teamId: string): Promise<Histories> {
+  const childIds = sql`array(select child_id from candidate)`;
+  const assessmentIds = sql`array(select id from history)`;
+  const isChildInCare = sql`id = any(${childIds}) and not deleted and care_exit_reason is null`;
+  const isReferralInHistory = sql`child_id = any(${childIds})
+    and assessment_id in (select id from history)`;
+  const { rows } = await database.execute<Histories>(sql`
+    with candidate as (select child_id, since from ${caseCandidates} where team_id = ${teamId}),
+    history as (
+      select id from candidate join ${assessments} using (child_id) where taken_at >= since
+    )
+    select
+      ${aggregateRecords('child', isChildInCare)} as "childList",
+      ${aggregateRecords('assessment', sql`id = any(${assessmentIds})`)} as "assessmentList",
+      ${aggregateRecords('referral', isReferralInHistory)} as "referralList"
   `);
-  return rows.map((row) => row.child_id);
+  return rows[0]!;
 }
 
 function getSortKey({ referral }: UnresolvedReferral): string {
@@ -51,23 +49,20 @@ function getSortKey({ referral }: UnresolvedReferral): string {
 /** Lists the open and missed referrals, and the urgent children with none, of children in care. */
 export async function listOpenCases(
   database: Database,
-  ownerIds: string[],
+  teamId: string,
   today: CalendarDate,
 ): Promise<OpenCases> {
-  const childIds = await listCandidateChildIds(database, ownerIds);
-  const isInCare = and(eq(children.deleted, false), isNull(children.careExitReason));
-  const [childList, assessmentList, referralList] = await Promise.all([
-    listRecords(database, 'child', sql`${equalsAny(children.id, childIds)} and ${isInCare}`),
-    listRecords(database, 'assessment', equalsAny(assessments.childId, childIds)),
-    listRecords(database, 'referral', equalsAny(referrals.childId, childIds)),
-  ]);
-  const assessmentsByChildId = groupBy(assessmentList, ({ childId }) => childId);
-  const referralsByChildId = groupBy(referralList, ({ childId }) => childId);
+  const { childList, assessmentList, referralList } = await loadCandidateHistories(
+    database,
+    teamId,
+  );
+  const assessmentsByChildId = groupBy(assessmentList ?? [], ({ childId }) => childId);
+  const referralsByChildId = groupBy(referralList ?? [], ({ childId }) => childId);
   const planVisit = createVisitPlanner(today);
 
   const unresolvedReferrals: UnresolvedReferral[] = [];
   const unreferredChildren: UnreferredChild[] = [];
-  for (const child of childList) {
+  for (const child of childList ?? []) {
     const history = {
       assessments: assessmentsByChildId.get(child.id) ?? [],
       referrals: referralsByChildId.get(child.id) ?? [],

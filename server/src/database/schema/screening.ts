@@ -1,4 +1,4 @@
-import { type AnyColumn, type SQL, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import {
   boolean,
   date,
@@ -11,7 +11,6 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 
-import { URGENT_REASONS } from '@domain/assessment-result';
 import {
   CARE_EXIT_REASONS,
   DANGER_SIGNS,
@@ -28,12 +27,7 @@ import {
 
 import { bytea, isoTimestamp } from '../column-types';
 import { syncColumns } from './sync';
-import { centres, villages } from './teams';
-
-/** The reasons are a literal, so that PostgreSQL can match a query to the partial index. */
-export function isUrgent(referralReasons: AnyColumn): SQL {
-  return sql`${referralReasons} && ${sql.raw(`'{${URGENT_REASONS.join(',')}}'`)}`;
-}
+import { centres, teams, villages } from './teams';
 
 /** `workerId` always equals `ownerId`. */
 export const children = pgTable(
@@ -101,7 +95,6 @@ export const assessments = pgTable(
     index().on(table.ownerId, table.revision),
     index().on(table.childId, table.takenAt),
     index().on(table.workerId, table.takenAt),
-    index('assessments_urgent_index').on(table.ownerId).where(isUrgent(table.referralReasons)),
     index()
       .on(table.replacesId)
       .where(sql`${table.replacesId} is not null`),
@@ -134,6 +127,20 @@ export const referrals = pgTable(
     index().on(table.childId),
     index().on(table.dueBy),
   ],
+);
+
+/** An index of the children whom the dashboard must examine: see `refreshCaseCandidates`. */
+export const caseCandidates = pgTable(
+  'case_candidates',
+  {
+    childId,
+    teamId: uuid()
+      .notNull()
+      .references(() => teams.id),
+    /** Earlier assessments do not affect the case. */
+    since: isoTimestamp().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.teamId, table.childId] })],
 );
 
 /** Tells a former owner's phones to drop a child, and authorises their late uploads for it. */
