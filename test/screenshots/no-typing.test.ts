@@ -33,7 +33,7 @@ test('registering, finding, assessing and referring with no text typed', async (
   await captureAndTap('language', 'Next');
   await captureAndTap('consent', 'Agrees', 'Save');
   await phone.getControl('Edit').waitFor();
-  await phone.tap('Back', 'Back', 'New assessment');
+  await phone.tap('Back', 'Back', 'Measure');
 
   await captureAndTap('find', /^Girl, 20 months/);
   await captureAndTap('oedema', 'No');
