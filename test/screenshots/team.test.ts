@@ -53,7 +53,7 @@ test('sign-off offline, and moving children', async ({ phone, server, supervisor
   await phone.getText(/^Signed off 15 Jun/).waitFor();
   await phone.setOnline(false);
   await phone.tap(/^Checking for swelling/, 'Yes, sign off');
-  await phone.getText('Saved, waiting to be sent').waitFor();
+  await phone.getText('Waiting to be sent').waitFor();
   await captureScreenshot(phone, 'team-sign-off');
 
   await phone.tap('Back', 'Back', 'Back', 'My team');

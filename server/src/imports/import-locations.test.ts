@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 
 import { setUpImportContext } from '../../test/import-context';
 import { seedTeam, seedVillage } from '../../test/seeds';
-import { teams } from '../database/schema/teams';
+import { teams, villages } from '../database/schema/teams';
 
 const { getDatabase, getTeamId, run, importCsv, list } = setUpImportContext();
 
@@ -131,6 +131,25 @@ describe('import villages', () => {
     await importCsv('villages', 'name\nKoro\n');
 
     expect(await getContentRevision()).toBe(1);
+  });
+
+  it('gives a village the same id when it is imported again after a restore', async () => {
+    await importCsv('villages', 'name\nKoro\n');
+    const originalRows = await list('villages');
+    await getDatabase().delete(villages);
+
+    await importCsv('villages', 'name\nKoro\n');
+
+    expect(await list('villages')).toEqual(originalRows);
+  });
+
+  it('adds a village that has the former name of a renamed one', async () => {
+    await importCsv('villages', 'name\nKoro\n');
+    await importCsv('villages', (await run('list', 'villages')).replace('Koro', 'Bobi'));
+
+    await importCsv('villages', 'name\nKoro\n');
+
+    expect(await list('villages')).toMatchObject([{ name: 'Bobi' }, { name: 'Koro' }]);
   });
 
   it('adds a village once when two imports run at the same time', async () => {

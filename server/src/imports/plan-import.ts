@@ -1,5 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
+
+import { v5 as createNameBasedUuid } from 'uuid';
 
 import { toMatchKey } from '../tables/cells';
 import type { RowProblem } from '../tables/input-error';
@@ -110,6 +111,26 @@ function matchRows<Entity extends NamedRecord>(
 }
 
 /**
+ * Derives ids from names, so that repeating an import after a restore from backup recreates the
+ * ids that phones already hold. Namesakes are numbered in the order in which they are added.
+ */
+function createIdGenerator(
+  namespace: string,
+  storedRecords: NamedRecord[],
+): (name: string) => string {
+  const storedIds = new Set(storedRecords.map(({ id }) => id));
+  const lastNumbers = new Map<string, number>();
+  return (name) => {
+    const key = toMatchKey(name);
+    for (let number = (lastNumbers.get(key) ?? 0) + 1; ; number++) {
+      lastNumbers.set(key, number);
+      const id = createNameBasedUuid(`${namespace}/${key}/${number}`, createNameBasedUuid.URL);
+      if (!storedIds.has(id)) return id;
+    }
+  };
+}
+
+/**
  * Decides what each row does. Rows that share a name are different records unless every cell is
  * equal. Stored records that the file omits are left alone.
  */
@@ -117,6 +138,7 @@ export function planImport<Entity extends NamedRecord>(
   rows: ImportRow<Entity>[],
   storedRecords: Entity[],
   rules: MatchRules<Entity>,
+  idNamespace: string,
 ): { plannedRows: PlannedRow<Entity>[]; problems: RowProblem[] } {
   const getContentKey = (row: ImportRow<Entity>): string => JSON.stringify(row.cells);
   const firstRowNumbers = new Map(
@@ -127,11 +149,12 @@ export function planImport<Entity extends NamedRecord>(
   );
   const { matches, problems } = matchRows(distinctRows, storedRecords, rules);
 
+  const createId = createIdGenerator(idNamespace, storedRecords);
   const plannedRows = rows.map((row): PlannedRow<Entity> => {
     const { rowNumber } = row;
     const values = row.values.id ? row.values : omitUnknownValues(row.values);
     const previous = matches.get(rowNumber);
-    const id = previous?.id ?? randomUUID();
+    const id = previous?.id ?? createId(values.name);
     const record = { ...rules.defaults, ...previous, ...values, id } as unknown as Entity;
     const firstRowNumber = firstRowNumbers.get(getContentKey(row));
     if (firstRowNumber !== rowNumber) {

@@ -1,4 +1,4 @@
-import { eq, getTableColumns, type SQL, sql, type SQLChunk } from 'drizzle-orm';
+import { eq, getTableColumns, getTableName, type SQL, sql, type SQLChunk } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 
@@ -78,7 +78,8 @@ export function runImport<Entity extends NamedRecord>(
   return database.transaction(async (transaction) => {
     await transaction.select().from(teams).where(eq(teams.id, team.id)).for('no key update');
     const { table, storedRecords, rules, formatValue } = await loadSource(transaction);
-    const { plannedRows, problems } = planImport(table.rows, storedRecords, rules);
+    const idNamespace = `kula:${team.id}/${getTableName(targetTable)}`;
+    const { plannedRows, problems } = planImport(table.rows, storedRecords, rules, idNamespace);
     assertNoProblems(filePath, problems);
 
     const writtenRows = plannedRows.filter(({ action }) => action !== 'skipped');

@@ -40,7 +40,7 @@ describe('the certificate screen', () => {
   it('shows a ring for core modules, skills and assessments', async () => {
     await openCertificate(TRAINEE);
 
-    for (const label of ['Modules: 1 of 2', 'Skills: 1 of 3', 'Measured: 4 of 10']) {
+    for (const label of ['Topics: 1 of 2', 'Skills: 1 of 3', 'Measured: 4 of 10']) {
       expect(screen.getByLabelText(label)).toBeOnTheScreen();
     }
   });

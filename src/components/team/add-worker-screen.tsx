@@ -18,6 +18,7 @@ import { useVoice } from '@/providers/voice-provider';
 import type { ProgrammeContent } from '@/services/api/api-types';
 import {
   createWorkerFormSchema,
+  enrolWorker,
   WORKER_DRAFT_KEY,
   type WorkerFormErrorKey,
   type WorkerFormValues,
@@ -43,8 +44,9 @@ function WorkerForm({ content, defaultValues, draft }: WorkerFormProps): ReactEl
   const { t } = useTranslation();
   const router = useRouter();
   const voice = useVoice();
+  const { crypto } = useServices();
   const { showNotice } = useNotice();
-  const addWorker = useTeamAction((api, worker: NewWorker) => api.addWorker(worker));
+  const addWorker = useTeamAction((api, worker: NewWorker) => enrolWorker(api, worker, crypto));
   const { control, handleSubmit, subscribe } = useForm<WorkerFormValues, unknown, NewWorker>({
     defaultValues,
     resolver: zodResolver(createWorkerFormSchema(content.team.country)),

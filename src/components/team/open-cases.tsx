@@ -73,9 +73,11 @@ function CaseGroup({ title, cases }: { title: string; cases: OpenCase[] }): Reac
 /** The children of one worker who have not reached a health centre. */
 export function OpenCases({ summary }: { summary: WorkerSummary }): ReactElement | null {
   const { t } = useTranslation();
-  const { unreferredChildren, unresolvedReferrals, childCount } = summary;
+  const { unreferredChildren, unresolvedReferrals, childCount, deactivatedAt } = summary;
   if (unreferredChildren.length + unresolvedReferrals.length === 0) {
-    return childCount > 0 ? <Callout icon="success" message={t('team.voice.noCases')} /> : null;
+    return childCount > 0 && !deactivatedAt ? (
+      <Callout icon="success" message={t('team.voice.noCases')} />
+    ) : null;
   }
   return (
     <>
@@ -96,6 +98,7 @@ export function OpenCases({ summary }: { summary: WorkerSummary }): ReactElement
           child,
           kind: `${referral.urgency}.${state}`,
           waitingSince: referral.createdAt,
+          status: referral.urgency === 'urgent' ? 'refer' : undefined,
         }))}
       />
     </>

@@ -19,6 +19,7 @@ const CHART_HEIGHT = 72;
 const MIN_BAR_HEIGHT = 3;
 /** Below this share of camera readings, the supervisor is asked to practise it with the worker. */
 const LOW_CAMERA_SHARE = 0.5;
+const MIN_CAMERA_TIP_READING_COUNT = 20;
 
 function DigitChart({ counts }: { counts: number[] }): ReactElement {
   const { t } = useTranslation();
@@ -63,7 +64,8 @@ export function QualityCard({ summary }: { summary: WorkerSummary }): ReactEleme
     done: readingCount,
     total: MIN_RATED_READING_COUNT,
   });
-  const hasCameraTip = cameraShare < LOW_CAMERA_SHARE;
+  const hasCameraTip =
+    readingCount >= MIN_CAMERA_TIP_READING_COUNT && cameraShare < LOW_CAMERA_SHARE;
 
   return (
     <View style={styles.section}>

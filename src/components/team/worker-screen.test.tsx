@@ -108,7 +108,7 @@ describe('a practical sign-off', () => {
     await act(async () => app.services.network.setConnected(false));
     await pressControl(/^Checking for swelling/);
     await pressControl('Yes, sign off');
-    await screen.findByText('Saved, waiting to be sent');
+    await screen.findByText('Waiting to be sent');
     return app;
   }
 

@@ -54,11 +54,9 @@ function WorkerDetail({ summary, needs, team }: WorkerScreenProps): ReactElement
         <View style={styles.identity}>
           <Monogram seed={worker.id} name={worker.name} size={56} />
           <View style={styles.text}>
-            <Text variant="label" numberOfLines={2}>
+            <Text variant="label">{lastSyncText}</Text>
+            <Text variant="caption" tone="muted" numberOfLines={2}>
               {villageNames.join(', ') || t('children.allVillages')}
-            </Text>
-            <Text variant="caption" tone="muted">
-              {lastSyncText}
             </Text>
           </View>
           <CallButton phone={worker.phone} name={worker.name} />

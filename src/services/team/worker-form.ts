@@ -2,8 +2,10 @@ import * as z from 'zod';
 
 import type { TranslationKey } from '@/locales';
 import { normalizePhoneNumber } from '@domain/phone-number';
+import type { Worker } from '@domain/team';
 import { type NewWorker, newWorkerSchema } from '@domain/team-dashboard';
 
+import type { TeamApi } from '../api/team-api';
 import { defineValueKey } from '../database/value-store';
 
 /** Validation messages are translation keys, so that they can be both shown and spoken. */
@@ -28,4 +30,18 @@ export function createWorkerFormSchema(country: string): z.ZodType<NewWorker, Wo
       .refine((text) => text === '' || normalizePhoneNumber(text, country), ERRORS.phone)
       .transform((text) => normalizePhoneNumber(text, country)),
   });
+}
+
+/**
+ * A draft keeps its id, so a retry adds one worker. If a reply was lost and the draft was then
+ * rewritten for someone else, the id already belongs to the first person and a new one is needed.
+ */
+export async function enrolWorker(
+  api: Pick<TeamApi, 'addWorker'>,
+  newWorker: NewWorker,
+  crypto: { createUuid(): string },
+): Promise<Worker> {
+  const worker = await api.addWorker(newWorker);
+  if (worker.name === newWorker.name) return worker;
+  return api.addWorker({ ...newWorker, id: crypto.createUuid() });
 }

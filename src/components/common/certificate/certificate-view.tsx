@@ -67,7 +67,7 @@ export function CertificateView({
           message={t(`certificate.voice.stages.${stage}`)}
         />
       )}
-      {stage !== 'expired' && awardCard}
+      {!needsRenewal && awardCard}
       {!awardCard && (
         <Card variant="tint" style={styles.intro}>
           <Picture name="certificate" size={80} />
@@ -86,7 +86,7 @@ export function CertificateView({
         </View>
         <RequirementRings requirements={requirements} />
       </Card>
-      {stage === 'expired' && awardCard}
+      {needsRenewal && awardCard}
       <RequirementLists status={status} modules={modules} />
       {stage !== 'valid' && <Callout icon="sync" message={t('certificate.syncNote')} />}
     </Screen>
