@@ -264,8 +264,9 @@ CREATE INDEX "assessments_owner_id_revision_index" ON "assessments" USING btree 
 CREATE INDEX "assessments_child_id_taken_at_index" ON "assessments" USING btree ("child_id","taken_at");--> statement-breakpoint
 CREATE INDEX "assessments_worker_id_taken_at_index" ON "assessments" USING btree ("worker_id","taken_at");--> statement-breakpoint
 CREATE INDEX "assessments_replaces_id_index" ON "assessments" USING btree ("replaces_id") WHERE "assessments"."replaces_id" is not null;--> statement-breakpoint
+CREATE INDEX "assessments_correction_index" ON "assessments" USING btree ("owner_id") WHERE "assessments"."replaces_id" is not null;--> statement-breakpoint
 CREATE INDEX "children_owner_id_revision_index" ON "children" USING btree ("owner_id","revision");--> statement-breakpoint
-CREATE INDEX "children_deleted_index" ON "children" USING btree ("id") WHERE "children"."deleted";--> statement-breakpoint
+CREATE INDEX "children_deleted_index" ON "children" USING btree ("owner_id") WHERE "children"."deleted";--> statement-breakpoint
 CREATE INDEX "referrals_owner_id_revision_index" ON "referrals" USING btree ("owner_id","revision");--> statement-breakpoint
 CREATE INDEX "referrals_child_id_index" ON "referrals" USING btree ("child_id");--> statement-breakpoint
 CREATE INDEX "referrals_due_by_index" ON "referrals" USING btree ("due_by");--> statement-breakpoint

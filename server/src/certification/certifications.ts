@@ -18,6 +18,7 @@ import { assessments } from '../database/schema/screening';
 import { awards, quizAttempts, signOffs } from '../database/schema/training';
 
 interface CertificationQuery {
+  teamId: string;
   workerIds: string[];
   modules: Module[];
   now: Date;
@@ -35,7 +36,10 @@ type EvidenceRow = {
  * Reads each worker's latest award and the evidence dated after it. `updatedAt` is compared as
  * well as the phone's own date: the server clamps it, so a date in the future cannot count twice.
  */
-async function listEvidence(database: Queryable, workerIds: string[]): Promise<EvidenceRow[]> {
+async function listEvidence(
+  database: Queryable,
+  { teamId, workerIds }: CertificationQuery,
+): Promise<EvidenceRow[]> {
   const since = sql`coalesce(award.awarded_at, '-infinity')`;
   const { rows } = await database.execute<EvidenceRow>(sql`
     select
@@ -57,7 +61,7 @@ async function listEvidence(database: Queryable, workerIds: string[]): Promise<E
         select count(*)::int from (
           select from ${assessments}
           where worker_id = worker.id and taken_at > ${since} and updated_at > ${since}
-            and ${isCountedAssessment}
+            and ${isCountedAssessment(teamId)}
           order by taken_at desc limit ${REQUIRED_ASSESSMENT_COUNT}
         ) as counted
       ) as "assessmentCount"
@@ -72,10 +76,11 @@ async function listEvidence(database: Queryable, workerIds: string[]): Promise<E
 
 export async function listCertifications(
   database: Queryable,
-  { workerIds, modules, now }: CertificationQuery,
+  query: CertificationQuery,
 ): Promise<Certification[]> {
+  const { workerIds, modules, now } = query;
   if (workerIds.length === 0) return [];
-  const rows = await listEvidence(database, workerIds);
+  const rows = await listEvidence(database, query);
   return rows.map(({ workerId, award, bestScores, signedOffSkills, assessmentCount }) => {
     const evidence = {
       awardedAt: award && new Date(award.awarded_at).toISOString(),

@@ -1,6 +1,7 @@
 import { type AnyColumn, type SQL, sql } from 'drizzle-orm';
 
 import { assessments, children } from './schema/screening';
+import { workers } from './schema/teams';
 
 /** Like `inArray`, but with one parameter, so the list may have any length. */
 export function equalsAny(column: AnyColumn, values: readonly string[]): SQL {
@@ -14,7 +15,15 @@ export function isEffectiveAssessment(idColumn: AnyColumn): SQL {
   )`;
 }
 
-/** True for a row of `assessments` that counts in figures: effective, and of an undeleted child. */
-export const isCountedAssessment = sql`${isEffectiveAssessment(assessments.id)} and not exists (
-  select from ${children} where ${children.id} = ${assessments.childId} and ${children.deleted}
-)`;
+/**
+ * True for a row of `assessments` that counts in the team's figures: effective, and of an undeleted
+ * child. PostgreSQL hashes each of the two short lists once, instead of probing for every row.
+ */
+export function isCountedAssessment(teamId: string): SQL {
+  const isOwnedInTeam = sql`owner_id = any(array(select id from ${workers} where team_id = ${teamId}))`;
+  return sql`
+    ${assessments.id} not in (
+      select replaces_id from ${assessments} where replaces_id is not null and ${isOwnedInTeam}
+    )
+    and ${assessments.childId} not in (select id from ${children} where deleted and ${isOwnedInTeam})`;
+}

@@ -46,12 +46,12 @@ export function createPuller(
       return { cursor, hasMore: false, serverTime: clock.now().toISOString(), contentVersion };
     }
 
-    const workerIds = [caller.worker.id];
+    const scope = { teamId: caller.team.id, workerIds: [caller.worker.id] };
     const page = await readChangePage(caller.worker.id, since ?? 0);
     const now = clock.now();
     const [certification] = page.hasMore
       ? []
-      : await listCertifications(database, { workerIds, modules: content.modules, now });
+      : await listCertifications(database, { ...scope, modules: content.modules, now });
     return {
       cursor: formatCursor(caller, page.endRevision),
       hasMore: page.hasMore,

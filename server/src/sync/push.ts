@@ -108,7 +108,12 @@ export async function pushItems(
     if (lockedIds.size > revisions.size) return null;
 
     await applyPlan(transaction, context, plan, revisions);
-    await grantDueAwards(transaction, { workerIds: candidateIds, modules: content.modules, now });
+    await grantDueAwards(transaction, {
+      teamId: caller.team.id,
+      workerIds: candidateIds,
+      modules: content.modules,
+      now,
+    });
     return plan.results;
   }
 

@@ -30,7 +30,7 @@ export async function buildTeamDashboard(
   caller: Caller,
 ): Promise<TeamDashboard> {
   const now = clock.now();
-  const { timeZone } = caller.team;
+  const { id: teamId, timeZone } = caller.team;
   const monthStart = startOfMonth(new TZDate(now, timeZone));
   const month = { start: new Date(monthStart), end: new Date(addMonths(monthStart, 1)) };
 
@@ -41,13 +41,13 @@ export async function buildTeamDashboard(
       lastSyncAt: workers.lastSyncAt,
     })
     .from(workers)
-    .where(and(eq(workers.teamId, caller.team.id), ne(workers.id, caller.worker.id)))
+    .where(and(eq(workers.teamId, teamId), ne(workers.id, caller.worker.id)))
     .orderBy(workers.name, workers.id);
   const workerIds = members.map(({ worker }) => worker.id);
   const [activities, openCases, certifications, signOffList] = await Promise.all([
-    listWorkerActivity(database, workerIds, month),
-    listOpenCases(database, caller.team.id, toTeamDate(now, timeZone)),
-    listCertifications(database, { workerIds, modules: content.modules, now }),
+    listWorkerActivity(database, { teamId, workerIds }, month),
+    listOpenCases(database, teamId, toTeamDate(now, timeZone)),
+    listCertifications(database, { teamId, workerIds, modules: content.modules, now }),
     listRecords(database, 'signOff', equalsAny(signOffs.ownerId, workerIds)),
   ]);
 

@@ -32,7 +32,10 @@ async function loadCandidateHistories(database: Database, teamId: string): Promi
   const { rows } = await database.execute<Histories>(sql`
     with candidate as (select child_id, since from ${caseCandidates} where team_id = ${teamId}),
     history as (
-      select id from candidate join ${assessments} using (child_id) where taken_at >= since
+      -- As a join, PostgreSQL may scan every assessment.
+      select unnest(array(
+        select id from ${assessments} where child_id = candidate.child_id and taken_at >= since
+      )) as id from candidate
     )
     select
       ${aggregateRecords('child', isChildInCare)} as "childList",

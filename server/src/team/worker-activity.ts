@@ -23,7 +23,7 @@ const DIGITS = [0, 1, 2, 3, 4, 5, 6, 7, 8, 9];
 /** The cost of each figure is independent of the length of the worker's history. */
 export async function listWorkerActivity(
   database: Database,
-  workerIds: string[],
+  { teamId, workerIds }: { teamId: string; workerIds: string[] },
   month: { start: Date; end: Date },
 ): Promise<WorkerActivity[]> {
   const digitCounts = DIGITS.map((digit) => sql`count(*) filter (where muac_mm % 10 = ${digit})`);
@@ -38,7 +38,7 @@ export async function listWorkerActivity(
       (
         select count(*)::int from ${assessments}
         where worker_id = worker.id and taken_at >= ${month.start} and taken_at < ${month.end}
-          and ${isCountedAssessment}
+          and ${isCountedAssessment(teamId)}
       ) as "monthAssessmentCount",
       array(
         select json_build_object(
@@ -59,7 +59,7 @@ export async function listWorkerActivity(
         count(*) filter (where muac_source = 'camera')::int as "cameraReadingCount"
       from (
         select muac_mm, muac_source from ${assessments}
-        where worker_id = worker.id and muac_mm is not null and ${isCountedAssessment}
+        where worker_id = worker.id and muac_mm is not null and ${isCountedAssessment(teamId)}
         order by taken_at desc limit ${QUALITY_READING_COUNT}
       ) as reading
     ) as quality

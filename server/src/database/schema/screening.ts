@@ -58,7 +58,7 @@ export const children = pgTable(
   (table) => [
     index().on(table.ownerId, table.revision),
     index('children_deleted_index')
-      .on(table.id)
+      .on(table.ownerId)
       .where(sql`${table.deleted}`),
   ],
 );
@@ -97,6 +97,9 @@ export const assessments = pgTable(
     index().on(table.workerId, table.takenAt),
     index()
       .on(table.replacesId)
+      .where(sql`${table.replacesId} is not null`),
+    index('assessments_correction_index')
+      .on(table.ownerId)
       .where(sql`${table.replacesId} is not null`),
   ],
 );
