@@ -13,7 +13,7 @@ test('a worker registers, finds, assesses and refers a child with no text typed'
   await registerChild(phone, { name: null, phoneDigits: '0730000000' });
   await phone.tap('Back', 'Back');
 
-  await phone.tap('New assessment', 'Not measured', /^Girl, 20 months/);
+  await phone.tap('Measure', 'Not measured', /^Girl, 20 months/);
   await phone.tap('No', 'None of these', 'Type the number', ...'112', 'Next', 'Save');
   await phone.tap('Refer', 'Save referral');
 

@@ -145,5 +145,6 @@ test('likely duplicate', async ({ phone, worker }) => {
   await phone.tap('Children');
   await fillChildForm(phone);
   await phone.tap('Save');
+  await phone.getText('Already added?').waitFor();
   await captureScreenshot(phone, 'children-add-duplicate');
 });

@@ -5,12 +5,15 @@ import { type ReactElement, useEffect } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
-import { spacing, ToastCard } from '@/design-system';
+import { spacing, ToastCard, touchTarget } from '@/design-system';
 import { useAutoLock } from '@/hooks/session/use-auto-lock';
 import { useForegroundSync } from '@/hooks/session/use-foreground-sync';
 import { useSession } from '@/hooks/session/use-session';
 
 import { useStackOptions } from './use-stack-options';
+
+/** Below the header, whose back and speaker buttons stay usable. */
+const TOAST_OFFSET = touchTarget.minimum + 2 * spacing.sm;
 
 const TOAST_CONFIG: ToastConfig = {
   notice: ({ text1, props }) => <ToastCard message={text1 ?? ''} icon={props.icon} />,
@@ -54,7 +57,7 @@ export function RootLayout(): ReactElement {
         </Stack.Protected>
       </Stack>
       <AutoLock />
-      <Toast config={TOAST_CONFIG} topOffset={insets.top + spacing.sm} visibilityTime={5000} />
+      <Toast config={TOAST_CONFIG} topOffset={insets.top + TOAST_OFFSET} visibilityTime={5000} />
     </>
   );
 }

@@ -93,7 +93,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     gap: spacing.xs,
     paddingLeft: spacing.xs,
-    paddingRight: spacing.md,
+    paddingRight: spacing.screen,
     paddingVertical: spacing.sm,
   },
   title: { flex: 1 },

@@ -15,7 +15,7 @@ const GLYPHS: (keyof typeof MaterialIcons.glyphMap)[] = [
   'pets',
   'pedal-bike',
   'sailing',
-  'nightlight',
+  'diamond',
   'storefront',
   'sports-soccer',
   'umbrella',

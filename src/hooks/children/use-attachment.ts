@@ -10,6 +10,8 @@ import { createAttachmentUri } from '@/services/children/attachment-uri';
 import { loadAttachment } from '@/services/sync/transfer-attachments';
 
 const CACHE_TIME_MS = 60_000;
+/** How long a user's action waits for a download, which then continues in the background. */
+const LOAD_TIMEOUT_MS = 3000;
 
 function createAttachmentQuery(
   { worker, database, api }: WorkerSession,
@@ -42,5 +44,8 @@ export function useLoadAttachment(): (childId: string, path: string) => Promise<
   const session = useWorkerSession();
   const queryClient = useQueryClient();
   return (childId, path) =>
-    queryClient.fetchQuery(createAttachmentQuery(session, childId, path)).catch(() => null);
+    Promise.race([
+      queryClient.fetchQuery(createAttachmentQuery(session, childId, path)).catch(() => null),
+      new Promise<null>((resolve) => setTimeout(() => resolve(null), LOAD_TIMEOUT_MS)),
+    ]);
 }

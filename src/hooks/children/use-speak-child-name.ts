@@ -3,9 +3,16 @@ import { createAttachmentUri } from '@/services/children/attachment-uri';
 import { listSegments, type Prompt, type PromptSegment } from '@/services/voice/prompt';
 import type { Child } from '@domain/records';
 
-import { useLoadAttachment } from './use-attachment';
+import { useAttachmentUri, useLoadAttachment } from './use-attachment';
 
 export type NamedChild = Pick<Child, 'id' | 'name' | 'nameAudioPath'>;
+
+/** Returns the name for a screen's prompt: the recording once it has loaded, or else the typed name. */
+export function useNamePrompt({ id, name, nameAudioPath }: NamedChild): PromptSegment[] {
+  const recordingUri = useAttachmentUri(id, nameAudioPath);
+  if (recordingUri) return [{ recordingUri }];
+  return name === '' ? [] : [{ text: name }];
+}
 
 /** Returns a function that speaks the recorded name, or else the typed one, and then `followingPrompt`. */
 export function useSpeakChildName(): (child: NamedChild, followingPrompt?: Prompt) => void {

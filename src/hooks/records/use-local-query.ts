@@ -21,6 +21,8 @@ async function readUntilCurrent<Data>(
 export function useLocalQuery<Data>(
   key: unknown[],
   readData: ReadData<Data>,
+  /** `subscribed: false` defers the reads that writes cause, for a large result off screen. */
+  options?: { subscribed: boolean },
 ): UseQueryResult<Data> {
   const { worker, database } = useWorkerSession();
   return useQuery({
@@ -30,5 +32,6 @@ export function useLocalQuery<Data>(
     networkMode: 'always',
     staleTime: Infinity,
     retry: false,
+    ...options,
   });
 }

@@ -1,14 +1,13 @@
 import { type DisplayStatus, getDisplayStatus } from '@domain/assessment-result';
-import type { Assessment, Child } from '@domain/records';
 
 import { normalizeSearchText, splitSearchWords } from './search-text';
-import type { ChildSummary } from '../database/child-repository';
+import type { ChildOverview } from '../database/child-repository';
 
 /** `none` is a child who has no assessment. */
 export type ChildStatus = DisplayStatus | 'none';
 
 export interface ChildListItem {
-  child: Child;
+  child: ChildOverview['child'];
   /** Null for a child who has left care. */
   status: ChildStatus | null;
   /** The child's name and then the caregiver's, in lower case and without accents. */
@@ -23,8 +22,8 @@ export interface ChildFilter {
 
 export const EMPTY_FILTER: ChildFilter = { query: '', villageId: null, status: null };
 
-export function getChildStatus(latestAssessment: Assessment | null | undefined): ChildStatus {
-  return latestAssessment ? getDisplayStatus(latestAssessment) : 'none';
+export function getChildStatus(latestResult?: ChildOverview['latestResult']): ChildStatus {
+  return latestResult ? getDisplayStatus(latestResult) : 'none';
 }
 
 function compareItems(first: ChildListItem, second: ChildListItem): number {
@@ -36,11 +35,11 @@ function compareItems(first: ChildListItem, second: ChildListItem): number {
 }
 
 /** Orders by name, with the children who have left care last. */
-export function buildChildList(summaries: ChildSummary[]): ChildListItem[] {
-  return summaries
-    .map(({ child, latestAssessment }) => ({
+export function buildChildList(overviews: ChildOverview[]): ChildListItem[] {
+  return overviews
+    .map(({ child, latestResult }) => ({
       child,
-      status: child.careExitReason === null ? getChildStatus(latestAssessment) : null,
+      status: child.careExitReason === null ? getChildStatus(latestResult) : null,
       searchText: normalizeSearchText(`${child.name} ${child.caregiverName}`),
     }))
     .sort(compareItems);

@@ -18,10 +18,15 @@ export function buildNextVisitPrompt(date: CalendarDate, today: CalendarDate): P
   return [label, ...buildRelativeDatePrompt(date, today)];
 }
 
-/** `history` is newest first. */
+interface ProfileFacts {
+  child: Child;
+  /** Newest first. */
+  history: Assessment[];
+  needsReferral: boolean;
+}
+
 export function buildProfilePrompt(
-  child: Child,
-  history: Assessment[],
+  { child, history, needsReferral }: ProfileFacts,
   today: CalendarDate,
 ): PromptSegment[] {
   if (child.careExitReason) return ['children.voice.leftCare'];
@@ -33,6 +38,6 @@ export function buildProfilePrompt(
     ...buildAssessmentPrompt(latest),
     ...(hasDeclined ? (['children.voice.decline'] as const) : []),
     ...buildNextVisitPrompt(latest.nextVisit, today),
-    'children.voice.assess',
+    needsReferral ? 'children.voice.refer' : 'children.voice.assess',
   ];
 }

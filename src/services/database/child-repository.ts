@@ -1,6 +1,6 @@
 import { and, eq, sql } from 'drizzle-orm';
 
-import type { Assessment, Child } from '@domain/records';
+import type { Assessment, Child, Sex } from '@domain/records';
 
 import type { QueryQueue } from './query-queue';
 import { hasFieldValue, selectRecords } from './record-queries';
@@ -13,6 +13,23 @@ export interface ChildSummary {
   latestAssessment: Assessment | null;
 }
 
+/** The fields that the children list needs. */
+export interface ChildOverview {
+  child: Pick<
+    Child,
+    | 'id'
+    | 'name'
+    | 'nameAudioPath'
+    | 'sex'
+    | 'birthDate'
+    | 'photoPath'
+    | 'caregiverName'
+    | 'villageId'
+    | 'careExitReason'
+  >;
+  latestResult: Pick<Assessment, 'status' | 'referralReasons'> | null;
+}
+
 /** Reads leave out children who were deleted or reassigned, and include those who left care. */
 export interface ChildRepository {
   get(id: string): Promise<Child | null>;
@@ -20,6 +37,8 @@ export interface ChildRepository {
   listByHousehold(householdId: string): Promise<Child[]>;
   /** In no particular order. */
   listSummaries(): Promise<ChildSummary[]>;
+  /** In no particular order. */
+  listOverviews(): Promise<ChildOverview[]>;
   /** Creates the child, or replaces every field. */
   save(child: Unstamped<Child>): Promise<Child>;
   /** Saves all of `children` or none. */
@@ -44,6 +63,61 @@ const LATEST_ASSESSMENT = sql`(
   limit 1
 )`;
 
+/** One JSON value for the whole list: a row costs far more than its bytes to cross the native bridge. */
+const SELECT_OVERVIEWS = sql`
+  select json_group_array(json_array(
+    json_extract(record, '$.id', '$.name', '$.nameAudioPath', '$.sex', '$.birthDate', '$.photoPath',
+      '$.caregiverName', '$.villageId', '$.careExitReason'),
+    json_extract(${LATEST_ASSESSMENT}, '$.status', '$.referralReasons')
+  ))
+  from ${records} where entity = 'child' and ${IS_LISTED}`;
+
+type OverviewRow = [
+  [
+    string,
+    string,
+    string | null,
+    Sex,
+    string,
+    string | null,
+    string,
+    string,
+    Child['careExitReason'],
+  ],
+  [Assessment['status'], Assessment['referralReasons']] | null,
+];
+
+function parseOverviews(json: string): ChildOverview[] {
+  const rows: OverviewRow[] = JSON.parse(json);
+  return rows.map(([fields, result]) => {
+    const [
+      id,
+      name,
+      nameAudioPath,
+      sex,
+      birthDate,
+      photoPath,
+      caregiverName,
+      villageId,
+      careExitReason,
+    ] = fields;
+    return {
+      child: {
+        id,
+        name,
+        nameAudioPath,
+        sex,
+        birthDate,
+        photoPath,
+        caregiverName,
+        villageId,
+        careExitReason,
+      },
+      latestResult: result && { status: result[0], referralReasons: result[1] },
+    };
+  });
+}
+
 export function createChildRepository(queue: QueryQueue, writer: RecordWriter): ChildRepository {
   const listChildren = (condition = sql`true`): Promise<Child[]> =>
     queue.read((builder) => selectRecords(builder, 'child', and(IS_LISTED, condition)));
@@ -62,6 +136,10 @@ export function createChildRepository(queue: QueryQueue, writer: RecordWriter): 
         child: JSON.parse(child),
         latestAssessment: assessment === null ? null : JSON.parse(assessment),
       }));
+    },
+    async listOverviews() {
+      const [row] = await queue.read((builder) => builder.values<[string]>(SELECT_OVERVIEWS));
+      return parseOverviews(row![0]);
     },
     save: (child) => writer.write('child', child.id, () => ({ ...child })),
     saveAll: (children) =>

@@ -1,7 +1,16 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { Button, Card, Field, SegmentedControl, Stepper, Text } from '@/design-system';
+import {
+  Button,
+  Card,
+  Field,
+  SegmentedControl,
+  Stepper,
+  Text,
+  useIsCompact,
+} from '@/design-system';
 import { useFormField } from '@/hooks/children/use-form-field';
 import { useDateFormat } from '@/hooks/locale/use-date-format';
 import { useToday } from '@/hooks/records/use-today';
@@ -10,7 +19,8 @@ import { useVoice } from '@/providers/voice-provider';
 import type { CalendarDate } from '@domain/calendar-date';
 import { calculateAgeMonths, estimateBirthDate } from '@domain/child-age';
 
-import { type StepProps, StepScreen } from './step-screen';
+import { DraftPortrait } from './draft-portrait';
+import { type StepProps, StepScreen, stepStyles } from './step-screen';
 
 const MONTHS_PER_YEAR = 12;
 const MAX_AGE_YEARS = 9;
@@ -21,6 +31,7 @@ export function BirthStep(props: StepProps): ReactElement {
   const { formatDate } = useDateFormat();
   const voice = useVoice();
   const today = useToday();
+  const isCompact = useIsCompact();
   const { value: birth, setValue, error } = useFormField(props.form, 'birth');
   const exactDate = birth?.isEstimated === false ? birth.date : null;
   const [input, setInput] = useState(exactDate ? 'date' : 'age');
@@ -40,6 +51,14 @@ export function BirthStep(props: StepProps): ReactElement {
 
   return (
     <StepScreen {...props}>
+      <View style={[stepStyles.picture, stepStyles.row]}>
+        <DraftPortrait draft={props.form.draft} size={isCompact ? 64 : 96} />
+        {ageMonths !== null && error === undefined && (
+          <Text variant="title" scaleLimit="fixed">
+            {t('common.ageMonths', { count: ageMonths })}
+          </Text>
+        )}
+      </View>
       <SegmentedControl
         label={t('children.form.steps.birth')}
         options={[
@@ -60,7 +79,7 @@ export function BirthStep(props: StepProps): ReactElement {
               min={0}
               max={MAX_AGE_YEARS}
               icon="birthday"
-              unit={t('children.form.years')}
+              unit={t('children.form.years', { count: yearCount })}
               decrementLabel={t('children.form.removeYear')}
               incrementLabel={t('children.form.addYear')}
               onChange={(years) => setAge(years, monthCount)}
@@ -70,7 +89,7 @@ export function BirthStep(props: StepProps): ReactElement {
               min={0}
               max={MONTHS_PER_YEAR - 1}
               icon="month"
-              unit={t('children.form.months')}
+              unit={t('children.form.months', { count: monthCount })}
               decrementLabel={t('children.form.removeMonth')}
               incrementLabel={t('children.form.addMonth')}
               onChange={(months) => setAge(yearCount, months)}
@@ -98,11 +117,6 @@ export function BirthStep(props: StepProps): ReactElement {
           </Card>
         )}
       </Field>
-      {ageMonths !== null && error === undefined && (
-        <Text variant="title" tone="brand" align="center">
-          {t('common.ageMonths', { count: ageMonths })}
-        </Text>
-      )}
     </StepScreen>
   );
 }

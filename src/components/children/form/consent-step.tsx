@@ -45,7 +45,7 @@ export function ConsentStep(props: StepProps): ReactElement {
       }
     >
       <View style={stepStyles.picture}>
-        <Picture name="consent" size={isCompact ? 88 : 140} />
+        <Picture name={isBlocked ? 'measureArm' : 'consent'} size={isCompact ? 88 : 140} />
         <Text align="center">
           {t(isBlocked ? 'children.voice.consentRefused' : 'children.form.consentQuestion')}
         </Text>

@@ -15,7 +15,15 @@ export function PhotoStep(props: StepProps): ReactElement {
   const { takePhoto, isCapturing } = usePhotoCapture(props.form, setValue);
   const size = useIsCompact() ? 200 : 240;
   return (
-    <StepScreen {...props} action={{ ...props.action, disabled: isCapturing }}>
+    <StepScreen
+      {...props}
+      action={{
+        ...props.action,
+        variant: photo ? 'primary' : 'secondary',
+        size: 'large',
+        disabled: isCapturing,
+      }}
+    >
       <View style={stepStyles.picture}>
         {photo ? (
           <DraftPortrait draft={props.form.draft} size={size} />
@@ -26,7 +34,7 @@ export function PhotoStep(props: StepProps): ReactElement {
       <View style={stepStyles.row}>
         <Button
           icon="camera"
-          variant="secondary"
+          variant={photo ? 'secondary' : 'primary'}
           size="large"
           label={t(photo ? 'children.form.retakePhoto' : 'children.form.takePhoto')}
           loading={isCapturing}

@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { TEST_VILLAGE } from '../../../../test/factories/programme';
 import { buildChild } from '../../../../test/factories/records';
@@ -83,6 +84,14 @@ test('a village filters the list', async () => {
   await pressControl('Village: All villages');
   await pressControl('Barlonyo');
   await expectNames(['Okello Sam']);
+});
+
+test('the list shows a result that was saved while another screen covered it', async () => {
+  const { app, redChild } = await renderList();
+  await pressControl('Ámélie Akello, 20 months, Red');
+  await act(() => app.addAssessment(redChild, { muacMm: 120 }));
+  act(() => router.back());
+  expect(await screen.findByLabelText('Ámélie Akello, 20 months, Yellow')).toBeVisible();
 });
 
 test('a long list renders only its first rows', async () => {

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryScreen } from '@/components/common/query-screen';
 import { useChildList } from '@/hooks/children/use-child-list';
-import { isInCare } from '@domain/visits';
 
 import { ChildList } from './child-list';
 
@@ -20,7 +19,7 @@ export function ChooseChildScreen(): ReactElement {
         <ChildList
           title={title}
           prompt="children.voice.choose"
-          items={items.filter(({ child }) => isInCare(child))}
+          items={items.filter(({ child }) => child.careExitReason === null)}
           onSelect={startAssessment}
         />
       )}

@@ -20,6 +20,8 @@ import {
 } from '@/design-system';
 import { useChildAgeMonths } from '@/hooks/children/use-child-name';
 import { type ChildProfile, useChildProfile } from '@/hooks/children/use-child-profile';
+import { useNamePrompt } from '@/hooks/children/use-speak-child-name';
+import { useReferralHistory } from '@/hooks/referral/use-referral-history';
 import { useToday } from '@/hooks/records/use-today';
 import { buildProfilePrompt } from '@/services/children/profile-prompt';
 import { findMuacDecline } from '@domain/assessment-history';
@@ -44,14 +46,17 @@ function ProfileContent({ profile }: { profile: ChildProfile }): ReactElement {
   const { child, village, history } = profile;
   const { careExitReason } = child;
   const ageMonths = useChildAgeMonths(child);
-  const prompt = buildProfilePrompt(child, history, useToday());
+  const referralHistory = useReferralHistory(child.id);
+  const needsReferral = Boolean(referralHistory.data?.unreferredAssessmentId);
+  const namePrompt = useNamePrompt(child);
+  const prompt = buildProfilePrompt({ child, history, needsReferral }, useToday());
   const [latest] = history;
   const declineMm = latest && !careExitReason ? findMuacDecline(latest, history) : null;
 
   return (
     <Screen
       title={t('children.profile.title')}
-      prompt={prompt}
+      prompt={referralHistory.isPending ? [] : [...namePrompt, ...prompt]}
       headerAccessory={
         <IconButton
           icon="edit"
@@ -63,6 +68,8 @@ function ProfileContent({ profile }: { profile: ChildProfile }): ReactElement {
         !careExitReason && (
           <Button
             icon="tape"
+            size="large"
+            variant={needsReferral ? 'secondary' : 'primary'}
             label={t('children.profile.assess')}
             onPress={() => router.push(`/assess/${child.id}`)}
           />
@@ -71,7 +78,8 @@ function ProfileContent({ profile }: { profile: ChildProfile }): ReactElement {
     >
       <ChildHeader child={child} size="large">
         <Text tone="muted" scaleLimit="control">
-          {t('common.ageMonths', { count: ageMonths })} · {t(`children.sex.${child.sex}`)}
+          {t('common.ageMonths', { count: ageMonths })}
+          {child.name !== '' && ` · ${t(`children.sex.${child.sex}`)}`}
         </Text>
         {village && (
           <View style={styles.village}>

@@ -26,6 +26,11 @@ test('speaks the last result and the next visit', async () => {
   );
 });
 
+test('says that a red child with no referral needs one', async () => {
+  const { app } = await renderProfile([{ muacMm: 112 }]);
+  await waitFor(() => expect(app.getSpokenText()).toContain('This child needs a referral.'));
+});
+
 test('a green arm with a danger sign is shown as a referral', async () => {
   await renderProfile([{ muacMm: 140, dangerSigns: ['convulsions'] }]);
   expect(screen.getByLabelText('Last result: Refer, 140 mm')).toBeVisible();

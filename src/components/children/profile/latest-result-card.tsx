@@ -60,12 +60,12 @@ export function LatestResultCard({ assessment }: { assessment?: Assessment }): R
           {muacMm === null ? (
             <Text variant="heading">{muacText}</Text>
           ) : (
-            <Text variant="hero">
-              {muacMm}
+            <View style={styles.muac}>
+              <Text variant="hero">{muacMm}</Text>
               <Text variant="heading" tone="muted" scaleLimit="fixed">
-                {` ${t('common.millimetres')}`}
+                {t('common.millimetres')}
               </Text>
-            </Text>
+            </View>
           )}
         </View>
         <View style={styles.status}>
@@ -92,5 +92,6 @@ const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: spacing.lg },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   reading: { flex: 1 },
+  muac: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.xs },
   status: { alignItems: 'center' },
 });
