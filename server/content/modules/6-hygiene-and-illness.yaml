@@ -38,7 +38,7 @@ lessons:
         sw: Kuanzia miezi sita, mpe milo midogo laini mara nyingi kwa siku, na vinywaji zaidi. Chagua vyakula anavyopenda. Mhimize kwa upole, usimlazimishe kamwe.
       - picture: ors-zinc
         en: For diarrhoea, give oral rehydration salts and zinc, as your job aid shows. Mix the salts with safe water, exactly as the packet says. Give small sips from a cup.
-        sw: Kwa kuhara, mpe maji ya chumvi na sukari ya pakiti pamoja na zinki, kama mwongozo wako unavyoonyesha. Changanya na maji salama, kama pakiti inavyoelekeza. Mpe kidogo kidogo kwa kikombe.
+        sw: Kwa kuhara, mpe ORS pamoja na zinki, kama mwongozo wako unavyoonyesha. Changanya ORS na maji salama, kama pakiti inavyoelekeza. Mpe kidogo kidogo kwa kikombe.
       - picture: tape-red
         en: A red child with diarrhoea is different. This child needs a special drink, given with care by a nurse. Do not treat the child at home. Refer at once.
         sw: Mtoto wa rangi nyekundu anayehara ni tofauti. Anahitaji kinywaji maalum, anachopewa kwa uangalifu na muuguzi. Usimtibu nyumbani. Mpe rufaa mara moja.
@@ -78,12 +78,12 @@ quiz:
       }
     options:
       - { picture: soda-and-tea, en: Soda or tea, sw: Soda au chai }
-      - { picture: ors-zinc, en: Rehydration salts and zinc, sw: Maji ya chumvi na sukari na zinki }
+      - { picture: ors-zinc, en: Rehydration salts and zinc, sw: ORS na zinki }
       - { picture: wait-at-home, en: No food or drink, sw: Kutokula wala kunywa }
     correctIndex: 1
     explanation:
       en: The salts put back lost water, and zinc helps the child to get well. Keep feeding.
-      sw: Maji hayo hurudisha maji yaliyopotea, na zinki humsaidia mtoto kupona. Endelea kumlisha.
+      sw: ORS hurudisha maji yaliyopotea, na zinki humsaidia mtoto kupona. Endelea kumlisha.
   - id: red-diarrhoea
     prompt:
       {
