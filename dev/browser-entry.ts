@@ -7,6 +7,11 @@ import { createBrowserServices } from './create-browser-services';
 import { Gallery } from './gallery/gallery';
 import type { PreviewHandle } from './preview-handle';
 
+// In a browser, expo-audio ignores the promise of `play()`, which a quick `pause()` rejects.
+window.addEventListener('unhandledrejection', (event) => {
+  if (String(event.reason).includes('The play() request was interrupted')) event.preventDefault();
+});
+
 if (new URLSearchParams(location.search).has('gallery')) {
   registerRootComponent(Gallery);
 } else {

@@ -30,3 +30,9 @@ test.each([
   const items = [buildLibraryItem({ minAgeMonths: 9 })];
   expect(filterLibrary(items, { season: 'bimodal-dry', ageMonths })).toHaveLength(expected);
 });
+
+test('cheaper dishes come first', () => {
+  const items = [3, 1, 2].map((costLevel) => buildLibraryItem({ costLevel }));
+  const costLevels = filterLibrary(items, { season: 'bimodal-dry' }).map((item) => item.costLevel);
+  expect(costLevels).toEqual([1, 2, 3]);
+});

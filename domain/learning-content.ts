@@ -142,14 +142,17 @@ export type LibraryFilter = {
   ageMonths?: number;
 };
 
+/** Returns the matching items, cheapest first. */
 export function filterLibrary(
   items: readonly LibraryItem[],
   { season, type, ageMonths }: LibraryFilter,
 ): LibraryItem[] {
-  return items.filter(
-    (item) =>
-      item.seasons.includes(season) &&
-      (type === undefined || item.type === type) &&
-      (ageMonths === undefined || item.minAgeMonths <= ageMonths),
-  );
+  return items
+    .filter(
+      (item) =>
+        item.seasons.includes(season) &&
+        (type === undefined || item.type === type) &&
+        (ageMonths === undefined || item.minAgeMonths <= ageMonths),
+    )
+    .sort((first, second) => first.costLevel - second.costLevel);
 }

@@ -8,7 +8,11 @@ export function setFreeByteCount({ page }: Phone, byteCount: number): Promise<vo
 }
 
 /** Answers the questions from `startIndex` on, the first `wrongCount` of them wrongly. */
-export async function answerQuiz(phone: Phone, { quiz }: Module, { startIndex = 0, wrongCount = 0 } = {}) {
+export async function answerQuiz(
+  phone: Phone,
+  { quiz }: Module,
+  { startIndex = 0, wrongCount = 0 } = {},
+) {
   for (const [index, { optionLabels, correctIndex }] of quiz.slice(startIndex).entries()) {
     const optionIndex = (correctIndex + (index < wrongCount ? 1 : 0)) % optionLabels.length;
     await phone.tap(optionLabels[optionIndex]!, 'Check', 'Next');

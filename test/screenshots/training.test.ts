@@ -70,7 +70,9 @@ test('downloads', async ({ phone, worker, server }) => {
   await phone.setOnline(false);
   await phone.navigate('/library');
   await captureScreenshot(phone, 'training-offline');
-  await phone.page.evaluate(() => window.kula.sessionStore.getState().session!.database.content.set(null));
+  await phone.page.evaluate(() =>
+    window.kula.sessionStore.getState().session!.database.content.set(null),
+  );
   await phone.getText('Not on this phone yet').waitFor();
   await captureScreenshot(phone, 'training-not-synced');
 }, 300_000);

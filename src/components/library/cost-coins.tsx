@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, useTheme } from '@/design-system';
+import { Picture, spacing } from '@/design-system';
 import type { TranslationKey } from '@/locales';
 
 const COST_KEYS = [
@@ -16,19 +16,13 @@ export function getCostKey(costLevel: number): TranslationKey {
 
 /** Decorative: the text or control beside it names the cost. */
 export function CostCoins({ costLevel, size }: { costLevel: number; size: number }): ReactElement {
-  const { colors } = useTheme();
   return (
     <View style={styles.row}>
-      {COST_KEYS.map((key, index) => (
-        <Icon
-          key={key}
-          name={index < costLevel ? 'cost' : 'unselected'}
-          size={size}
-          color={index < costLevel ? colors.brand : colors.divider}
-        />
+      {COST_KEYS.slice(0, costLevel).map((key) => (
+        <Picture key={key} name="coin" size={size} />
       ))}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row' } });
+const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: spacing.xs } });

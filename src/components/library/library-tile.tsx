@@ -38,7 +38,7 @@ export function LibraryTile({ installed, item, width }: LibraryTileProps): React
         <Text variant="caption" tone="muted" scaleLimit="control">
           {ageLabel}
         </Text>
-        <CostCoins costLevel={item.costLevel} size={22} />
+        <CostCoins costLevel={item.costLevel} size={26} />
       </View>
     </PressableCard>
   );

@@ -1,10 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, SegmentedProgress } from '@/design-system';
+import { Button } from '@/design-system';
 import { createPracticeValuesMm } from '@domain/tape-practice';
 
 import { PracticeRound } from './practice-round';
+import { RoundProgress } from './round-progress';
 import { ScoreSummary } from './score-summary';
 import { Screen } from '../common/screen';
 
@@ -22,13 +23,7 @@ export function PracticeScreen(): ReactElement {
       <PracticeRound
         key={roundIndex}
         valueMm={valueMm}
-        title={
-          <SegmentedProgress
-            segmentCount={position.total}
-            filledCount={position.number}
-            label={t('training.practice.position', position)}
-          />
-        }
+        title={<RoundProgress {...position} label={t('training.practice.position', position)} />}
         onFinish={(isCorrect) => setMarks([...marks, isCorrect])}
       />
     );

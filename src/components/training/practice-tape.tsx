@@ -15,6 +15,8 @@ const TAPE_BOTTOM = HEIGHT - TAPE_TOP;
 const BAND_HEIGHT = 24;
 const BAND_TOPS = [TAPE_TOP, TAPE_BOTTOM - BAND_HEIGHT];
 const NUMERAL_INTERVAL_MM = 5;
+/** The edge of the drawing would cut a numeral further than this from the mark. */
+const UNCUT_NUMERAL_REACH_MM = 7;
 
 /** Paper has the same colours in dark mode. */
 const { colors, status } = themes.light;
@@ -52,7 +54,7 @@ export function PracticeTape({ valueMm, label }: { valueMm: number; label: strin
                 stroke={band.onFill}
                 strokeWidth={hasNumeral ? 3 : 2}
               />
-              {hasNumeral && (
+              {hasNumeral && Math.abs(mm - valueMm) <= UNCUT_NUMERAL_REACH_MM && (
                 <SvgText
                   x={x}
                   y={HEIGHT / 2 + 9}

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Button, Card, Text, useIsCompact } from '@/design-system';
+import { Button, Card, Icon, spacing, Text, useIsCompact } from '@/design-system';
 import { useContentAudio } from '@/hooks/content/use-content-audio';
 
 import type { QuizStepProps } from './quiz-question';
@@ -24,7 +24,7 @@ export function QuizFeedback({
 }: QuizFeedbackProps): ReactElement {
   const { t } = useTranslation();
   const getAudioUri = useContentAudio(installed);
-  const pictureSize = useIsCompact() ? 120 : 184;
+  const pictureSize = useIsCompact() ? 112 : 168;
   const { correctIndex } = question;
   const isCorrect = answer === correctIndex;
 
@@ -41,8 +41,21 @@ export function QuizFeedback({
       <Verdict
         isCorrect={isCorrect}
         label={t(isCorrect ? 'training.correct' : 'training.quiz.wrong')}
+        picture={
+          isCorrect ? undefined : (
+            <ContentPicture
+              installed={installed}
+              path={question.optionImages[answer]}
+              size={72}
+              isWarning
+            />
+          )
+        }
       />
       <Card variant="outlined" style={styles.answer}>
+        <View style={styles.tick}>
+          <Icon name="success" size={40} />
+        </View>
         <ContentPicture
           installed={installed}
           path={question.optionImages[correctIndex]}
@@ -57,4 +70,7 @@ export function QuizFeedback({
   );
 }
 
-const styles = StyleSheet.create({ answer: { alignItems: 'center' } });
+const styles = StyleSheet.create({
+  answer: { alignItems: 'center' },
+  tick: { position: 'absolute', top: spacing.md, right: spacing.md },
+});

@@ -12,7 +12,7 @@ import { ContentPicture } from '../common/content-picture';
 import { Screen } from '../common/screen';
 
 /** The height that the header, the question, two rows of labels and the button need. */
-const RESERVED_HEIGHT = 420;
+const RESERVED_HEIGHT = 396;
 
 export interface QuizStepProps {
   installed: ContentPackage;

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SegmentedProgress } from '@/design-system';
 import { type QuizDraft, useQuiz, useQuizDraft } from '@/hooks/training/use-quiz';
 
 import { type InstalledModuleProps, InstalledModuleScreen } from './installed-module-screen';
 import { QuizFeedback } from './quiz-feedback';
 import { QuizQuestion } from './quiz-question';
 import { QuizResult } from './quiz-result';
+import { RoundProgress } from './round-progress';
 import { QueryScreen } from '../common/query-screen';
 
 export function QuizScreen(): ReactElement {
@@ -43,17 +43,11 @@ function QuizSteps({
     );
   }
 
-  const total = module.quiz.length;
+  const position = { number: questionIndex + 1, total: module.quiz.length };
   const stepProps = {
     installed,
     question: module.quiz[questionIndex]!,
-    title: (
-      <SegmentedProgress
-        segmentCount={total}
-        filledCount={questionIndex + 1}
-        label={t('training.quiz.position', { number: questionIndex + 1, total })}
-      />
-    ),
+    title: <RoundProgress {...position} label={t('training.quiz.position', position)} />,
   };
   const answer = draft.answers[questionIndex];
   return answer === undefined ? (
