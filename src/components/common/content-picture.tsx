@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
-import { createThemedStyles, Icon, Picture, radius, useTheme } from '@/design-system';
+import { Icon, Picture, radius, themes } from '@/design-system';
 import { usePictureMarkup } from '@/hooks/content/use-picture-markup';
 import type { ContentPackage } from '@/services/content/content-package';
+
+/** The pictures have pale backdrops in dark mode too. */
+const { colors } = themes.light;
 
 interface ContentPictureProps {
   installed: ContentPackage | undefined;
@@ -22,8 +25,6 @@ export function ContentPicture({
   size,
   isWarning = false,
 }: ContentPictureProps): ReactElement {
-  const styles = useStyles();
-  const { colors } = useTheme();
   const markup = usePictureMarkup(installed, path);
   return (
     <View aria-hidden style={{ width: size, height: size }}>
@@ -38,7 +39,7 @@ export function ContentPicture({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   warning: {
     position: 'absolute',
     top: 0,
@@ -46,4 +47,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.text,
   },
-}));
+});

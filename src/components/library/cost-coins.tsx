@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Picture, spacing } from '@/design-system';
+import { Icon } from '@/design-system';
 import type { TranslationKey } from '@/locales';
 
 const COST_KEYS = [
@@ -19,10 +19,10 @@ export function CostCoins({ costLevel, size }: { costLevel: number; size: number
   return (
     <View style={styles.row}>
       {COST_KEYS.slice(0, costLevel).map((key) => (
-        <Picture key={key} name="coin" size={size} />
+        <Icon key={key} name="cost" size={size} />
       ))}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: spacing.xs } });
+const styles = StyleSheet.create({ row: { flexDirection: 'row' } });

@@ -32,7 +32,7 @@ export function LibraryTile({ installed, item, width }: LibraryTileProps): React
         size={width - 2 * spacing.sm}
       />
       <View style={styles.text}>
-        <Text variant="captionStrong" style={styles.title}>
+        <Text variant="captionStrong" scaleLimit="fixed" style={styles.title}>
           {item.title}
         </Text>
         <Text variant="caption" tone="muted" scaleLimit="control">

@@ -32,7 +32,9 @@ export function CertificateCard({
     >
       <Picture name={level === 'certified' ? 'medal' : 'certificate'} size={72} />
       <View style={styles.text}>
-        <Text variant="label">{heading}</Text>
+        <Text variant="label" scaleLimit="fixed">
+          {heading}
+        </Text>
         <SegmentedProgress
           segmentCount={coreCount}
           filledCount={passedCount}
@@ -48,6 +50,6 @@ export function CertificateCard({
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', padding: spacing.lg },
+  card: { flexDirection: 'row', alignItems: 'center', padding: spacing.md },
   text: { flex: 1, gap: spacing.sm },
 });

@@ -44,7 +44,9 @@ export function ModuleCard({ module, summary, versions, covers }: ModuleCardProp
     >
       <ContentPicture installed={covers} path={module.imagePath} size={72} />
       <View style={styles.text}>
-        <Text variant="label">{module.title}</Text>
+        <Text variant="label" scaleLimit="fixed">
+          {module.title}
+        </Text>
         <Text variant="caption" tone="muted" scaleLimit="control">
           {description}
         </Text>
@@ -57,6 +59,6 @@ export function ModuleCard({ module, summary, versions, covers }: ModuleCardProp
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', padding: spacing.lg },
+  card: { flexDirection: 'row', alignItems: 'center', padding: spacing.md },
   text: { flex: 1 },
 });
