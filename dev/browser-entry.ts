@@ -12,6 +12,12 @@ window.addEventListener('unhandledrejection', (event) => {
   if (String(event.reason).includes('The play() request was interrupted')) event.preventDefault();
 });
 
+// The web build of expo-audio drops the promise of play(), which rejects if a clip is stopped early.
+window.addEventListener('unhandledrejection', (event) => {
+  const { name, message } = event.reason ?? {};
+  if (name === 'AbortError' && message.includes('play()')) event.preventDefault();
+});
+
 if (new URLSearchParams(location.search).has('gallery')) {
   registerRootComponent(Gallery);
 } else {

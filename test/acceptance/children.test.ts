@@ -31,17 +31,19 @@ test('a second phone gets back every child, with photos and recorded names', asy
   phone,
   openPhone,
   worker,
+  server,
 }) => {
   const readPhoto = (device) =>
     device.page.locator('img[src^="data:image/jpeg"]').first().getAttribute('src');
+  await worker.client.push({ child: [worker.buildChild({ name: 'Okello Sam', sex: 'M' })] });
   await phone.signIn(worker);
   await phone.setOnline(false);
   await phone.tap('Children');
   await registerChild(phone, { name: null, hasPhoto: true });
   await phone.tap('Back');
-  await registerChild(phone, { name: 'Okello Sam', sex: 'M' });
   await phone.setOnline(true);
-  await phone.sync();
+  // The photo, the child's name and the caregiver's name.
+  await expect.poll(() => server.database.$count(attachments)).toBe(3);
 
   const secondPhone = await openPhone();
   await secondPhone.page.evaluate(() => {

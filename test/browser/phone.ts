@@ -53,7 +53,7 @@ export class Phone {
     context.setDefaultTimeout(20_000);
     await context.addInitScript(installServiceOverrides, server.clock.now().getTime() - Date.now());
     const phone = new Phone(await context.newPage(), server);
-    phone.page.on('pageerror', (error) => phone.consoleProblems.push(error.stack ?? error.message));
+    phone.page.on('pageerror', (error) => phone.consoleProblems.push(error.stack || error.message));
     phone.page.on('console', (message) => {
       const isProblem = ['error', 'warning'].includes(message.type());
       // Chromium logs each failed request, and tests cause those on purpose.

@@ -1,10 +1,9 @@
 import { useRef } from 'react';
 
 import { useServices } from '@/providers/services-provider';
-import { findLikelyDuplicates } from '@/services/children/find-duplicates';
+import { type ComparedChild, findLikelyDuplicates } from '@/services/children/find-duplicates';
 import { saveChild, toEditedChild, toNewChild } from '@/services/children/save-child';
 import type { WorkerDatabase } from '@/services/database/worker-database';
-import type { Child } from '@domain/records';
 
 import type { ChildForm } from './use-child-form';
 import { useLocalMutation } from '../records/use-local-mutation';
@@ -20,7 +19,7 @@ interface ChildSaver {
   save(options?: SaveOptions): void;
   isSaving: boolean;
   /** The likely duplicates that stopped the last save. */
-  duplicates: Child[];
+  duplicates: ComparedChild[];
   dismissDuplicates(): void;
 }
 
@@ -36,7 +35,7 @@ export function useSaveChild(form: ChildForm, onSaved: () => void): ChildSaver {
   async function saveUnlessDuplicate(
     database: WorkerDatabase,
     { isConfirmedNew }: SaveOptions,
-  ): Promise<Child[]> {
+  ): Promise<ComparedChild[]> {
     const storedChild = await database.children.get(draft.childId);
     if (source.mode === 'edit' && !storedChild) {
       throw new Error(`Child ${draft.childId} was deleted or reassigned during the edit`);
@@ -45,7 +44,11 @@ export function useSaveChild(form: ChildForm, onSaved: () => void): ChildSaver {
       ? toEditedChild(draft, storedChild, source.country)
       : toNewChild(draft, worker.id, source.country);
     if (!storedChild && !isConfirmedNew) {
-      const duplicates = findLikelyDuplicates(child, await database.children.list());
+      const overviews = await database.children.listOverviews();
+      const duplicates = findLikelyDuplicates(
+        child,
+        overviews.map((overview) => overview.child),
+      );
       if (duplicates.length > 0) return duplicates;
     }
     const { updatedSiblingCount } = await saveChild(database, child, draft);

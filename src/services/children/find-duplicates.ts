@@ -1,10 +1,11 @@
 import { distance } from 'fastest-levenshtein';
 
 import { countDaysBetween } from '@domain/calendar-date';
-import type { Child } from '@domain/records';
 
-import type { Unstamped } from '../database/record-writer';
 import { splitSearchWords } from './search-text';
+import type { ChildOverview } from '../database/child-repository';
+
+export type ComparedChild = ChildOverview['child'];
 
 /** The largest difference between two birth dates of one child, in days. */
 const BIRTH_DATE_TOLERANCE_DAYS = { exact: 31, estimated: 92 };
@@ -27,16 +28,16 @@ function areNamesSimilar(first: string, second: string): boolean {
   );
 }
 
-function haveDifferentPhones(first: Unstamped<Child>, second: Child): boolean {
+function haveDifferentPhones(first: ComparedChild, second: ComparedChild): boolean {
   if (first.caregiverPhone === null || second.caregiverPhone === null) return false;
   return first.caregiverPhone !== second.caregiverPhone;
 }
 
-function countBirthDateGapDays(first: Unstamped<Child>, second: Child): number {
+function countBirthDateGapDays(first: ComparedChild, second: ComparedChild): number {
   return Math.abs(countDaysBetween(first.birthDate, second.birthDate));
 }
 
-function isLikelySameChild(first: Unstamped<Child>, second: Child): boolean {
+function isLikelySameChild(first: ComparedChild, second: ComparedChild): boolean {
   if (first.villageId !== second.villageId || first.sex !== second.sex) return false;
   const precision = first.ageEstimated || second.ageEstimated ? 'estimated' : 'exact';
   if (countBirthDateGapDays(first, second) > BIRTH_DATE_TOLERANCE_DAYS[precision]) return false;
@@ -46,7 +47,10 @@ function isLikelySameChild(first: Unstamped<Child>, second: Child): boolean {
 }
 
 /** Returns the children that `candidate` may already be registered as, nearest in age first. */
-export function findLikelyDuplicates(candidate: Unstamped<Child>, children: Child[]): Child[] {
+export function findLikelyDuplicates(
+  candidate: ComparedChild,
+  children: ComparedChild[],
+): ComparedChild[] {
   return children
     .filter((child) => child.id !== candidate.id && isLikelySameChild(candidate, child))
     .sort(

@@ -1,9 +1,9 @@
 import { and, eq, sql } from 'drizzle-orm';
 
-import type { Assessment, Child, Sex } from '@domain/records';
+import type { Assessment, Child } from '@domain/records';
 
 import type { QueryQueue } from './query-queue';
-import { hasFieldValue, selectRecords } from './record-queries';
+import { selectRecords } from './record-queries';
 import type { RecordWriter, Unstamped } from './record-writer';
 import { records, removedChildren } from './schema';
 
@@ -13,19 +13,17 @@ export interface ChildSummary {
   latestAssessment: Assessment | null;
 }
 
-/** The fields that the children list needs. */
+/** What a list needs of a child. A trigger in the schema keeps it up to date. */
 export interface ChildOverview {
-  child: Pick<
+  child: Omit<
     Child,
-    | 'id'
-    | 'name'
-    | 'nameAudioPath'
-    | 'sex'
-    | 'birthDate'
-    | 'photoPath'
-    | 'caregiverName'
-    | 'villageId'
-    | 'careExitReason'
+    | 'workerId'
+    | 'householdId'
+    | 'caregiverNameAudioPath'
+    | 'caregiverLanguage'
+    | 'consentAt'
+    | 'deleted'
+    | 'updatedAt'
   >;
   latestResult: Pick<Assessment, 'status' | 'referralReasons'> | null;
 }
@@ -52,71 +50,19 @@ const IS_LISTED = sql`
   not ${records.record} ->> '$.deleted' and ${records.id} not in ${removedChildren}`;
 
 /** The ids of listed children, for filtering the records that belong to them. */
-export const LISTED_CHILD_IDS = sql`(select id from ${records} where entity = 'child' and ${IS_LISTED})`;
+export const LISTED_CHILD_IDS = sql`(
+  select child_id from child_overviews where child_id not in ${removedChildren})`;
 
-/** One index seek for each child. The order is that of `getEffectiveAssessments`. */
 const LATEST_ASSESSMENT = sql`(
-  select assessment.record from records as assessment
-  where assessment.child_id = records.id and assessment.entity = 'assessment'
-    and not exists (select 1 from records as other where other.replaces_id = assessment.id)
-  order by assessment.history_key desc, assessment.id desc
-  limit 1
+  select latest.record from child_overviews
+  join records as latest on latest.entity = 'assessment' and latest.id = latest_assessment_id
+  where child_overviews.child_id = records.id
 )`;
 
-/** One JSON value for the whole list: a row costs far more than its bytes to cross the native bridge. */
+/** One value for the whole list, since each row has a fixed cost on the native bridge. */
 const SELECT_OVERVIEWS = sql`
-  select json_group_array(json_array(
-    json_extract(record, '$.id', '$.name', '$.nameAudioPath', '$.sex', '$.birthDate', '$.photoPath',
-      '$.caregiverName', '$.villageId', '$.careExitReason'),
-    json_extract(${LATEST_ASSESSMENT}, '$.status', '$.referralReasons')
-  ))
-  from ${records} where entity = 'child' and ${IS_LISTED}`;
-
-type OverviewRow = [
-  [
-    string,
-    string,
-    string | null,
-    Sex,
-    string,
-    string | null,
-    string,
-    string,
-    Child['careExitReason'],
-  ],
-  [Assessment['status'], Assessment['referralReasons']] | null,
-];
-
-function parseOverviews(json: string): ChildOverview[] {
-  const rows: OverviewRow[] = JSON.parse(json);
-  return rows.map(([fields, result]) => {
-    const [
-      id,
-      name,
-      nameAudioPath,
-      sex,
-      birthDate,
-      photoPath,
-      caregiverName,
-      villageId,
-      careExitReason,
-    ] = fields;
-    return {
-      child: {
-        id,
-        name,
-        nameAudioPath,
-        sex,
-        birthDate,
-        photoPath,
-        caregiverName,
-        villageId,
-        careExitReason,
-      },
-      latestResult: result && { status: result[0], referralReasons: result[1] },
-    };
-  });
-}
+  select '[' || coalesce(group_concat(overview), '') || ']' from child_overviews
+  where child_id not in ${removedChildren}`;
 
 export function createChildRepository(queue: QueryQueue, writer: RecordWriter): ChildRepository {
   const listChildren = (condition = sql`true`): Promise<Child[]> =>
@@ -125,7 +71,7 @@ export function createChildRepository(queue: QueryQueue, writer: RecordWriter): 
   return {
     get: async (id) => (await listChildren(eq(records.id, id)))[0] ?? null,
     list: () => listChildren(),
-    listByHousehold: (householdId) => listChildren(hasFieldValue('householdId', householdId)),
+    listByHousehold: (householdId) => listChildren(eq(records.householdId, householdId)),
     async listSummaries() {
       const rows = await queue.read((builder) =>
         builder.values<[string, string | null]>(sql`
@@ -139,7 +85,7 @@ export function createChildRepository(queue: QueryQueue, writer: RecordWriter): 
     },
     async listOverviews() {
       const [row] = await queue.read((builder) => builder.values<[string]>(SELECT_OVERVIEWS));
-      return parseOverviews(row![0]);
+      return JSON.parse(row![0]);
     },
     save: (child) => writer.write('child', child.id, () => ({ ...child })),
     saveAll: (children) =>

@@ -6,11 +6,13 @@ const INITIAL_SCHEMA = `
     id TEXT NOT NULL,
     child_id TEXT AS (iif(entity = 'child', id, record ->> '$.childId')) STORED,
     replaces_id TEXT AS (record ->> '$.replacesId') STORED,
+    household_id TEXT AS (record ->> '$.householdId') STORED,
     history_key TEXT AS ((record ->> '$.takenAt') || (record ->> '$.updatedAt')) STORED,
     record TEXT NOT NULL,
     PRIMARY KEY (entity, id)
   );
   CREATE INDEX records_by_child ON records (child_id, entity, history_key, id);
+  CREATE INDEX records_by_household ON records (household_id, entity) WHERE household_id IS NOT NULL;
   CREATE INDEX records_by_replaced ON records (replaces_id) WHERE replaces_id IS NOT NULL;
 
   CREATE TABLE sync_items (
@@ -43,6 +45,37 @@ const INITIAL_SCHEMA = `
   CREATE TRIGGER delete_orphaned_attachments AFTER DELETE ON records WHEN old.entity = 'child'
   BEGIN
     DELETE FROM attachments WHERE child_id = old.id;
+  END;
+
+  -- One small row for each child who is not deleted, so that a list reads few database pages.
+  CREATE TABLE child_overviews (
+    child_id TEXT PRIMARY KEY NOT NULL,
+    latest_assessment_id TEXT,
+    overview TEXT NOT NULL
+  ) WITHOUT ROWID;
+  CREATE TRIGGER update_child_overview AFTER INSERT ON records
+  WHEN new.entity IN ('child', 'assessment')
+  BEGIN
+    DELETE FROM child_overviews WHERE child_id = new.child_id;
+    INSERT INTO child_overviews
+    SELECT child.id, latest.id, json_object(
+      'child', json_remove(child.record, '$.workerId', '$.householdId', '$.caregiverNameAudioPath',
+        '$.caregiverLanguage', '$.consentAt', '$.deleted', '$.updatedAt'),
+      'latestResult', json(iif(latest.id IS NULL, NULL, json_object(
+        'status', latest.record -> '$.status',
+        'referralReasons', latest.record -> '$.referralReasons'))))
+    FROM records AS child
+    -- The order is that of getEffectiveAssessments.
+    LEFT JOIN records AS latest ON latest.rowid = (
+      SELECT rowid FROM records AS assessment
+      WHERE child_id = child.id AND entity = 'assessment'
+        AND NOT EXISTS (SELECT 1 FROM records WHERE replaces_id = assessment.id)
+      ORDER BY history_key DESC, id DESC LIMIT 1)
+    WHERE child.entity = 'child' AND child.id = new.child_id AND NOT child.record ->> '$.deleted';
+  END;
+  CREATE TRIGGER delete_child_overview AFTER DELETE ON records WHEN old.entity = 'child'
+  BEGIN
+    DELETE FROM child_overviews WHERE child_id = old.id;
   END;
 
   -- A cache of planNextVisit: see visit-plans.ts. A row with no valid dates is stale.

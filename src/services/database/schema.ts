@@ -13,9 +13,10 @@ export const records = sqliteTable('records', {
   entity: text('entity', { enum: SYNC_ENTITIES }).notNull(),
   id: text('id').notNull(),
   record: text('record', { mode: 'json' }).notNull(),
-  // The migration derives these three from `record`, for the indexes.
+  // The migration derives these four from `record`, for the indexes.
   childId: text('child_id'),
   replacesId: text('replaces_id'),
+  householdId: text('household_id'),
   historyKey: text('history_key'),
 });
 

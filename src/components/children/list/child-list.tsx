@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import { memo, type ReactElement, useDeferredValue, useMemo, useState } from 'react';
+import { memo, type ReactElement, useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
@@ -36,6 +36,8 @@ const ChildListRow = memo(function ChildListRow({
   );
 });
 
+const getChildId = ({ child }: ChildListItem): string => child.id;
+
 /** A screen that lists `items` with search and picture filters. */
 export function ChildList({ title, prompt, items, onSelect }: ChildListProps): ReactElement {
   const { t } = useTranslation();
@@ -44,6 +46,10 @@ export function ChildList({ title, prompt, items, onSelect }: ChildListProps): R
   const [filter, setFilter] = useState(EMPTY_FILTER);
   const appliedFilter = useDeferredValue(filter);
   const matches = useMemo(() => filterChildList(items, appliedFilter), [items, appliedFilter]);
+  const renderItem = useCallback(
+    ({ item }: { item: ChildListItem }) => <ChildListRow item={item} onSelect={onSelect} />,
+    [onSelect],
+  );
   const addChild = (): void => router.push('/children/new');
 
   if (items.length === 0) {
@@ -76,8 +82,8 @@ export function ChildList({ title, prompt, items, onSelect }: ChildListProps): R
     >
       <FlatList
         data={matches}
-        keyExtractor={({ child }) => child.id}
-        renderItem={({ item }) => <ChildListRow item={item} onSelect={onSelect} />}
+        keyExtractor={getChildId}
+        renderItem={renderItem}
         ListHeaderComponent={<ChildFilters items={items} filter={filter} onChange={setFilter} />}
         ListEmptyComponent={
           <EmptyState
@@ -95,9 +101,9 @@ export function ChildList({ title, prompt, items, onSelect }: ChildListProps): R
         }
         contentContainerStyle={styles.content}
         keyboardShouldPersistTaps="handled"
-        initialNumToRender={7}
+        initialNumToRender={6}
         maxToRenderPerBatch={6}
-        windowSize={5}
+        windowSize={3}
       />
     </Screen>
   );
