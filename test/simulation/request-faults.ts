@@ -10,7 +10,7 @@ export const REQUEST_FAULT_WEIGHTS = {
   status503: 1,
   status413: 1,
   serverCrash: 1,
-  saveInFlight: 4,
+  saveInFlight: 6,
   activityBeforeCommit: 4,
   activityBeforeReply: 2,
 };

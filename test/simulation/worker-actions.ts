@@ -8,7 +8,7 @@ import type { SimulatedServer } from './simulated-server';
 
 export const WORKER_ACTION_WEIGHTS = {
   addChild: 4,
-  editChild: 6,
+  editChild: 8,
   deleteChild: 1,
   assess: 4,
   refer: 3,
@@ -31,12 +31,18 @@ export async function performWorkerAction(
   action: WorkerAction,
   { phone, server, random, saveIndex }: ActionContext,
 ): Promise<{ entry: HeldRecord; base?: HeldRecord } | null> {
-  const { children, assessments, referrals, moduleProgress, clock } = phone.database;
+  const { children, assessments, referrals, moduleProgress, syncItems, clock } = phone.database;
   const workerId = phone.worker.id;
   const id = random.createUuid();
   const name = `Child ${saveIndex}`;
-  const pickRecord = <Fields extends { id: string }>(records: Fields[]): Fields | undefined =>
-    random.pickItem(records.sort((first, second) => (first.id < second.id ? -1 : 1)));
+  const unsyncedIds = (await syncItems.list()).map(({ record }) => record.id);
+
+  /** Prefers a record that is waiting or being pushed, as a second edit of it can race the first. */
+  function pickRecord<Fields extends { id: string }>(records: Fields[]): Fields | undefined {
+    const unsynced = records.filter((record) => unsyncedIds.includes(record.id));
+    const candidates = unsynced.length > 0 && random.getBoolean(0.7) ? unsynced : records;
+    return random.pickItem(candidates.sort((first, second) => (first.id < second.id ? -1 : 1)));
+  }
 
   if (action === 'finishLesson') {
     const record = await moduleProgress.markLessonDone(workerId, 'module', `lesson-${saveIndex}`);
