@@ -12,6 +12,8 @@ export interface SavedVersion {
   savedAtMs: number;
   /** After a restore that neither the backup nor any phone had this version for. */
   isUnrecoverable: boolean;
+  /** After a restore or a late request, either of which can deliver it after its successors. */
+  mayArriveLate: boolean;
 }
 
 /** The fields that a worker sets. The simulation makes them unique to each version. */
@@ -27,7 +29,6 @@ export class Ledger {
   readonly versions: SavedVersion[] = [];
   /** By `<referralId> <kind>`. */
   readonly messages = new Map<string, { sentCount: number; allowedCount: number }>();
-  restoreCount = 0;
 
   findVersion(entry: HeldRecord): SavedVersion | undefined {
     const fingerprint = getFingerprint(entry);
@@ -40,7 +41,13 @@ export class Ledger {
 
   recordSave(entry: HeldRecord, baseEntry: HeldRecord | undefined, savedAt: Date): void {
     const base = baseEntry && this.findVersion(baseEntry);
-    this.versions.push({ entry, base, savedAtMs: savedAt.getTime(), isUnrecoverable: false });
+    this.versions.push({
+      entry,
+      base,
+      savedAtMs: savedAt.getTime(),
+      isUnrecoverable: false,
+      mayArriveLate: false,
+    });
   }
 
   recordMessage({ referralId, kind }: { referralId: string; kind: string }): void {
@@ -48,9 +55,13 @@ export class Ledger {
     this.messages.set(`${referralId} ${kind}`, { ...message, sentCount: message.sentCount + 1 });
   }
 
+  recordLateArrival(): void {
+    for (const version of this.versions) version.mayArriveLate = true;
+  }
+
   /** `copies` is every record in the restored database and on every phone. */
   recordRestore(copies: HeldRecord[]): void {
-    this.restoreCount += 1;
+    this.recordLateArrival();
     const fingerprints = new Set(copies.map(getFingerprint));
     const lessonKeys = new Set(copies.flatMap(listLessonKeys));
     for (const version of this.versions) {

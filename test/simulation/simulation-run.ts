@@ -94,7 +94,7 @@ export class SimulationRun {
     if (step === 'sendMessages') return this.sendMessages();
 
     this.trace.push(`${step} ${phone.name}`);
-    if (step === 'deliverLateRequest') await this.lateRequests.shift()?.();
+    if (step === 'deliverLateRequest') await this.deliverLateRequest();
     else if (step === 'setClock') phone.clockErrorMs = random.pickItem(CLOCK_ERRORS_MS)!;
     else if (step === 'scheduleKill') phone.statementsUntilKill = random.getInteger(1, 50);
     else if (step === 'revokeSessions') await revokeSessions(server.database, phone.worker.id);
@@ -186,6 +186,13 @@ export class SimulationRun {
     this.trace.push(...lines.sort());
   }
 
+  private async deliverLateRequest(): Promise<void> {
+    const forward = this.lateRequests.shift();
+    if (!forward) return;
+    this.ledger.recordLateArrival();
+    await forward();
+  }
+
   private async restoreBackup(): Promise<void> {
     this.lateRequests = [];
     await this.server.restore(this.backup);
@@ -196,7 +203,7 @@ export class SimulationRun {
 
   /** Stops the faults, and syncs until the invariants hold or the rounds run out. */
   private async settle(): Promise<string[]> {
-    for (const deliverRequest of this.lateRequests) await deliverRequest();
+    while (this.lateRequests.length > 0) await this.deliverLateRequest();
     for (const phone of this.phones) await phone.signIn();
     let faults: string[] = [];
     for (let roundIndex = 0; roundIndex < MAX_SETTLING_ROUND_COUNT; roundIndex++) {

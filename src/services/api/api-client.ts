@@ -18,7 +18,9 @@ import type {
 import { createTeamApi, type TeamApi } from './team-api';
 import type { FileRequest } from '../device/content-file-store';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
+/** The tables cannot be paged, and on a 2G link they can take longer than any other reply. */
+const GROWTH_STANDARDS_TIMEOUT_MS = 60_000;
 
 /** Every method rejects with an `ApiError`. */
 export interface ApiClient extends TeamApi {
@@ -64,10 +66,13 @@ export function createApiClient({ baseUrl, token, adapter }: ApiClientOptions): 
   });
   const controllers = new Set<AbortController>();
 
-  async function sendRequest<Body>(config: AxiosRequestConfig): Promise<Body> {
+  async function sendRequest<Body>(
+    config: AxiosRequestConfig,
+    timeoutMs = REQUEST_TIMEOUT_MS,
+  ): Promise<Body> {
     // On Android, the `timeout` option of axios surfaces as a network error.
     const controller = new AbortController();
-    const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+    const timer = setTimeout(() => controller.abort(), timeoutMs);
     controllers.add(controller);
     try {
       return (await http.request<Body>({ ...config, signal: controller.signal })).data;
@@ -110,7 +115,8 @@ export function createApiClient({ baseUrl, token, adapter }: ApiClientOptions): 
       url: http.getUri({ url: `/content/files/${path}` }),
       headers: authorizationHeader,
     }),
-    getGrowthStandards: () => sendRequest({ url: '/content/growth-standards' }),
+    getGrowthStandards: () =>
+      sendRequest({ url: '/content/growth-standards' }, GROWTH_STANDARDS_TIMEOUT_MS),
     ...createTeamApi(sendRequest),
     uploadAttachment: (attachment) =>
       sendRequest({

@@ -78,7 +78,9 @@ export function createPullStore(
     const targets = await builder
       .select({ entity: records.entity, id: records.id })
       .from(records)
-      .where(or(ne(records.entity, 'signOff'), hasFieldValue('supervisorId', workerId)));
+      .where(or(ne(records.entity, 'signOff'), hasFieldValue('supervisorId', workerId)))
+      // A correction must follow the assessment that it replaces.
+      .orderBy(records.historyKey);
     await replaceSyncItems(builder, targets, createUuid);
     await builder.update(syncItems).set({ serverRecord: null });
   }

@@ -156,6 +156,19 @@ it('syncs a record while a follow-up step is still running', async () => {
   expect(server.records.list('child')).toHaveLength(1);
 });
 
+it('runs the follow-up steps of a deactivated worker, whose pull is refused', async () => {
+  const runStep = jest.fn().mockResolvedValue(undefined);
+  const { engine, transport } = await startPhone(undefined, undefined, [runStep]);
+  await engine.waitUntilIdle();
+  runStep.mockClear();
+  transport.interceptor = async () => Response.json({ code: 'deactivated' }, { status: 403 });
+
+  await engine.syncNow();
+  await engine.waitUntilIdle();
+
+  expect(runStep).toHaveBeenCalledTimes(1);
+});
+
 it('stops at once during a stalled request, and makes no further one', async () => {
   const { addChild, advanceTime, engine, transport } = await startPhone();
   transport.interceptor = () => new Promise(() => undefined);

@@ -17,7 +17,7 @@ import {
   type SyncStatus,
 } from './sync-status';
 
-export const SYNC_INTERVAL_MS = 15 * millisecondsInMinute;
+const SYNC_INTERVAL_MS = 15 * millisecondsInMinute;
 
 /** No method rejects: a failure appears in the status. */
 export interface SyncEngine {
@@ -78,7 +78,8 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
       failure = classifySyncFailure(error);
     }
     if (signal.aborted) return;
-    if (!failure) void followUps.run();
+    // A deactivated worker is refused only the pull, and may still upload attachments.
+    if (!failure || failure === 'forbidden') void followUps.run();
     await recordOutcome(failure);
   }
 
