@@ -140,7 +140,7 @@ test('three taps on Save in 500 ms store one record and leave the result open', 
   await phone.getText('Green').waitFor();
   await phone.sync();
 
-  expect((await worker.client.pull()).records.assessment).toHaveLength(1);
+  expect((await worker.client.pull()).changes.assessment).toHaveLength(1);
   expect(await phone.getControl('Done').isVisible()).toBe(true);
 });
 

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { StyleSheet } from 'react-native';
+import { AppState, StyleSheet } from 'react-native';
 import type { ReactTestInstance } from 'react-test-renderer';
 
 function isTouchable(element: ReactTestInstance | null): boolean {
@@ -18,4 +18,9 @@ export async function pressControl(label: string | RegExp): Promise<void> {
 
 export async function pressDigits(digits: string): Promise<void> {
   for (const digit of digits) await pressControl(digit);
+}
+
+export async function emitAppState(appState) {
+  const listeners = AppState.addEventListener.mock.calls.map(([, listener]) => listener);
+  await act(async () => listeners.forEach((listener) => listener(appState)));
 }

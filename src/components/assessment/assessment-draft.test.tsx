@@ -1,13 +1,15 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 import {
   answerByPad,
   answerNoSigns,
   saveAssessment,
   startAppWithChild,
+  TODAY,
 } from '../../../test/jest/assessment-actions';
 import { startApp, TEST_PIN } from '../../../test/jest/render-app';
-import { pressControl, pressDigits } from '../../../test/jest/user-actions';
+import { emitAppState, pressControl, pressDigits } from '../../../test/jest/user-actions';
 
 async function typePartOfMuac() {
   const app = await startAppWithChild();
@@ -31,9 +33,12 @@ it('resumes at the same digit after the app is killed', async () => {
 });
 
 it('resumes at the same digit after the app is locked', async () => {
+  AppState.addEventListener.mockClear();
   const app = await typePartOfMuac();
 
-  await act(async () => app.sessionStore.getState().lock());
+  await emitAppState('background');
+  app.services.clock.now = () => new Date(`${TODAY}T12:10:00`);
+  await emitAppState('active');
   await screen.findByLabelText('0 of 4 digits entered');
   await pressDigits(TEST_PIN);
 

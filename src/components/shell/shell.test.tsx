@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { AUTO_LOCK_DELAY_MS } from '@/hooks/session/use-auto-lock';
@@ -6,14 +6,9 @@ import { AUTO_LOCK_DELAY_MS } from '@/hooks/session/use-auto-lock';
 import { TEST_VILLAGE } from '../../../test/factories/programme';
 import { buildChild } from '../../../test/factories/records';
 import { startSignedInApp, TEST_PIN } from '../../../test/jest/render-app';
-import { pressControl, pressDigits } from '../../../test/jest/user-actions';
+import { emitAppState, pressControl, pressDigits } from '../../../test/jest/user-actions';
 
 const PIN_PROMPT = 'Enter your four secret numbers.';
-
-async function emitAppState(appState) {
-  const listeners = AppState.addEventListener.mock.calls.map(([, listener]) => listener);
-  await act(async () => listeners.forEach((listener) => listener(appState)));
-}
 
 async function returnFromBackground(elapsedMs) {
   AppState.addEventListener.mockClear();
