@@ -4,9 +4,10 @@ import { expoCrypto } from '@/services/device/crypto';
 import { systemDialer } from '@/services/device/dialer';
 import { expoLocation } from '@/services/device/location';
 import { expoNetwork } from '@/services/device/network';
-import { expoSpeech } from '@/services/device/speech';
+import { createExpoSpeech } from '@/services/device/speech';
 import { expoSqliteDriver } from '@/services/device/sqlite';
 import type { Services } from '@/services/services';
+import { findBundledClip } from '@/services/voice/find-bundled-clip';
 
 import { BrowserContentFileStore } from './fakes/browser-content-file-store';
 import { BrowserDatePicker } from './fakes/browser-date-picker';
@@ -24,11 +25,13 @@ export function createBrowserServices(apiUrl: string): Services {
     audioPlayer: expoAudioPlayer,
     clock: { now: () => new Date() },
     createApiClient: (token) => createApiClient({ baseUrl: apiUrl, token }),
-    contentFileStore: new BrowserContentFileStore(),
+    contentFileStore: new BrowserContentFileStore('content'),
     crypto: expoCrypto,
     DatePicker: BrowserDatePicker,
     dialer: systemDialer,
+    findBundledClip,
     haptics: { play: () => undefined },
+    languageFileStore: new BrowserContentFileStore('languages'),
     location: expoLocation,
     network: expoNetwork,
     photoCamera: browserPhotoCamera,
@@ -37,7 +40,7 @@ export function createBrowserServices(apiUrl: string): Services {
       setItem: async (key, value) => localStorage.setItem(key, value),
       removeItem: async (key) => localStorage.removeItem(key),
     },
-    speech: expoSpeech,
+    speech: createExpoSpeech(),
     sqlite: expoSqliteDriver,
     tapeCamera: createFakeTapeCamera(
       (localStorage.getItem('fakeCameraState') ?? 'working') as FakeCameraState,

@@ -30,6 +30,8 @@ export class FakeApi {
   readonly app = new Hono<Environment>();
   readonly workers = new Map<string, Worker>();
   readonly certifications = new Map<string, Certification>();
+  /** The files of all language packs, by name. */
+  readonly languageFiles = new Map<string, string>();
   readonly records = new FakeRecordStore((villageId) =>
     this.content.villages.some(({ id }) => id === villageId),
   );
@@ -46,6 +48,11 @@ export class FakeApi {
     this.app
       .use(cors())
       .post('/auth/sign-in', (context) => this.signIn(context))
+      .get('/languages', (context) => context.json({ languages: this.content.languages }))
+      .get('/languages/:code/files/:name', (context) => {
+        const text = this.languageFiles.get(context.req.param('name'));
+        return text ? context.text(text) : sendError(context, 404, 'notFound');
+      })
       .use(async (context, next) => {
         const token = context.req.header('Authorization')?.replace('Bearer ', '');
         const worker = this.sessions.get(token ?? '');

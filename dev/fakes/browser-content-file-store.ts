@@ -1,21 +1,20 @@
 import { FakeContentFileStore } from './fake-content-file-store';
 
-const CACHE_NAME = 'content';
-
 /** Set this `localStorage` key to preview a phone that is short of storage. */
 const FREE_BYTE_COUNT_KEY = 'freeByteCount';
 
 /** Mirrors the files in Cache Storage, so that they survive a reload as they do on a phone. */
 export class BrowserContentFileStore extends FakeContentFileStore {
   private readonly objectUrls = new Map<string, string>();
-  private readonly cache = this.restoreFiles();
+  private readonly cache: Promise<Cache>;
 
-  constructor() {
+  constructor(cacheName: string) {
     super(async ({ url, headers }, signal) => {
       const response = await fetch(url, { headers, signal });
       if (!response.ok) throw new Error(`GET ${url} failed with status ${response.status}`);
       return new Uint8Array(await response.arrayBuffer());
     });
+    this.cache = this.restoreFiles(cacheName);
   }
 
   override async listNames(): Promise<string[]> {
@@ -43,8 +42,8 @@ export class BrowserContentFileStore extends FakeContentFileStore {
     return Number(localStorage.getItem(FREE_BYTE_COUNT_KEY) ?? this.freeByteCount);
   }
 
-  private async restoreFiles(): Promise<Cache> {
-    const cache = await caches.open(CACHE_NAME);
+  private async restoreFiles(cacheName: string): Promise<Cache> {
+    const cache = await caches.open(cacheName);
     await Promise.all(
       (await cache.keys()).map(async (request) => {
         const bytes = await (await cache.match(request))!.arrayBuffer();

@@ -19,6 +19,7 @@ export function createFakeAudioPlayer(): FakeAudioPlayer {
   return {
     playedSources,
     narrations,
+    enableSilentModePlayback: async () => undefined,
     playClip: async (source) => void playedSources.push(source),
     playNarration: (uri, signal, options) =>
       new Promise((finish, fail) => {

@@ -1,7 +1,14 @@
+import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { measureDurationSec } from './measure-duration';
-import { synthesizeSpeech } from './synthesize-speech';
+import { CLIP_MAP_PATH, formatClipMap, listPromptClipSets } from './prompt-clips';
+import {
+  type Speech,
+  type SpeechRequest,
+  synthesizePrompt,
+  synthesizeSpeech,
+} from './synthesize-speech';
 import { updateAudioDirectory } from './update-audio-directory';
 import { listAudioClips, type AudioClip } from '../../server/src/content/audio-clips';
 import {
@@ -18,6 +25,7 @@ type AudioTarget = {
   language: ContentLanguage;
   bitrateKbps: number;
   clips: AudioClip[];
+  synthesize(request: SpeechRequest): Promise<Speech>;
 };
 
 async function listContentTargets(): Promise<AudioTarget[]> {
@@ -27,14 +35,20 @@ async function listContentTargets(): Promise<AudioTarget[]> {
     language,
     bitrateKbps: CONTENT_BITRATE_KBPS,
     clips: listAudioClips(source, language),
+    synthesize: synthesizeSpeech,
   }));
 }
 
-async function updateTarget({ directory, clips, ...voice }: AudioTarget): Promise<void> {
+async function updateTarget({
+  directory,
+  clips,
+  synthesize,
+  ...voice
+}: AudioTarget): Promise<void> {
   const { generated, outdatedRecordings } = await updateAudioDirectory({
     directory,
     clips,
-    synthesize: (passages) => synthesizeSpeech({ passages, ...voice }),
+    synthesize: (passages) => synthesize({ passages, ...voice }),
     measureDurationSec,
   });
   console.log(`${directory}: generated ${generated.length} of ${clips.length} clips`);
@@ -45,7 +59,10 @@ async function updateTarget({ directory, clips, ...voice }: AudioTarget): Promis
 }
 
 async function generateAudio(): Promise<void> {
-  await Promise.all((await listContentTargets()).map(updateTarget));
+  const clipSets = listPromptClipSets();
+  const promptTargets = clipSets.map((clipSet) => ({ ...clipSet, synthesize: synthesizePrompt }));
+  await Promise.all([...(await listContentTargets()), ...promptTargets].map(updateTarget));
+  await writeFile(CLIP_MAP_PATH, formatClipMap(clipSets));
 }
 
 generateAudio().catch((error: Error) => {

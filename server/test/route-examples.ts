@@ -4,7 +4,10 @@ import { buildGrowthStandards } from '../../test/factories/growth-standards';
 import openApiDocument from '../openapi.json';
 import { issueSignInCode } from '../src/auth/sign-in-codes';
 import { saveGrowthStandards } from '../src/content/content-changes';
+import { listLanguages } from '../src/languages/pack-store';
 
+import { runAdmin } from './admin-runner';
+import { writePackFiles } from './language-pack-files';
 import type { Actor } from './server-fixtures';
 import { buildPushItem, type TestClient, type TestServer } from './test-server';
 import { buildQuizAttempt, buildSignOff } from './training-records';
@@ -61,6 +64,12 @@ export async function prepareRouteExample(
   });
   if (route === '/content/growth-standards') {
     await saveGrowthStandards(server.database, buildGrowthStandards());
+  }
+  if (route.startsWith('/languages/')) {
+    await runAdmin(server.database, (await writePackFiles()).importArguments);
+    const [pack] = await listLanguages(server.database);
+    const parameters = { code: pack!.code, name: `${pack!.manifestSha256}.json` };
+    return { method, template: route, parameters };
   }
 
   const { code } = await issueSignInCode(server.database, workerId, server.clock.now());

@@ -4,6 +4,7 @@ import { I18nextProvider } from 'react-i18next';
 
 import { type ControlFeedback, ControlFeedbackProvider, ThemeProvider } from '@/design-system';
 
+import { LanguagePacksProvider } from './language-packs-provider';
 import { LanguageProvider } from './language-provider';
 import type { Runtime } from './runtime';
 import { ServicesProvider } from './services-provider';
@@ -30,15 +31,17 @@ export function AppProviders({
     <ServicesProvider value={services}>
       <SessionProvider value={runtime.sessionStore}>
         <LanguageProvider value={runtime.languageStore}>
-          <VoiceProvider value={voice}>
-            <QueryClientProvider client={runtime.queryClient}>
-              <I18nextProvider i18n={runtime.i18n}>
-                <ControlFeedbackProvider value={controlFeedback}>
-                  <ThemeProvider>{children}</ThemeProvider>
-                </ControlFeedbackProvider>
-              </I18nextProvider>
-            </QueryClientProvider>
-          </VoiceProvider>
+          <LanguagePacksProvider value={runtime.languagePacks}>
+            <VoiceProvider value={voice}>
+              <QueryClientProvider client={runtime.queryClient}>
+                <I18nextProvider i18n={runtime.i18n}>
+                  <ControlFeedbackProvider value={controlFeedback}>
+                    <ThemeProvider>{children}</ThemeProvider>
+                  </ControlFeedbackProvider>
+                </I18nextProvider>
+              </QueryClientProvider>
+            </VoiceProvider>
+          </LanguagePacksProvider>
         </LanguageProvider>
       </SessionProvider>
     </ServicesProvider>

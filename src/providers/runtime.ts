@@ -2,6 +2,7 @@ import { QueryClient } from '@tanstack/react-query';
 import type { i18n as I18n } from 'i18next';
 
 import { createI18n } from '@/locales';
+import { type LanguagePacks, loadLanguagePacks } from '@/services/languages/language-packs';
 import type { Services } from '@/services/services';
 import { createVoice, type Voice } from '@/services/voice/voice';
 import { type LanguageStore, loadLanguageStore } from '@/stores/language-store';
@@ -13,6 +14,7 @@ export interface Runtime {
   i18n: I18n;
   voice: Voice;
   queryClient: QueryClient;
+  languagePacks: LanguagePacks;
   languageStore: LanguageStore;
   sessionStore: SessionStore;
 }
@@ -33,10 +35,13 @@ function connectQueryCache(queryClient: QueryClient, sessionStore: SessionStore)
 export async function loadRuntime(services: Services): Promise<Runtime> {
   const languageStore = await loadLanguageStore(services.secureStore);
   const getLanguage = (): string => languageStore.getState().language;
-  const sessionStore = createSessionStore(services, getLanguage);
-
   const i18n = createI18n();
+  const languagePacks = await loadLanguagePacks(services, i18n);
   await i18n.changeLanguage(getLanguage());
+  const sessionStore = createSessionStore(services, {
+    getLanguage,
+    onLanguagesListed: languagePacks.setAvailable,
+  });
   languageStore.subscribe(({ language }, previous) => {
     if (language === previous.language) return;
     void i18n.changeLanguage(language);
@@ -54,8 +59,9 @@ export async function loadRuntime(services: Services): Promise<Runtime> {
   return {
     services,
     i18n,
-    voice: createVoice(services, i18n),
+    voice: createVoice({ ...services, findRecording: languagePacks.findRecording }, i18n),
     queryClient,
+    languagePacks,
     languageStore,
     sessionStore,
   };

@@ -16,6 +16,7 @@ import type { SecureStore } from './device/secure-store';
 import type { Speech } from './device/speech';
 import type { TapeCamera } from './device/tape-camera';
 import type { TextRecognizer } from './device/text-recognizer';
+import type { ClipFinder } from './voice/play-prompt';
 
 /** Everything outside the JavaScript runtime. Each entry point builds one and hands it to `App`. */
 export interface Services {
@@ -27,7 +28,9 @@ export interface Services {
   crypto: Crypto;
   DatePicker: ComponentType<DatePickerProps>;
   dialer: Dialer;
+  findBundledClip: ClipFinder;
   haptics: Haptics;
+  languageFileStore: ContentFileStore;
   location: Location;
   network: Network;
   photoCamera: PhotoCamera;

@@ -15,6 +15,7 @@ import type { Services } from '@/services/services';
 import {
   createWorkerSyncEngine,
   type WorkerSyncEngine,
+  type WorkerSyncOptions,
 } from '@/services/sync/create-worker-sync-engine';
 import type { Worker } from '@domain/team';
 
@@ -54,11 +55,14 @@ export type SessionStore = StoreApi<SessionState>;
 
 const PHASE_BY_PIN_STATE = { unset: 'needsPin', set: 'locked', exhausted: 'lockedOut' } as const;
 
-export function createSessionStore(services: Services, getLanguage: () => string): SessionStore {
+export function createSessionStore(
+  services: Services,
+  languageOptions: Pick<WorkerSyncOptions, 'getLanguage' | 'onLanguagesListed'>,
+): SessionStore {
   return createStore<SessionState>((set, get) => {
     function startSession({ worker, token }: Account, database: WorkerDatabase): WorkerSession {
       const api = services.createApiClient(token);
-      const syncEngine = createWorkerSyncEngine(services, { database, api, getLanguage });
+      const syncEngine = createWorkerSyncEngine(services, { database, api, ...languageOptions });
       void syncEngine.start();
       return { worker, database, api, syncEngine };
     }

@@ -4,6 +4,7 @@ import type { Services } from '@/services/services';
 import { FakeApi } from '../../dev/fake-api/fake-api';
 import { createFakeTransport } from '../../dev/fake-api/fake-transport';
 import { createFakeAudioPlayer } from '../../dev/fakes/fake-audio-player';
+import { findFakeBundledClip } from '../../dev/fakes/fake-bundled-clips';
 import { FakeContentFileStore } from '../../dev/fakes/fake-content-file-store';
 import { FakeLocation } from '../../dev/fakes/fake-location';
 import { createFakeNetwork } from '../../dev/fakes/fake-network';
@@ -39,7 +40,12 @@ export function createTestServices() {
     crypto: nodeCrypto,
     DatePicker: FakeDatePicker,
     dialer: { dial: jest.fn().mockResolvedValue(undefined) },
+    findBundledClip: findFakeBundledClip,
     haptics: { play: jest.fn() },
+    languageFileStore: new FakeContentFileStore(async ({ url }) => {
+      if (!(await network.isConnected())) throw new Error('Network request failed');
+      return new Uint8Array(await (await fakeApi.app.request(url)).arrayBuffer());
+    }),
     location: new FakeLocation(),
     network,
     photoCamera: new FakePhotoCamera(),

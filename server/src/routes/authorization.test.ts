@@ -10,6 +10,8 @@ const CALLERS = ['anonymous', 'worker', 'teammate', 'supervisor', 'otherSupervis
 // prettier-ignore
 const EXPECTED_OUTCOMES = {
   'GET /health':                                 [200, 200, 200, 200, 200],
+  'GET /languages':                              [200, 200, 200, 200, 200],
+  'GET /languages/{code}/files/{name}':          [200, 200, 200, 200, 200],
   'POST /auth/sign-in':                          [200, 200, 200, 200, 200],
   'POST /auth/sign-out':                         [401, 204, 204, 204, 204],
   'GET /content':                                [401, 200, 200, 200, 200],

@@ -29,7 +29,7 @@ export function VillageChoices({
           picture={<Landmark seed={id} size={36} />}
           selected={id === villageId}
           onPress={() => {
-            voice.speakNotice({ text: name });
+            voice.speakNotice({ name });
             onSelect(id);
           }}
         />

@@ -12,7 +12,7 @@ export function buildCentrePrompt(
   centre: RankedCentre,
   requiredService: CentreService | null,
 ): PromptSegment[] {
-  const segments: PromptSegment[] = [{ text: centre.name }];
+  const segments: PromptSegment[] = [{ name: centre.name }];
   if (centre.distanceKm !== null) {
     const distanceKm = roundDistanceKm(centre.distanceKm);
     if (distanceKm === 1) segments.push('referral.voice.oneKilometre');

@@ -9,6 +9,7 @@ import { spacing, ToastCard, touchTarget } from '@/design-system';
 import { useAutoLock } from '@/hooks/session/use-auto-lock';
 import { useForegroundSync } from '@/hooks/session/use-foreground-sync';
 import { useSession } from '@/hooks/session/use-session';
+import { useVoiceLifecycle } from '@/hooks/voice/use-voice-lifecycle';
 
 import { useStackOptions } from './use-stack-options';
 
@@ -31,6 +32,7 @@ export function RootLayout(): ReactElement {
   const insets = useSafeAreaInsets();
   const needsCode = phase === 'signedOut' || phase === 'lockedOut';
   useForegroundSync();
+  useVoiceLifecycle();
   useEffect(() => hideSplashScreen(), []);
 
   return (

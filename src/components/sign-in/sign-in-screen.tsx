@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button, Logo, Picture, spacing, Text } from '@/design-system';
+import { useLanguageListRefresh } from '@/hooks/locale/use-language-list-refresh';
 import { useSession } from '@/hooks/session/use-session';
 
 import { LanguagePicker } from '../common/language-picker';
@@ -18,6 +19,7 @@ export function SignInScreen(): ReactElement {
   const { height } = useWindowDimensions();
   const isLockedOut = useSession().phase === 'lockedOut';
   const variant = isLockedOut ? 'lockedOut' : 'welcome';
+  useLanguageListRefresh();
 
   return (
     <Screen

@@ -41,7 +41,7 @@ function WorkerDetail({ summary, needs, team }: WorkerScreenProps): ReactElement
     .filter(({ id }) => worker.villageIds.includes(id))
     .map(({ name }) => name);
   const prompt: PromptSegment[] = [
-    { text: worker.name },
+    { name: worker.name },
     'team.voice.totals.assessments',
     summary.monthAssessmentCount,
     ...listWorkerNeeds(needs).map((need) => `team.voice.needs.${need}` as const),

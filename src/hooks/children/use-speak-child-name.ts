@@ -26,7 +26,7 @@ export function useSpeakChildName(): (child: NamedChild, followingPrompt?: Promp
   }: NamedChild): Promise<PromptSegment> {
     const base64 = path && (await loadAttachment(id, path));
     if (path && base64) return { recordingUri: createAttachmentUri({ path, base64 }) };
-    return name === '' ? 'children.voice.nameUnavailable' : { text: name };
+    return name === '' ? 'children.voice.nameUnavailable' : { name };
   }
 
   return (child, followingPrompt = []) => {

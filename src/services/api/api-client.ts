@@ -3,6 +3,7 @@ import { fromByteArray, toByteArray } from 'base64-js';
 import { gzipSync, strToU8 } from 'fflate';
 
 import type { GrowthStandards } from '@domain/growth-standards';
+import type { LanguageSummary } from '@domain/language-pack';
 import type { PushItem } from '@domain/sync-protocol';
 
 import { getAttachmentMediaType } from '../children/attachment-uri';
@@ -33,6 +34,8 @@ export interface ApiClient extends TeamApi {
   getContent(language: string): Promise<ProgrammeContent>;
   /** For the file system's downloader, which streams to disk. */
   getContentFileRequest(path: string): FileRequest;
+  listLanguages(): Promise<LanguageSummary[]>;
+  getLanguageFileRequest(code: string, name: string): FileRequest;
   getGrowthStandards(): Promise<GrowthStandards>;
   uploadAttachment(attachment: Attachment): Promise<void>;
   /** Resolves to base64. */
@@ -114,6 +117,12 @@ export function createApiClient({ baseUrl, token, adapter }: ApiClientOptions): 
     getContentFileRequest: (path) => ({
       url: http.getUri({ url: `/content/files/${path}` }),
       headers: authorizationHeader,
+    }),
+    listLanguages: async () =>
+      (await sendRequest<{ languages: LanguageSummary[] }>({ url: '/languages' })).languages,
+    getLanguageFileRequest: (code, name) => ({
+      url: http.getUri({ url: `/languages/${code}/files/${name}` }),
+      headers: {},
     }),
     getGrowthStandards: () =>
       sendRequest({ url: '/content/growth-standards' }, GROWTH_STANDARDS_TIMEOUT_MS),

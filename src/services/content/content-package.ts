@@ -44,7 +44,7 @@ export function isSamePackage(first: ContentPackage | undefined, second: Content
 }
 
 /** Files are named by checksum, so versions and languages coexist and share unchanged files. */
-export function getStoredName({ path, sha256 }: ContentFile): string {
+export function getStoredName({ path, sha256 }: Pick<ContentFile, 'path' | 'sha256'>): string {
   return sha256 + path.slice(path.lastIndexOf('.'));
 }
 

@@ -12,7 +12,7 @@ export const STALL_TIMEOUT_MS = 30_000;
 /** The file appears under its stored name only when it is complete and its checksum matches. */
 export async function downloadFile(
   fileStore: ContentFileStore,
-  file: ContentFile,
+  file: Pick<ContentFile, 'path' | 'sha256'>,
   request: FileRequest,
   { signal, onProgress }: DownloadOptions,
 ): Promise<void> {

@@ -18,6 +18,7 @@ function startNarration() {
     seekTo: jest.fn(),
     play: jest.fn(),
     pause: jest.fn(),
+    remove: jest.fn(),
     release: jest.fn(),
   };
   jest.mocked(createAudioPlayer).mockReturnValue(player);

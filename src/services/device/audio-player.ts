@@ -1,4 +1,4 @@
-import { type AudioPlayer as NativePlayer, createAudioPlayer } from 'expo-audio';
+import { type AudioPlayer as NativePlayer, createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
 /** A URI, or the module id of a bundled asset. */
@@ -10,11 +10,16 @@ export interface NarrationOptions {
 }
 
 export interface AudioPlayer {
-  /** Resolves when the clip ends or `signal` aborts, and rejects when it cannot be played. */
+  /** Lets clips and the phone's voice be heard while the phone is set to silent. */
+  enableSilentModePlayback(): Promise<void>;
+  /** Resolves when the clip ends or `signal` aborts, and rejects when it fails or stalls. */
   playClip(source: AudioSource, signal: AbortSignal): Promise<void>;
   /** Like `playClip`, and keeps the screen on: the audio would pause when it went off. */
   playNarration(uri: string, signal: AbortSignal, options: NarrationOptions): Promise<void>;
 }
+
+/** Playback has stalled when its position stays the same for this long. */
+export const PLAYBACK_STALL_TIMEOUT_MS = 3000;
 
 async function playUntilEnd(
   source: AudioSource,
@@ -22,7 +27,8 @@ async function playUntilEnd(
   startPlayback: (player: NativePlayer) => void | Promise<void>,
 ): Promise<void> {
   if (signal.aborted) return;
-  const player = createAudioPlayer(source);
+  // On iOS, deactivating the session after a clip would cut off the speech that follows it.
+  const player = createAudioPlayer(source, { keepAudioSessionActive: true });
   try {
     await new Promise<void>((resolve, reject) => {
       signal.addEventListener('abort', () => resolve());
@@ -34,6 +40,8 @@ async function playUntilEnd(
     });
   } finally {
     player.pause();
+    // `remove` unregisters the player from the module, and `release` frees its decoder.
+    player.remove();
     player.release();
   }
 }
@@ -48,7 +56,21 @@ function waitUntilLoaded(player: NativePlayer): Promise<void> {
 let narrationCount = 0;
 
 export const expoAudioPlayer: AudioPlayer = {
-  playClip: (source, signal) => playUntilEnd(source, signal, (player) => player.play()),
+  enableSilentModePlayback: () => setAudioModeAsync({ playsInSilentMode: true }),
+
+  async playClip(source, signal) {
+    let stallTimer: ReturnType<typeof setInterval> | undefined;
+    await playUntilEnd(source, signal, (player) => {
+      player.play();
+      return new Promise((_resolve, reject) => {
+        let previousPositionSec = 0;
+        stallTimer = setInterval(() => {
+          if (player.currentTime === previousPositionSec) reject(new Error('Playback stalled'));
+          previousPositionSec = player.currentTime;
+        }, PLAYBACK_STALL_TIMEOUT_MS);
+      });
+    }).finally(() => clearInterval(stallTimer));
+  },
 
   async playNarration(uri, signal, { startSec, onPosition }) {
     // A tag of its own, as the narration before a seek ends after this one has started.

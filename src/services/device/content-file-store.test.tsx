@@ -1,6 +1,8 @@
 import { File } from 'expo-file-system';
 
-import { expoContentFileStore } from './content-file-store';
+import { createExpoFileStore } from './content-file-store';
+
+const expoContentFileStore = createExpoFileStore('content');
 
 jest.mock('expo-crypto', () => ({
   CryptoDigestAlgorithm: { SHA256: 'SHA-256' },

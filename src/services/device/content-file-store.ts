@@ -13,7 +13,7 @@ export interface DownloadOptions {
   onProgress(byteCount: number): void;
 }
 
-/** One flat directory of lesson pictures and audio. */
+/** One flat directory of downloaded files. */
 export interface ContentFileStore {
   listNames(): Promise<string[]>;
   /** Overwrites `name`, and may leave part of the file behind when it rejects. */
@@ -27,31 +27,33 @@ export interface ContentFileStore {
   getFreeByteCount(): number;
 }
 
-// Not the cache directory, which the system empties when storage is low.
-const getDirectory = (): Directory => new Directory(Paths.document, 'content');
-const getFile = (name: string): File => new File(getDirectory(), name);
+export function createExpoFileStore(directoryName: string): ContentFileStore {
+  // Not the cache directory, which the system empties when storage is low.
+  const getDirectory = (): Directory => new Directory(Paths.document, directoryName);
+  const getFile = (name: string): File => new File(getDirectory(), name);
 
-export const expoContentFileStore: ContentFileStore = {
-  async listNames() {
-    const directory = getDirectory();
-    return directory.exists ? directory.list().map(({ name }) => name) : [];
-  },
-  async download({ url, headers }, name, { signal, onProgress }) {
-    getDirectory().create({ idempotent: true });
-    await File.downloadFileAsync(url, getFile(name), {
-      headers,
-      signal,
-      idempotent: true,
-      onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
-    });
-  },
-  async calculateSha256(name) {
-    const hash = await digest(CryptoDigestAlgorithm.SHA256, await getFile(name).bytes());
-    return formatHex(new Uint8Array(hash));
-  },
-  rename: async (name, newName) => getFile(name).rename(newName),
-  delete: async (name) => getFile(name).delete(),
-  readText: (name) => getFile(name).text(),
-  getUri: (name) => getFile(name).uri,
-  getFreeByteCount: () => Paths.availableDiskSpace,
-};
+  return {
+    async listNames() {
+      const directory = getDirectory();
+      return directory.exists ? directory.list().map(({ name }) => name) : [];
+    },
+    async download({ url, headers }, name, { signal, onProgress }) {
+      getDirectory().create({ idempotent: true });
+      await File.downloadFileAsync(url, getFile(name), {
+        headers,
+        signal,
+        idempotent: true,
+        onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
+      });
+    },
+    async calculateSha256(name) {
+      const hash = await digest(CryptoDigestAlgorithm.SHA256, await getFile(name).bytes());
+      return formatHex(new Uint8Array(hash));
+    },
+    rename: async (name, newName) => getFile(name).rename(newName),
+    delete: async (name) => getFile(name).delete(),
+    readText: (name) => getFile(name).text(),
+    getUri: (name) => getFile(name).uri,
+    getFreeByteCount: () => Paths.availableDiskSpace,
+  };
+}

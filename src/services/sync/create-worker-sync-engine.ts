@@ -1,15 +1,19 @@
+import type { LanguageSummary } from '@domain/language-pack';
+
 import type { ApiClient } from '../api/api-client';
 import { type ContentDownloader, createContentDownloader } from '../content/content-downloader';
 import type { WorkerDatabase } from '../database/worker-database';
 import type { Services } from '../services';
-import type { FollowUpStep } from './sync-context';
+import type { FollowUpStep, SyncContext } from './sync-context';
 import { createSyncEngine, type SyncEngine } from './sync-engine';
 import { uploadAttachments } from './transfer-attachments';
 
-interface WorkerSyncOptions {
+export interface WorkerSyncOptions {
   database: WorkerDatabase;
   api: ApiClient;
   getLanguage(): string;
+  /** Receives the content's list of language packs after each sync. */
+  onLanguagesListed?(languages: LanguageSummary[]): Promise<void>;
 }
 
 export interface WorkerSyncEngine extends SyncEngine {
@@ -24,7 +28,17 @@ export function createWorkerSyncEngine(
 ): WorkerSyncEngine {
   const { clock, network, contentFileStore: fileStore } = services;
   const contentDownloader = createContentDownloader({ ...options, fileStore });
-  const followUpSteps: FollowUpStep[] = [uploadAttachments, contentDownloader.queueUpdates];
+
+  async function reportLanguages({ database }: SyncContext): Promise<void> {
+    const content = await database.content.get();
+    if (content) await options.onLanguagesListed?.(content.languages);
+  }
+
+  const followUpSteps: FollowUpStep[] = [
+    reportLanguages,
+    uploadAttachments,
+    contentDownloader.queueUpdates,
+  ];
   const engine = createSyncEngine({ ...options, clock, network, followUpSteps });
   return {
     ...engine,

@@ -1,8 +1,8 @@
 import type { i18n as I18n } from 'i18next';
 
-import { listSegments, type Prompt, type PromptSegment } from './prompt';
-import type { AudioPlayer } from '../device/audio-player';
-import type { Speech } from '../device/speech';
+import { listPromptParts } from './phrases';
+import { playPrompt, type VoiceSources } from './play-prompt';
+import { listSegments, type Prompt } from './prompt';
 
 export interface Voice {
   /** Stops whatever is being spoken, then speaks `prompt`. */
@@ -15,40 +15,19 @@ export interface Voice {
   yieldAudio(): AbortSignal;
 }
 
-export function createVoice(
-  { speech, audioPlayer }: { speech: Speech; audioPlayer: AudioPlayer },
-  i18n: I18n,
-): Voice {
+export function createVoice(sources: VoiceSources, i18n: I18n): Voice {
   let playback = { controller: new AbortController(), pendingNotice: Promise.resolve() };
   let requestCount = 0;
 
-  async function playSegment(segment: PromptSegment, signal: AbortSignal): Promise<void> {
-    if (typeof segment === 'object' && 'recordingUri' in segment) {
-      return audioPlayer.playClip(segment.recordingUri, signal);
-    }
-    const voiceId = await speech.findVoice(i18n.language);
-    if (voiceId !== null && !signal.aborted)
-      await speech.speak(getText(segment), i18n.language, voiceId);
-  }
-
-  function getText(segment: Exclude<PromptSegment, { recordingUri: string }>): string {
-    if (typeof segment === 'string') return i18n.t(segment);
-    if (typeof segment === 'number') return String(segment);
-    return 'text' in segment ? segment.text : [...segment.digits].join(' ');
-  }
-
   /** Stops the current playback; an empty `prompt` starts no other. */
-  async function play(prompt: Prompt): Promise<void> {
+  function play(prompt: Prompt): Promise<void> {
     requestCount += 1;
     playback.controller.abort();
     playback = { controller: new AbortController(), pendingNotice: Promise.resolve() };
-    const { signal } = playback.controller;
-    await speech.stop();
-    for (const segment of listSegments(prompt)) {
-      if (signal.aborted) return;
-      // One segment that cannot be played must not silence the rest.
-      await playSegment(segment, signal).catch(() => undefined);
-    }
+    // Not awaited: a speech engine that hangs must not hold back the clips.
+    sources.speech.stop().catch(() => undefined);
+    const parts = listPromptParts(i18n, listSegments(prompt));
+    return playPrompt(sources, parts, playback.controller.signal);
   }
 
   return {
