@@ -69,10 +69,13 @@ test.each(ROUTES)('%s has a speaker button that speaks', async (route) => {
   await waitFor(() => expect(screen.queryByLabelText(en.common.loading)).toBeNull());
 
   const outputCount = countOutputs();
-  // The header's button comes before those of list rows.
-  await act(async () => fireEvent.press(screen.getAllByLabelText(en.common.listen)[0]!));
+  // A screen may have no prompt until its data has loaded, so the press is repeated.
+  await waitFor(async () => {
+    // The header's button comes before those of list rows.
+    await act(async () => fireEvent.press(screen.getAllByLabelText(en.common.listen)[0]!));
+    expect(countOutputs()).toBeGreaterThan(outputCount);
+  });
 
-  await waitFor(() => expect(countOutputs()).toBeGreaterThan(outputCount));
   expect(app.getSpokenText()).not.toContain(en.common.voice.error);
   if (route === '/+not-found') return;
   expect(screen).toHavePathname(url);
