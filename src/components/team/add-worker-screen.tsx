@@ -10,9 +10,9 @@ import { Screen } from '@/components/common/screen';
 import { Button, Chip, Field, Landmark, TextField } from '@/design-system';
 import { useWorkerSession } from '@/hooks/session/use-worker-session';
 import { type Draft, useDraft } from '@/hooks/team/use-draft';
+import { useLanguageOptions } from '@/hooks/locale/use-language-options';
 import { useTeamAction } from '@/hooks/team/use-team-action';
 import { useNotice } from '@/hooks/voice/use-notice';
-import { BUNDLED_TRANSLATIONS } from '@/locales';
 import { useServices } from '@/providers/services-provider';
 import { useVoice } from '@/providers/voice-provider';
 import type { ProgrammeContent } from '@/services/api/api-types';
@@ -44,6 +44,7 @@ function WorkerForm({ content, defaultValues, draft }: WorkerFormProps): ReactEl
   const { t } = useTranslation();
   const router = useRouter();
   const voice = useVoice();
+  const languageOptions = useLanguageOptions();
   const { crypto } = useServices();
   const { showNotice } = useNotice();
   const addWorker = useTeamAction((api, worker: NewWorker) => enrolWorker(api, worker, crypto));
@@ -107,11 +108,11 @@ function WorkerForm({ content, defaultValues, draft }: WorkerFormProps): ReactEl
         render={({ field }) => (
           <Field label={t('team.form.language')}>
             <View role="radiogroup" aria-label={t('team.form.language')} style={listStyles.chips}>
-              {Object.keys(BUNDLED_TRANSLATIONS).map((code) => (
+              {languageOptions.map(({ code, name }) => (
                 <Chip
                   key={code}
                   icon="speech"
-                  label={t('common.voice.languageName', { lng: code })}
+                  label={name}
                   selected={code === field.value}
                   onPress={() => field.onChange(code)}
                 />

@@ -11,7 +11,7 @@ export type NamedChild = Pick<Child, 'id' | 'name' | 'nameAudioPath'>;
 export function useNamePrompt({ id, name, nameAudioPath }: NamedChild): PromptSegment[] {
   const recordingUri = useAttachmentUri(id, nameAudioPath);
   if (recordingUri) return [{ recordingUri }];
-  return name === '' ? [] : [{ text: name }];
+  return name === '' ? [] : [{ name }];
 }
 
 /** Returns a function that speaks the recorded name, or else the typed one, and then `followingPrompt`. */
