@@ -4,7 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { Icon, type IconName, ListGroup, ListRow } from '@/design-system';
 import { useChildName } from '@/hooks/children/use-child-name';
 import { useSpeakChildName } from '@/hooks/children/use-speak-child-name';
-import { useUnsentAttachmentCount, useUnsyncedItems } from '@/hooks/records/use-sync-status';
+import {
+  useSyncStatus,
+  useUnsentAttachmentCount,
+  useUnsyncedItems,
+} from '@/hooks/records/use-sync-status';
 import type { TranslationKey } from '@/locales';
 import { useVoice } from '@/providers/voice-provider';
 import type { UnsyncedItem } from '@/services/database/sync-item-repository';
@@ -36,19 +40,16 @@ function getReasonKey({ lastError }: UnsyncedItem): TranslationKey {
 /** The work that exists only on this phone, failed items first. Renders nothing if there is none. */
 export function UnsyncedItemList({ title }: { title?: string }): ReactElement | null {
   const { t } = useTranslation();
-  const { data: items = [] } = useUnsyncedItems();
+  const { data: items = [] } = useUnsyncedItems(MAX_ROW_COUNT);
+  const { unsyncedCount } = useSyncStatus();
   const { data: attachmentCount = 0 } = useUnsentAttachmentCount();
   if (items.length === 0 && attachmentCount === 0) return null;
 
-  const shownItems = [
-    ...items.filter(({ lastError }) => lastError !== null),
-    ...items.filter(({ lastError }) => lastError === null),
-  ].slice(0, MAX_ROW_COUNT);
-  const hiddenCount = items.length - shownItems.length;
+  const hiddenCount = unsyncedCount - MAX_ROW_COUNT;
 
   return (
     <ListGroup title={title}>
-      {shownItems.map((item) =>
+      {items.map((item) =>
         item.child ? (
           <ChildItemRow key={item.id} item={item} child={item.child} />
         ) : (

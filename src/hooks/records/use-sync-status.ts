@@ -21,8 +21,8 @@ export function useSyncStatus(): SyncStatus & SyncItemCounts & { isLoading: bool
   };
 }
 
-export function useUnsyncedItems(): UseQueryResult<UnsyncedItem[]> {
-  return useLocalQuery(['unsyncedItems'], (database) => database.syncItems.list());
+export function useUnsyncedItems(limit?: number): UseQueryResult<UnsyncedItem[]> {
+  return useLocalQuery(['unsyncedItems', limit], (database) => database.syncItems.list(limit));
 }
 
 export function useUnsentAttachmentCount(): UseQueryResult<number> {

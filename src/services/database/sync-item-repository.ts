@@ -28,8 +28,8 @@ export interface SyncItemCounts {
 }
 
 export interface SyncItemRepository {
-  /** Ordered by when each record was first queued. */
-  list(): Promise<UnsyncedItem[]>;
+  /** Failed items first, then in the order queued. Without `limit`, returns every item. */
+  list(limit?: number): Promise<UnsyncedItem[]>;
   getCounts(): Promise<SyncItemCounts>;
   getSyncState(entity: SyncEntity, recordId: string): Promise<SyncState>;
 }
@@ -38,8 +38,9 @@ export function createSyncItemRepository(queue: QueryQueue): SyncItemRepository 
   const children = alias(records, 'children');
 
   return {
-    async list() {
+    async list(limit = -1) {
       const { id, entity, op, attempts, lastError } = syncItems;
+      const order = sql`${lastError} is null, ${syncItems}.rowid`;
       const rows = await queue.read((builder) =>
         builder
           .select({
@@ -54,7 +55,8 @@ export function createSyncItemRepository(queue: QueryQueue): SyncItemRepository 
           .from(syncItems)
           .innerJoin(records, IS_ITEM_OF_RECORD)
           .leftJoin(children, and(eq(children.entity, 'child'), eq(children.id, records.childId)))
-          .orderBy(sql`${syncItems}.rowid`),
+          .where(sql`${id} in (select id from ${syncItems} order by ${order} limit ${limit})`)
+          .orderBy(order),
       );
       return rows as UnsyncedItem[];
     },

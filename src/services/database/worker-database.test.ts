@@ -115,6 +115,16 @@ describe('writing', () => {
   });
 });
 
+it('lists failed SyncItems before older pending ones, up to the limit', async () => {
+  const { children, syncItems, outbox } = await openTestDatabase();
+  await children.saveAll([buildChild(), buildChild(), buildChild()]);
+  const [first, , third] = await syncItems.list();
+
+  await outbox.markFailed([{ id: third.id, error: 'invalid' }], 0);
+
+  expect(await syncItems.list(2)).toMatchObject([{ id: third.id }, { id: first.id }]);
+});
+
 describe('a deleted child', () => {
   async function deleteReferredChild() {
     const database = await openTestDatabase();
