@@ -1,7 +1,7 @@
 import { getEffectiveAssessments } from './assessment-history';
 import { getDisplayStatus } from './assessment-result';
 import { addCalendarDays, type CalendarDate } from './calendar-date';
-import type { Assessment, Referral, Urgency } from './records';
+import type { Assessment, Referral, ReferralReason, Urgency } from './records';
 
 export type ReferralState = 'open' | 'attended' | 'missed' | 'closed';
 
@@ -24,11 +24,17 @@ export function calculateDueBy(urgency: Urgency, referralDate: CalendarDate): Ca
   return addCalendarDays(referralDate, DUE_DAYS[urgency]);
 }
 
+export const WEIGHT_REASONS: ReferralReason[] = [
+  'severeWasting',
+  'moderateWasting',
+  'severeUnderweight',
+];
+
 /** A referral made on weight or height is not disproved by a MUAC alone. */
 function repeatsMeasurements(candidate: ReferralEvidence, origin: ReferralEvidence): boolean {
   return origin.referralReasons.every((reason) => {
+    if (!WEIGHT_REASONS.includes(reason)) return true;
     if (reason === 'severeUnderweight') return candidate.weightKg !== null;
-    if (reason !== 'severeWasting' && reason !== 'moderateWasting') return true;
     return candidate.weightKg !== null && candidate.heightCm !== null;
   });
 }

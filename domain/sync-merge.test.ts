@@ -1,5 +1,4 @@
 import { buildChild } from '../test/factories/records';
-
 import { clampUpdatedAt, mergeRecord } from './sync-merge';
 
 const NOW = '2026-06-15T12:00:00.000Z';

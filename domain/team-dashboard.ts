@@ -16,7 +16,11 @@ import { workerSchema } from './team';
 export const QUALITY_READING_COUNT = 200;
 
 const unresolvedReferralSchema = z
-  .object({ child: childSchema, referral: referralSchema, state: z.enum(['open', 'missed']) })
+  .object({
+    child: childSchema,
+    referral: referralSchema.pick({ id: true, urgency: true, createdAt: true }),
+    state: z.enum(['open', 'missed']),
+  })
   .meta({ id: 'UnresolvedReferral' });
 
 const unreferredChildSchema = z

@@ -8,7 +8,6 @@ import { test } from '../test/server-fixtures';
 import { SERVER_DIRECTORY, startServerProcess } from '../test/server-process';
 import { createTestDatabase } from '../test/test-database';
 import { buildPushItem, TestClient } from '../test/test-server';
-
 import { assessments } from './database/schema/screening';
 import { incrementRevision } from './sync/revisions';
 

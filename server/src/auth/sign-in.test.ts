@@ -7,7 +7,6 @@ import { TestClient } from '../../test/test-server';
 import { parseConfig } from '../config';
 import { sessions, signInAttempts, signInCodes } from '../database/schema/auth';
 import { startServer } from '../start-server';
-
 import { revokeSessions } from './sessions';
 import { MAX_FAILURES_PER_ADDRESS, MAX_FAILURES_PER_INSTALLATION } from './sign-in';
 import { issueSignInCode } from './sign-in-codes';

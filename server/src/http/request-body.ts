@@ -33,7 +33,16 @@ export const limitRequestBody = createMiddleware(async (context, next) => {
   await next();
 });
 
-async function decompress(body: ArrayBuffer): Promise<Buffer<ArrayBuffer>> {
+/** An upload cut off by the network is the client's failure, and is not logged as the server's. */
+export async function readBody(request: Request): Promise<Buffer> {
+  try {
+    return Buffer.from(await request.arrayBuffer());
+  } catch {
+    throw new ApiError('invalidRequest', 'Request body is incomplete');
+  }
+}
+
+async function decompress(body: Buffer): Promise<Buffer<ArrayBuffer>> {
   try {
     return await gunzipAsync(body, { maxOutputLength: MAX_BODY_BYTE_COUNT });
   } catch (error) {
@@ -46,7 +55,7 @@ export const decompressRequestBody = createMiddleware(async (context, next) => {
   const encoding = context.req.header('Content-Encoding');
   if (encoding === 'gzip') {
     const { raw } = context.req;
-    context.req.raw = new Request(raw, { body: await decompress(await raw.arrayBuffer()) });
+    context.req.raw = new Request(raw, { body: await decompress(await readBody(raw)) });
   } else if (encoding !== undefined) {
     throw new ApiError('unsupportedMediaType', 'Content-Encoding must be gzip or absent');
   }

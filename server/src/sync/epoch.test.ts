@@ -1,7 +1,6 @@
 import { expect } from 'vitest';
 
 import { test } from '../../test/server-fixtures';
-
 import { startSyncEpoch } from './epoch';
 
 test('answers a cursor of the previous epoch with a reset and the first page', async ({

@@ -2,6 +2,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
 import { URGENT_REASONS } from '@domain/assessment-result';
+import { WEIGHT_REASONS } from '@domain/referral-state';
 
 import { equalsAny, isEffectiveAssessment } from '../database/conditions';
 import type { Queryable } from '../database/database';
@@ -36,7 +37,10 @@ export async function refreshCaseCandidates(
         and ${referrals.outcome} is distinct from 'attended'
         and not exists (
           ${selectLaterAssessments} and later.status = 'green' and later.referral_reasons = '{}'
-            and (${assessments.weightKg} is null or later.weight_kg + later.height_cm is not null)
+            and (
+              not ${assessments.referralReasons} && ${sql.param(WEIGHT_REASONS)}
+              or (later.weight_kg is not null and later.height_cm is not null)
+            )
         )
       union all
       -- An urgent latest result with no referral of its own. An earlier one may cover it.

@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 
+import { getEffectiveAssessments } from '@domain/assessment-history';
 import { getRequiredUrgency } from '@domain/assessment-result';
 import type { CalendarDate } from '@domain/calendar-date';
 import type { Assessment, Child, Referral } from '@domain/records';
@@ -72,13 +73,13 @@ export async function listOpenCases(
     };
     for (const referral of history.referrals) {
       const state = deriveReferralState(referral, history.assessments, today);
-      if (state === 'open' || state === 'missed')
-        unresolvedReferrals.push({ child, referral, state });
+      if (state !== 'open' && state !== 'missed') continue;
+      const { id, urgency, createdAt } = referral;
+      unresolvedReferrals.push({ child, referral: { id, urgency, createdAt }, state });
     }
-    const visit = planVisit(history);
-    if (visit?.group !== 'needsReferral') continue;
-    const assessment = history.assessments.find(({ id }) => id === visit.assessmentId);
-    if (assessment && getRequiredUrgency(assessment.referralReasons) === 'urgent') {
+    const assessment = getEffectiveAssessments(history.assessments).pop();
+    const isUrgent = assessment && getRequiredUrgency(assessment.referralReasons) === 'urgent';
+    if (isUrgent && planVisit(history)?.group === 'needsReferral') {
       unreferredChildren.push({ child, assessment });
     }
   }

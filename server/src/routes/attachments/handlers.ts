@@ -2,6 +2,7 @@ import { getAttachmentFormat } from '../../attachments/attachment-formats';
 import { getAttachment, saveAttachment } from '../../attachments/attachments';
 import type { Dependencies } from '../../dependencies';
 import type { Guards } from '../../http/guards';
+import { readBody } from '../../http/request-body';
 import { createRouter, type Router } from '../../http/router';
 import { getAttachmentRoute, putAttachmentRoute } from './contract';
 
@@ -12,7 +13,7 @@ export function createAttachmentRouter(
   const router = createRouter();
 
   router.openapi({ ...putAttachmentRoute, middleware: requireSession }, async (context) => {
-    const content = Buffer.from(await context.req.arrayBuffer());
+    const content = await readBody(context.req.raw);
     await saveAttachment(database, context.var.caller, { ...context.req.valid('param'), content });
     return context.body(null, 204);
   });
