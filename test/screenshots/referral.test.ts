@@ -17,24 +17,27 @@ const buildPastReferral = (centreId, overrides = {}) => ({
   },
 });
 
-test('making a referral', async ({ phone, worker, server, staff }) => {
+async function seedCentres({ database }, { team }) {
   for (const centre of [
     { name: 'Bar Dege HC II', lat: 2.78, lng: 32.3, services: [] },
     { name: 'Aywee HC III', lat: 2.72, services: ['outpatientCare', 'supplementaryFeeding'] },
     { name: 'Gulu Regional Referral Hospital', lat: 2.95, services: ['inpatientCare'] },
     { name: 'Koro HC III', lat: null, lng: null, services: null },
   ]) {
-    await seedCentre(server.database, { teamId: staff.team.id, ...centre });
+    await seedCentre(database, { teamId: team.id, ...centre });
   }
-  const red = await pushCase(worker);
-  const yellow = await pushCase(worker, {
-    child: { name: LONG_NAME, caregiverPhone: null },
-    assessment: { muacMm: 120 },
-  });
-  await phone.signIn(worker);
+}
 
-  await phone.navigate(`/refer/${red.assessment.id}`);
+async function openForm(phone, worker, overrides = {}) {
+  const { assessment } = await pushCase(worker, overrides);
+  await phone.signIn(worker);
+  await phone.navigate(`/refer/${assessment.id}`);
   await phone.getControl('Save referral').waitFor();
+}
+
+test('an urgent referral, saved offline', async ({ phone, worker, server, staff }) => {
+  await seedCentres(server, staff);
+  await openForm(phone, worker);
   await captureScreenshot(phone, 'refer-urgent');
   await phone.tap(/^Koro HC III/);
   await captureScreenshot(phone, 'refer-unknown-centre');
@@ -42,22 +45,23 @@ test('making a referral', async ({ phone, worker, server, staff }) => {
   await phone.tap('Save referral');
   await phone.getText('SMS waiting').scrollIntoViewIfNeeded();
   await captureScreenshot(phone, 'refer-saved-offline');
+});
 
-  await phone.navigate(`/refer/${yellow.assessment.id}`);
-  await phone.getControl('Routine').waitFor();
-  await phone.getText('Referral saved').waitFor({ state: 'hidden' });
+test('a routine referral with no phone', async ({ phone, worker, server, staff }) => {
+  await seedCentres(server, staff);
+  await openForm(phone, worker, {
+    child: { name: LONG_NAME, caregiverPhone: null },
+    assessment: { muacMm: 120 },
+  });
   await captureScreenshot(phone, 'refer-routine');
   await phone.tap('Save referral');
-  await phone.getText('No phone').scrollIntoViewIfNeeded();
+  await phone.getControl(/^Referral, /).scrollIntoViewIfNeeded();
   await captureScreenshot(phone, 'refer-saved-no-phone');
 });
 
 test('a referral with no centres listed', async ({ phone, worker, server }) => {
   await server.database.delete(centres);
-  const { assessment } = await pushCase(worker);
-  await phone.signIn(worker);
-  await phone.navigate(`/refer/${assessment.id}`);
-  await phone.getText('No centres are listed').waitFor();
+  await openForm(phone, worker);
   await captureScreenshot(phone, 'refer-no-centres');
 });
 
