@@ -1,7 +1,6 @@
 import { expect, it, vi } from 'vitest';
 
 import { createLogger } from '../logger';
-
 import { runPeriodically } from './run-periodically';
 
 const logger = createLogger('silent');

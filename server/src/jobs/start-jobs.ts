@@ -1,6 +1,5 @@
 import { queueReminders } from '../sms/queue-messages';
 import { sendDueMessages, type SmsDependencies } from '../sms/send-due-messages';
-
 import { type Job, runPeriodically } from './run-periodically';
 
 /** The SMTP connections of one process. A stalled message then delays no other. */

@@ -1,7 +1,6 @@
 import { afterEach, beforeEach, expect, it } from 'vitest';
 
 import { startFakeSmsGateway } from '../../../test/sms-gateway/fake-sms-gateway';
-
 import { createSmsGateway } from './gateway';
 import { parseGatewayConfig } from './gateway-config';
 

@@ -7,7 +7,6 @@ import { startOfDay } from 'date-fns/startOfDay';
 import { addCalendarDays } from '@domain/calendar-date';
 
 import type { OutboxMessage } from '../database/schema/sms';
-
 import type { MessageContext } from './message-context';
 import type { MessageChanges } from './outbox';
 import { renderMessage } from './render-message';

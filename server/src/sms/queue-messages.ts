@@ -6,7 +6,6 @@ import type { Database, Transaction } from '../database/database';
 import { children, referrals } from '../database/schema/screening';
 import { smsOutbox } from '../database/schema/sms';
 import { teams, workers } from '../database/schema/teams';
-
 import { loadMessageContext } from './message-context';
 import { withReferralRevision } from './outbox';
 import { REMINDER_LIFETIME_DAYS } from './plan-delivery';

@@ -2,7 +2,6 @@ import { eq } from 'drizzle-orm';
 
 import type { Database } from '../database/database';
 import { smsOutbox } from '../database/schema/sms';
-
 import { updateMessage } from './outbox';
 
 /** Returns false when no message has `messageId`. `delivered` is final. */

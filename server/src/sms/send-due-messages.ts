@@ -7,7 +7,6 @@ import type { Clock } from '../clock';
 import type { Database } from '../database/database';
 import { type OutboxMessage, smsOutbox } from '../database/schema/sms';
 import type { Logger } from '../logger';
-
 import type { SendResult, SmsGateway } from './gateway';
 import { loadMessageContext } from './message-context';
 import { claimMessage, type MessageChanges, updateMessage } from './outbox';

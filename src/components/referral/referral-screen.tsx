@@ -10,8 +10,9 @@ import {
   SMS_STATUS_ICONS,
 } from '@/components/common/referral-status';
 import { Screen } from '@/components/common/screen';
-import { Button, Callout, ListGroup, ListRow, Picture } from '@/design-system';
+import { Button, Callout, IconButton, ListGroup, ListRow, Picture } from '@/design-system';
 import { type ReferralDetails, useReferralDetails } from '@/hooks/referral/use-referral-history';
+import { useSaveOutcome } from '@/hooks/referral/use-save-outcome';
 import type { PromptSegment } from '@/services/voice/prompt';
 import { isInCare } from '@domain/visits';
 
@@ -31,6 +32,7 @@ function ReferralContent({ details }: { details: ReferralDetails }): ReactElemen
   const { referral, state, centre, child, latestAssessmentId } = details;
   const { t } = useTranslation();
   const router = useRouter();
+  const saveOutcome = useSaveOutcome(referral.id);
 
   const isPending = details.isLatest && isInCare(child) && (state === 'open' || state === 'missed');
   const smsStatus = getSmsStatus(referral.smsState, referral, state);
@@ -46,13 +48,24 @@ function ReferralContent({ details }: { details: ReferralDetails }): ReactElemen
     <Screen
       title={t('referral.cardTitle')}
       prompt={prompt}
-      footer={state !== 'closed' && <OutcomePicker referral={referral} />}
+      footer={
+        state !== 'closed' && <OutcomePicker value={referral.outcome} onChange={saveOutcome} />
+      }
     >
       {state !== 'open' && (
         <Callout
           icon={REFERRAL_STATE_ICONS[state]}
           title={t(`referral.state.${state}`)}
           message={t(`referral.voice.state.${state}`)}
+          action={
+            state === referral.outcome && (
+              <IconButton
+                icon="undo"
+                label={t('referral.clearOutcome')}
+                onPress={() => saveOutcome(null)}
+              />
+            )
+          }
         />
       )}
       {isPending && state === 'open' && (smsStatus === 'failed' || smsStatus === 'noPhone') && (

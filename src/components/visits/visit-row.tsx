@@ -25,16 +25,16 @@ function getVisitPath({ child, reason, assessmentId, referralId }: ListedVisit):
 }
 
 export function VisitRow({ visit, today }: VisitRowProps): ReactElement {
-  const { child, latestAssessment, reason, dueDate } = visit;
+  const { child, latestResult, reason, dueDate } = visit;
   const { t } = useTranslation();
   const router = useRouter();
-  const { formatDate } = useDateFormat();
+  const { formatDayAndMonth } = useDateFormat();
   const childName = useChildName(child);
 
   const prompt: PromptSegment[] = [`visits.voice.reasons.${reason}`];
   let description = reason === 'followUp' ? undefined : t(`visits.reasons.${reason}`);
   if (reason === 'followUp' && dueDate !== null) {
-    description = formatDate(dueDate);
+    description = formatDayAndMonth(dueDate);
     prompt.push('visits.voice.visitDay', ...buildRelativeDatePrompt(dueDate, today));
   }
 
@@ -42,7 +42,7 @@ export function VisitRow({ visit, today }: VisitRowProps): ReactElement {
     <ChildRow
       child={child}
       description={description}
-      status={latestAssessment ? getDisplayStatus(latestAssessment) : 'none'}
+      status={latestResult ? getDisplayStatus(latestResult) : 'none'}
       prompt={prompt}
       action={
         <View style={styles.callButton}>

@@ -5,7 +5,7 @@ import { SectionList, StyleSheet, View } from 'react-native';
 
 import { QueryScreen } from '@/components/common/query-screen';
 import { Screen } from '@/components/common/screen';
-import { Button, EmptyState, Picture, spacing } from '@/design-system';
+import { Button, EmptyState, Picture, spacing, useIsCompact } from '@/design-system';
 import { useToday } from '@/hooks/records/use-today';
 import { useVisitSections, type VisitSection } from '@/hooks/visits/use-visit-sections';
 
@@ -24,6 +24,7 @@ export function VisitsScreen(): ReactElement {
 function VisitList({ sections }: { sections: VisitSection[] }): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
+  const isCompact = useIsCompact();
   return (
     <Screen title={t('visits.title')} prompt="visits.voice.intro" isScrollable={false}>
       <SectionList
@@ -32,7 +33,7 @@ function VisitList({ sections }: { sections: VisitSection[] }): ReactElement {
         stickySectionHeadersEnabled={false}
         // Each section's header and empty footer count as items too.
         initialNumToRender={16}
-        contentContainerStyle={styles.list}
+        contentContainerStyle={[styles.list, isCompact && styles.compactList]}
         renderSectionHeader={({ section }) => <VisitGroupHeading section={section} />}
         renderItem={({ item }) => (
           <View style={styles.row}>
@@ -69,5 +70,6 @@ function NoVisits(): ReactElement {
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: spacing.screen, paddingBottom: spacing.md },
+  compactList: { paddingHorizontal: spacing.sm },
   row: { paddingBottom: spacing.sm },
 });

@@ -21,6 +21,8 @@ const MONTH_KEYS = [
 interface DateFormat {
   /** Returns, for example, "Jun". */
   formatMonth(date: CalendarDate): string;
+  /** Returns, for example, "5 Jun". */
+  formatDayAndMonth(date: CalendarDate): string;
   /** Returns, for example, "5 Jun 2026". */
   formatDate(date: CalendarDate): string;
 }
@@ -30,8 +32,11 @@ export function useDateFormat(): DateFormat {
   const { t } = useTranslation();
   const formatMonth = (date: CalendarDate): string =>
     t(`common.monthNames.${MONTH_KEYS[parseISO(date).getMonth()]!}`);
+  const formatDayAndMonth = (date: CalendarDate): string =>
+    `${parseISO(date).getDate()} ${formatMonth(date)}`;
   return {
     formatMonth,
-    formatDate: (date) => `${parseISO(date).getDate()} ${formatMonth(date)} ${date.slice(0, 4)}`,
+    formatDayAndMonth,
+    formatDate: (date) => `${formatDayAndMonth(date)} ${date.slice(0, 4)}`,
   };
 }

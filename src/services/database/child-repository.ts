@@ -7,12 +7,6 @@ import { selectRecords } from './record-queries';
 import type { RecordWriter, Unstamped } from './record-writer';
 import { records, removedChildren } from './schema';
 
-export interface ChildSummary {
-  child: Child;
-  /** The newest assessment that no correction replaces. */
-  latestAssessment: Assessment | null;
-}
-
 /** What a list needs of a child. A trigger in the schema keeps it up to date. */
 export interface ChildOverview {
   child: Omit<
@@ -34,8 +28,6 @@ export interface ChildRepository {
   list(): Promise<Child[]>;
   listByHousehold(householdId: string): Promise<Child[]>;
   /** In no particular order. */
-  listSummaries(): Promise<ChildSummary[]>;
-  /** In no particular order. */
   listOverviews(): Promise<ChildOverview[]>;
   /** Creates the child, or replaces every field. */
   save(child: Unstamped<Child>): Promise<Child>;
@@ -53,12 +45,6 @@ const IS_LISTED = sql`
 export const LISTED_CHILD_IDS = sql`(
   select child_id from child_overviews where child_id not in ${removedChildren})`;
 
-const LATEST_ASSESSMENT = sql`(
-  select latest.record from child_overviews
-  join records as latest on latest.entity = 'assessment' and latest.id = latest_assessment_id
-  where child_overviews.child_id = records.id
-)`;
-
 /** One value for the whole list, since each row has a fixed cost on the native bridge. */
 const SELECT_OVERVIEWS = sql`
   select '[' || coalesce(group_concat(overview), '') || ']' from child_overviews
@@ -72,17 +58,6 @@ export function createChildRepository(queue: QueryQueue, writer: RecordWriter): 
     get: async (id) => (await listChildren(eq(records.id, id)))[0] ?? null,
     list: () => listChildren(),
     listByHousehold: (householdId) => listChildren(eq(records.householdId, householdId)),
-    async listSummaries() {
-      const rows = await queue.read((builder) =>
-        builder.values<[string, string | null]>(sql`
-          select record, ${LATEST_ASSESSMENT} from ${records}
-          where entity = 'child' and ${IS_LISTED}`),
-      );
-      return rows.map(([child, assessment]) => ({
-        child: JSON.parse(child),
-        latestAssessment: assessment === null ? null : JSON.parse(assessment),
-      }));
-    },
     async listOverviews() {
       const [row] = await queue.read((builder) => builder.values<[string]>(SELECT_OVERVIEWS));
       return JSON.parse(row![0]);

@@ -50,7 +50,6 @@ const INITIAL_SCHEMA = `
   -- One small row for each child who is not deleted, so that a list reads few database pages.
   CREATE TABLE child_overviews (
     child_id TEXT PRIMARY KEY NOT NULL,
-    latest_assessment_id TEXT,
     overview TEXT NOT NULL
   ) WITHOUT ROWID;
   CREATE TRIGGER update_child_overview AFTER INSERT ON records
@@ -58,7 +57,7 @@ const INITIAL_SCHEMA = `
   BEGIN
     DELETE FROM child_overviews WHERE child_id = new.child_id;
     INSERT INTO child_overviews
-    SELECT child.id, latest.id, json_object(
+    SELECT child.id, json_object(
       'child', json_remove(child.record, '$.workerId', '$.householdId', '$.caregiverNameAudioPath',
         '$.caregiverLanguage', '$.consentAt', '$.deleted', '$.updatedAt'),
       'latestResult', json(iif(latest.id IS NULL, NULL, json_object(

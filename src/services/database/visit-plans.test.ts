@@ -91,6 +91,12 @@ describe('a cached visit', () => {
     },
   );
 
+  it('is dropped when the child is reassigned', async () => {
+    const { database, childId } = await openListedChild();
+    await database.pullStore.applyPage({ cursor: 'next', removedChildIds: [childId] });
+    expect(await database.listVisits(TODAY)).toEqual([]);
+  });
+
   it('is still replaced when the storage is full', async () => {
     const sqlite = new FakeSqliteDriver();
     const { database, childId } = await openListedChild({ sqlite });
