@@ -70,13 +70,13 @@ export async function listRecords<Entity extends SyncEntity>(
 }
 
 export async function listRows<Entity extends SyncEntity>(
-  transaction: Transaction,
+  database: Queryable,
   entity: Entity,
   ids: string[],
 ): Promise<RecordRow<Entity>[]> {
   if (ids.length === 0) return [];
   const table: RecordTable = RECORD_TABLES[entity];
-  const rows = await transaction.select().from(table).where(equalsAny(table.id, ids));
+  const rows = await database.select().from(table).where(equalsAny(table.id, ids));
   return rows as RecordRow<Entity>[];
 }
 
