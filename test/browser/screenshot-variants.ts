@@ -14,7 +14,7 @@ function enlargeText(): () => void {
     let fiber = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'))?.[1];
     let scale = SYSTEM_FONT_SCALE;
     // The nearest components above the element are the ones that received the Text props.
-    for (let depth = 0; fiber && depth < 4; depth += 1, fiber = fiber.return) {
+    for (let depth = 0; fiber && depth < 6; depth += 1, fiber = fiber.return) {
       const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
       scale = Math.min(scale, allowFontScaling === false ? 1 : (maxFontSizeMultiplier ?? scale));
     }

@@ -50,6 +50,7 @@ test('sign-off offline, and moving children', async ({ phone, server, supervisor
   await phone.tap('Cancel', 'Back', 'Back', 'Sign off a skill', /^Measuring the arm/);
   await captureScreenshot(phone, 'team-sign-off-confirm');
   await phone.tap('Yes, sign off');
+  await phone.sync();
   await phone.getText(/^Signed off 15 Jun/).waitFor();
   await phone.setOnline(false);
   await phone.tap(/^Checking for swelling/, 'Yes, sign off');

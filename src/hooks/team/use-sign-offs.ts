@@ -6,7 +6,6 @@ import type { WorkerSummary } from '@domain/team-dashboard';
 
 import { useLocalMutation } from '../records/use-local-mutation';
 import { useLocalQuery } from '../records/use-local-query';
-import { useUnsyncedItems } from '../records/use-sync-status';
 import { useWorkerSession } from '../session/use-worker-session';
 
 export interface SkillStatus {
@@ -23,10 +22,12 @@ export function useSkillStatuses({
   certification,
   signOffs,
 }: WorkerSummary): SkillStatus[] {
-  const { data: localSignOffs = [] } = useLocalQuery(['signOffs'], (database) =>
-    database.signOffs.list(),
-  );
-  const { data: unsyncedItems = [] } = useUnsyncedItems();
+  // One query, so that a new sign-off is never shown as sent before its sync item is read.
+  const { data } = useLocalQuery(['signOffStates'], async (database) => ({
+    localSignOffs: await database.signOffs.list(),
+    unsyncedItems: await database.syncItems.list(),
+  }));
+  const { localSignOffs = [], unsyncedItems = [] } = data ?? {};
   const awardDate = certification.awardedAt ? toCalendarDate(certification.awardedAt) : '';
 
   return PRACTICAL_SKILLS.map((skill) => {
