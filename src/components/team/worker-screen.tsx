@@ -55,7 +55,7 @@ function WorkerDetail({ summary, needs, team }: WorkerScreenProps): ReactElement
           <Monogram seed={worker.id} name={worker.name} size={56} />
           <View style={styles.text}>
             <Text variant="label">{lastSyncText}</Text>
-            <Text variant="caption" tone="muted" numberOfLines={2}>
+            <Text variant="caption" tone="muted" scaleLimit="control" numberOfLines={2}>
               {villageNames.join(', ') || t('children.allVillages')}
             </Text>
           </View>

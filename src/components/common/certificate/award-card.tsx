@@ -44,7 +44,7 @@ export function AwardCard({
         <Text variant="title" color={color} align="center">
           {name}
         </Text>
-        <Text variant="caption" color={color} align="center">
+        <Text variant="caption" color={color} align="center" scaleLimit="control">
           {`${t('certificate.subject')}\n${teamName}`}
         </Text>
         <View style={[styles.dates, { borderColor: color }]}>
