@@ -1,6 +1,5 @@
 import type { Caller } from '../auth/authenticate';
 import { calculateVersion } from '../hashing';
-
 import type { ContentCatalog } from './load-content';
 
 /** Changes whenever any part of `GET /content` does, in any language. It needs no query. */

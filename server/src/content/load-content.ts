@@ -15,7 +15,6 @@ import { listSeasons } from '@domain/seasons';
 import type { SeasonCalendar } from '@domain/team';
 
 import { calculateVersion } from '../hashing';
-
 import { AUDIO_MANIFEST_FILE_NAME, audioManifestSchema } from './audio-manifest';
 import { readContentSource, readDataFile, type ContentLanguage } from './content-source';
 import { localizeContent, type LocalizedContent } from './localize-content';
