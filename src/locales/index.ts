@@ -14,6 +14,9 @@ declare module 'i18next' {
 
 export type TranslationKey = ParseKeys;
 
+/** Only these keys have bundled clips, so only these can be spoken on every phone. */
+export type VoiceKey = Extract<TranslationKey, `${string}.voice.${string}`>;
+
 export const DEFAULT_LANGUAGE = 'en';
 
 const NAMESPACE = 'translation';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, type IconName, Text } from '@/design-system';
-import type { TranslationKey } from '@/locales';
+import type { VoiceKey } from '@/locales';
 
 import { SpokenSheet } from './spoken-sheet';
 
@@ -11,7 +11,7 @@ interface ConfirmSheetProps {
   visible: boolean;
   title: string;
   /** The question, which is both shown and spoken. */
-  messageKey: TranslationKey;
+  messageKey: VoiceKey;
   picture?: ReactNode;
   confirmLabel: string;
   confirmIcon: IconName;

@@ -9,7 +9,7 @@ import {
   useUnsentAttachmentCount,
   useUnsyncedItems,
 } from '@/hooks/records/use-sync-status';
-import type { TranslationKey } from '@/locales';
+import type { VoiceKey } from '@/locales';
 import { useVoice } from '@/providers/voice-provider';
 import type { UnsyncedItem } from '@/services/database/sync-item-repository';
 import type { Child } from '@domain/records';
@@ -29,11 +29,11 @@ const ENTITY_ICONS: Record<SyncEntity, IconName> = {
   signOff: 'verified',
 };
 
-function getEntityKey({ entity, op }: UnsyncedItem): TranslationKey {
+function getEntityKey({ entity, op }: UnsyncedItem): VoiceKey {
   return `sync.voice.entities.${op === 'delete' ? 'deletedChild' : entity}`;
 }
 
-function getReasonKey({ lastError }: UnsyncedItem): TranslationKey {
+function getReasonKey({ lastError }: UnsyncedItem): VoiceKey {
   return `sync.voice.reasons.${lastError ?? 'pending'}`;
 }
 

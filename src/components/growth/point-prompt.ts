@@ -20,7 +20,7 @@ export function buildPointPrompt(
     value === null
       ? [`growth.voice.${assessment.missingMuacReason ?? 'cannotMeasure'}`]
       : [value, SPOKEN_UNIT_KEYS[metric]];
-  if (metric === 'muacMm') segments.push(`common.status.${getDisplayStatus(assessment)}`);
+  if (metric === 'muacMm') segments.push(`children.voice.status.${getDisplayStatus(assessment)}`);
   segments.push(...buildRelativeDatePrompt(toCalendarDate(assessment.takenAt), today));
   if (assessment.oedema) segments.push('growth.voice.oedema');
   if (isReferred) segments.push('growth.voice.referred');

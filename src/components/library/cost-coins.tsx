@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/design-system';
-import type { TranslationKey } from '@/locales';
+import type { VoiceKey } from '@/locales';
 
 const COST_KEYS = [
   'library.voice.cost.low',
@@ -10,7 +10,7 @@ const COST_KEYS = [
   'library.voice.cost.high',
 ] as const;
 
-export function getCostKey(costLevel: number): TranslationKey {
+export function getCostKey(costLevel: number): VoiceKey {
   return COST_KEYS[costLevel - 1]!;
 }
 

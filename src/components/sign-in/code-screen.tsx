@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, Callout, NumberPad, spacing } from '@/design-system';
 import { useSession } from '@/hooks/session/use-session';
-import type { TranslationKey } from '@/locales';
+import type { VoiceKey } from '@/locales';
 import { useServices } from '@/providers/services-provider';
 import { useVoice } from '@/providers/voice-provider';
 import { isApiError } from '@/services/api/api-error';
@@ -14,7 +14,7 @@ import { SIGN_IN_CODE_LENGTH } from '@domain/team';
 import { CodeDigits } from './code-digits';
 import { Screen } from '../common/screen';
 
-function getErrorKey(error: unknown): TranslationKey {
+function getErrorKey(error: unknown): VoiceKey {
   if (isApiError(error, 'unauthorized', 'invalid', 'forbidden')) return 'signIn.voice.wrongCode';
   if (isApiError(error, 'rateLimited')) return 'signIn.voice.tooManyAttempts';
   return isApiError(error) ? 'signIn.voice.noNetwork' : 'common.voice.error';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Icon, ListGroup, ListRow, Picture, ProgressRing, useTheme } from '@/design-system';
-import type { TranslationKey } from '@/locales';
+import type { VoiceKey } from '@/locales';
 import type { ModuleSummary } from '@domain/training-progress';
 
 import {
@@ -20,7 +20,7 @@ export function ModuleScreen(): ReactElement {
   return <InstalledModuleScreen>{(props) => <ModuleOverview {...props} />}</InstalledModuleScreen>;
 }
 
-function getPromptKey({ needsRetake, isPassed, nextLesson }: ModuleSummary): TranslationKey {
+function getPromptKey({ needsRetake, isPassed, nextLesson }: ModuleSummary): VoiceKey {
   if (needsRetake) return 'training.voice.retake';
   if (isPassed) return 'training.voice.modulePassed';
   return nextLesson ? 'training.voice.nextLesson' : 'training.voice.quizNext';

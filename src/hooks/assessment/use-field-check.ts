@@ -1,6 +1,6 @@
 import { useFormState } from 'react-hook-form';
 
-import type { TranslationKey } from '@/locales';
+import type { VoiceKey } from '@/locales';
 import { useServices } from '@/providers/services-provider';
 import { useVoice } from '@/providers/voice-provider';
 
@@ -12,11 +12,11 @@ const ERROR_KEYS = {
   muacMm: 'assessment.voice.muacRange',
   weightKg: 'assessment.voice.weightRange',
   heightCm: 'assessment.voice.heightRange',
-} as const satisfies Record<PadFieldName, TranslationKey>;
+} as const satisfies Record<PadFieldName, VoiceKey>;
 
 interface FieldCheck {
   /** The range warning, from a failed check until the form's error is cleared. */
-  errorKey: TranslationKey | null;
+  errorKey: VoiceKey | null;
   /** Validates the field, and speaks its range warning if it is invalid. */
   checkField(): Promise<boolean>;
 }

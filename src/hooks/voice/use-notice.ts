@@ -2,14 +2,14 @@ import { useTranslation } from 'react-i18next';
 import Toast from 'react-native-toast-message';
 
 import type { IconName } from '@/design-system';
-import type { TranslationKey } from '@/locales';
+import type { VoiceKey } from '@/locales';
 import { useServices } from '@/providers/services-provider';
 import { useVoice } from '@/providers/voice-provider';
 import { isStorageFullError } from '@/services/device/storage-full-error';
 
 interface Notices {
   /** Shows a toast and speaks it, also across a navigation. */
-  showNotice(messageKey: TranslationKey, icon?: IconName): void;
+  showNotice(messageKey: VoiceKey, icon?: IconName): void;
   /** Tells the worker that a write failed, and why if the storage is full. */
   showSaveError(error: unknown): void;
 }
@@ -19,7 +19,7 @@ export function useNotice(): Notices {
   const { haptics } = useServices();
   const voice = useVoice();
 
-  function showNotice(messageKey: TranslationKey, icon?: IconName): void {
+  function showNotice(messageKey: VoiceKey, icon?: IconName): void {
     Toast.show({ type: 'notice', text1: t(messageKey), props: { icon } });
     voice.speakNotice(messageKey);
   }

@@ -1,8 +1,8 @@
-import type { TranslationKey } from '@/locales';
+import type { VoiceKey } from '@/locales';
 
 /** Write a quantity as a number and then its unit's key; each language applies its own order. */
 export type PromptSegment =
-  | TranslationKey
+  | VoiceKey
   | number
   /** Already translated text. It has a clip only if it is the whole text of a key. */
   | { text: string }

@@ -4,14 +4,14 @@ import {
   getDisplayStatus,
   getRequiredUrgency,
 } from '@domain/assessment-result';
-import type { TranslationKey } from '@/locales';
+import type { VoiceKey } from '@/locales';
 import type { PromptSegment } from '@/services/voice/prompt';
 
 import { buildMuacPrompt } from '../muac-prompt';
 
 export type Outcome = Findings & AssessmentResult;
 
-function getInstructionKey(outcome: Outcome): TranslationKey {
+function getInstructionKey(outcome: Outcome): VoiceKey {
   const displayStatus = getDisplayStatus(outcome);
   if (displayStatus !== 'refer') return `result.voice.${displayStatus}`;
   return getRequiredUrgency(outcome.referralReasons) === 'urgent'
@@ -28,7 +28,7 @@ export function buildOutcomePrompt(outcome: Outcome): PromptSegment[] {
   ];
 }
 
-export function getFeedingAdviceKey(ageMonths: number): TranslationKey {
+export function getFeedingAdviceKey(ageMonths: number): VoiceKey {
   if (ageMonths < 9) return 'result.voice.feedingFrom6';
   return ageMonths < 24 ? 'result.voice.feedingFrom9' : 'result.voice.feedingFrom24';
 }

@@ -1,6 +1,6 @@
 import type { MeasuringPosition } from '@domain/z-scores';
 import type { PictureName } from '@/design-system';
-import type { TranslationKey } from '@/locales';
+import type { TranslationKey, VoiceKey } from '@/locales';
 
 export interface BodyMeasurement {
   step: 'weight' | 'height';
@@ -8,8 +8,8 @@ export interface BodyMeasurement {
   picture: PictureName;
   labelKey: TranslationKey;
   unitKey: TranslationKey;
-  spokenUnitKey: TranslationKey;
-  promptKey: TranslationKey;
+  spokenUnitKey: VoiceKey;
+  promptKey: VoiceKey;
   /** Digits before the decimal point. */
   maxLength: number;
 }

@@ -11,15 +11,15 @@ import {
   Text,
   useIsCompact,
 } from '@/design-system';
-import type { TranslationKey } from '@/locales';
+import type { VoiceKey } from '@/locales';
 
 import { type StepFrame, StepScreen } from './step-screen';
 import { stepStyles } from './step-styles';
 import { MeasuredValue } from '../measured-value';
 
 interface PadStepProps extends StepFrame {
-  promptKey: TranslationKey;
-  errorKey: TranslationKey | null;
+  promptKey: VoiceKey;
+  errorKey: VoiceKey | null;
   picture: PictureName;
   label: string;
   unit: string;

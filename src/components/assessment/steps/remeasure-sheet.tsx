@@ -4,12 +4,12 @@ import { View } from 'react-native';
 
 import { SpokenSheet } from '@/components/common/spoken-sheet';
 import { Button, Text } from '@/design-system';
-import type { TranslationKey } from '@/locales';
+import type { VoiceKey } from '@/locales';
 
 import { stepStyles } from './step-styles';
 
 interface RemeasureSheetProps {
-  messageKey: TranslationKey;
+  messageKey: VoiceKey;
   onRemeasure: () => void;
   onKeep: () => void;
   onClose: () => void;

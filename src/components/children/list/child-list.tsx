@@ -6,14 +6,14 @@ import { FlatList, StyleSheet } from 'react-native';
 import { ChildRow } from '@/components/common/child-row';
 import { Screen } from '@/components/common/screen';
 import { Button, EmptyState, IconButton, Picture, spacing, useIsCompact } from '@/design-system';
-import type { TranslationKey } from '@/locales';
+import type { VoiceKey } from '@/locales';
 import { type ChildListItem, EMPTY_FILTER, filterChildList } from '@/services/children/child-list';
 
 import { ChildFilters } from './child-filters';
 
 interface ChildListProps {
   title: string;
-  prompt: TranslationKey;
+  prompt: VoiceKey;
   items: ChildListItem[];
   /** Must be stable, or every row re-renders on each keystroke. */
   onSelect: (childId: string) => void;
