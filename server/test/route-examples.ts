@@ -5,7 +5,6 @@ import openApiDocument from '../openapi.json';
 import { issueSignInCode } from '../src/auth/sign-in-codes';
 import { saveGrowthStandards } from '../src/content/content-changes';
 import { listLanguages } from '../src/languages/pack-store';
-
 import { runAdmin } from './admin-runner';
 import { writePackFiles } from './language-pack-files';
 import type { Actor } from './server-fixtures';
