@@ -51,6 +51,8 @@ export class Phone {
       reducedMotion: 'reduce',
     });
     context.setDefaultTimeout(20_000);
+    // Under tsx, a function that is sent to the page calls esbuild's name helper.
+    await context.addInitScript('globalThis.__name = (value) => value');
     await context.addInitScript(installServiceOverrides, server.clock.now().getTime() - Date.now());
     const phone = new Phone(await context.newPage(), server);
     phone.page.on('pageerror', (error) => phone.consoleProblems.push(error.stack || error.message));
