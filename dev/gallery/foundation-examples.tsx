@@ -51,7 +51,7 @@ export function FoundationExamples(): ReactElement {
         ))}
         <GalleryRow>
           {SEEDS.map((seed) => (
-            <Landmark key={seed} seed={seed} />
+            <Landmark key={seed} seed={seed} peerSeeds={SEEDS} />
           ))}
         </GalleryRow>
       </GallerySection>

@@ -1,7 +1,7 @@
 import { markTeamContentChanged } from '../../server/src/content/content-changes';
-import { seedVillage } from '../../server/test/seeds';
+import { seedTeam, seedVillage, seedWorker } from '../../server/test/seeds';
 import { captureScreenshot } from '../browser/capture-screenshot';
-import { enterAge, fillChildForm, recordName, takePhoto, typeName } from '../browser/child-actions';
+import { enterAge, fillChildForm, takePhoto, typeName } from '../browser/child-actions';
 import { test } from '../browser/fixtures';
 
 const LONG_NAME = 'Nabukenya Immaculate Kyomuhendo Ssebugwawo';
@@ -104,7 +104,11 @@ test('add child', async ({ phone, worker, server, staff }) => {
   await capture('02-photo-taken');
   await phone.tap('Next', 'Next');
   await capture('03-name-missing');
-  await recordName(phone);
+  await phone.tap('Record the name');
+  await phone.page.getByRole('progressbar', { name: 'Say the name now' }).waitFor();
+  // A recording ends before captureScreenshot could apply every variant.
+  await phone.page.screenshot({ path: 'screenshots/light/children-add-03-recording.png' });
+  await phone.getControl('Play the recording').waitFor();
   await capture('04-name-recorded');
   await phone.tap('Next', 'Girl');
   await capture('05-sex');
@@ -137,6 +141,14 @@ test('add child', async ({ phone, worker, server, staff }) => {
   await phone.tap('Cancel', 'Save');
   await phone.getControl('Edit').waitFor();
   await capture('18-saved');
+});
+
+test('add child before the team has villages', async ({ phone, server }) => {
+  const team = await seedTeam(server.database);
+  await phone.signIn(await seedWorker(server.database, { teamId: team.id }));
+  await phone.tap('Children', 'Add child');
+  await phone.getText('No villages yet').waitFor();
+  await captureScreenshot(phone, 'children-add-no-villages');
 });
 
 test('likely duplicate', async ({ phone, worker }) => {

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip, Landmark, spacing } from '@/design-system';
+import { VillageLandmark } from '@/components/common/village-landmark';
+import { Chip, spacing } from '@/design-system';
 import { useVoice } from '@/providers/voice-provider';
 import type { Village } from '@domain/team';
 
@@ -26,7 +27,7 @@ export function VillageChoices({
         <Chip
           key={id}
           label={name}
-          picture={<Landmark seed={id} size={36} />}
+          picture={<VillageLandmark villageId={id} size={36} />}
           selected={id === villageId}
           onPress={() => {
             voice.speakNotice({ name });

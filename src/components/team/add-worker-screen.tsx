@@ -7,7 +7,8 @@ import { View } from 'react-native';
 
 import { QueryScreen } from '@/components/common/query-screen';
 import { Screen } from '@/components/common/screen';
-import { Button, Chip, Field, Landmark, TextField } from '@/design-system';
+import { VillageLandmark } from '@/components/common/village-landmark';
+import { Button, Chip, Field, TextField } from '@/design-system';
 import { useWorkerSession } from '@/hooks/session/use-worker-session';
 import { type Draft, useDraft } from '@/hooks/team/use-draft';
 import { useLanguageOptions } from '@/hooks/locale/use-language-options';
@@ -138,7 +139,7 @@ function WorkerForm({ content, defaultValues, draft }: WorkerFormProps): ReactEl
                 <Chip
                   key={id}
                   role="checkbox"
-                  picture={<Landmark seed={id} size={32} />}
+                  picture={<VillageLandmark villageId={id} size={32} />}
                   label={name}
                   selected={ids.includes(id)}
                   onPress={() =>

@@ -4,7 +4,8 @@ import { FlatList, View } from 'react-native';
 
 import { ChildAvatar } from '@/components/common/child-avatar';
 import { Screen } from '@/components/common/screen';
-import { Button, Chip, ChoiceCard, Landmark, Text } from '@/design-system';
+import { VillageLandmark } from '@/components/common/village-landmark';
+import { Button, Chip, ChoiceCard, Text } from '@/design-system';
 import { useChildAgeMonths, useChildName } from '@/hooks/children/use-child-name';
 import { useNotice } from '@/hooks/voice/use-notice';
 import type { Child } from '@domain/records';
@@ -103,7 +104,7 @@ export function ChildSelectionStep({
                 <Chip
                   key={id}
                   role="checkbox"
-                  picture={<Landmark seed={id} size={32} />}
+                  picture={<VillageLandmark villageId={id} size={32} />}
                   label={name}
                   {...getToggleProps(workerChildren.filter(({ villageId }) => villageId === id))}
                 />

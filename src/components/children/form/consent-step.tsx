@@ -46,7 +46,7 @@ export function ConsentStep(props: StepProps): ReactElement {
     >
       <View style={stepStyles.picture}>
         <Picture name={isBlocked ? 'measureArm' : 'consent'} size={isCompact ? 88 : 140} />
-        <Text align="center">
+        <Text align="center" scaleLimit="control">
           {t(isBlocked ? 'children.voice.consentRefused' : 'children.form.consentQuestion')}
         </Text>
       </View>

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Landmark, ListGroup, ListRow, Picture } from '@/design-system';
+import { VillageLandmark } from '@/components/common/village-landmark';
+import { ListGroup, ListRow, Picture } from '@/design-system';
 import type { ChildForm } from '@/hooks/children/use-child-form';
 import { useDateFormat } from '@/hooks/locale/use-date-format';
 import { useContent } from '@/hooks/records/use-content';
@@ -44,12 +45,16 @@ export function FormOverview({ form }: { form: ChildForm }): ReactElement {
       <ListGroup>
         {renderRow(
           'photo',
-          <Picture name="camera" size={PICTURE_SIZE} />,
+          values.photo ? (
+            <DraftPortrait draft={form.draft} size={PICTURE_SIZE} />
+          ) : (
+            <Picture name="camera" size={PICTURE_SIZE} />
+          ),
           t(values.photo ? 'children.form.hasPhoto' : 'children.form.noPhoto'),
         )}
         {renderRow(
           'name',
-          <DraftPortrait draft={form.draft} size={PICTURE_SIZE} />,
+          <Picture name="microphone" size={PICTURE_SIZE} />,
           describeName(values.name),
         )}
         {renderRow(
@@ -77,7 +82,7 @@ export function FormOverview({ form }: { form: ChildForm }): ReactElement {
         )}
         {renderRow(
           'villageId',
-          <Landmark seed={values.villageId ?? ''} size={PICTURE_SIZE} />,
+          <VillageLandmark villageId={values.villageId ?? ''} size={PICTURE_SIZE} />,
           village?.name,
         )}
         {initialValues.consentAt === null &&

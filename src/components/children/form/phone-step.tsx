@@ -104,7 +104,11 @@ export function PhoneStep(props: StepProps): ReactElement {
         <View style={stepStyles.picture}>
           <Picture name={phone ? 'phoneCall' : 'warning'} size={88} />
           {typedPhone !== '' && phoneText}
-          {!phone && <Text align="center">{t('children.voice.phoneInvalid')}</Text>}
+          {!phone && (
+            <Text align="center" scaleLimit="control">
+              {t('children.voice.phoneInvalid')}
+            </Text>
+          )}
         </View>
       </SpokenSheet>
     </StepScreen>

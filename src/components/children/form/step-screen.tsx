@@ -61,4 +61,4 @@ export const stepStyles = StyleSheet.create({
   fill: { flex: 1 },
 });
 
-const styles = StyleSheet.create({ title: { gap: spacing.xs } });
+const styles = StyleSheet.create({ title: { gap: spacing.xs, paddingRight: spacing.xs } });

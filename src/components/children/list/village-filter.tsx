@@ -2,7 +2,8 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SpokenSheet } from '@/components/common/spoken-sheet';
-import { ChoiceCard, Control, IconDisc, Landmark, Picture, touchTarget } from '@/design-system';
+import { VillageLandmark } from '@/components/common/village-landmark';
+import { ChoiceCard, Control, IconDisc, Picture, touchTarget } from '@/design-system';
 import { useContent } from '@/hooks/records/use-content';
 import type { ChildListItem } from '@/services/children/child-list';
 
@@ -44,7 +45,7 @@ export function VillageFilter({
         {villageId === null ? (
           <Picture name="village" size={touchTarget.minimum} />
         ) : (
-          <Landmark seed={villageId} size={touchTarget.minimum} />
+          <VillageLandmark villageId={villageId} size={touchTarget.minimum} />
         )}
       </Control>
       <SpokenSheet

@@ -7,11 +7,11 @@ import { ChildHeader } from '@/components/common/child-header';
 import { ChildReferrals } from '@/components/common/child-referrals';
 import { QueryScreen } from '@/components/common/query-screen';
 import { Screen } from '@/components/common/screen';
+import { VillageLandmark } from '@/components/common/village-landmark';
 import {
   Button,
   Callout,
   IconButton,
-  Landmark,
   ListGroup,
   ListRow,
   Picture,
@@ -83,7 +83,7 @@ function ProfileContent({ profile }: { profile: ChildProfile }): ReactElement {
         </Text>
         {village && (
           <View style={styles.village}>
-            <Landmark seed={village.id} size={24} />
+            <VillageLandmark villageId={village.id} size={24} />
             <Text variant="caption" tone="muted" scaleLimit="control" style={styles.villageName}>
               {village.name}
             </Text>
