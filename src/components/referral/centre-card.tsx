@@ -50,7 +50,7 @@ export function CentreCard({
         {isSuggested && (
           <View style={styles.fact}>
             <Icon name="star" size={20} />
-            <Text variant="captionStrong" tone="brand">
+            <Text variant="captionStrong" tone="brand" style={styles.factText}>
               {t('referral.suggested')}
             </Text>
           </View>
@@ -64,7 +64,7 @@ export function CentreCard({
       {services?.map((service) => (
         <View key={service} style={styles.fact}>
           <Picture name={service} size={28} />
-          <Text variant="caption" tone="muted" style={styles.serviceName}>
+          <Text variant="caption" tone="muted" style={styles.factText}>
             {t(`referral.services.${service}`)}
           </Text>
         </View>
@@ -75,6 +75,12 @@ export function CentreCard({
 
 const styles = StyleSheet.create({
   facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  fact: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingVertical: 2 },
-  serviceName: { flex: 1 },
+  fact: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingVertical: 2,
+  },
+  factText: { flexShrink: 1 },
 });
