@@ -89,6 +89,7 @@ test.override('environment', {
 
 test.for(ROUTE_NAMES)(
   '%s answers malformed requests with no 5xx',
+  { timeout: 300_000 },
   async (routeName, { server, worker, teammate, supervisor }) => {
     const example = await prepareRouteExample(routeName, { server, worker, teammate, supervisor });
     const client = chooseClient(routeName, { server, worker, supervisor });

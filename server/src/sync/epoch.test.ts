@@ -32,38 +32,35 @@ test("accepts a former owner's assessments from the phone of the new owner", asy
   expect((await worker.client.pull()).changes).toEqual(records);
 });
 
-test('keeps the work for a child whose reassignment the restore undid', async ({
-  server,
-  worker,
-  teammate,
-  clock,
-}) => {
-  const child = worker.buildChild();
-  await worker.client.push({ child: [child] });
-  await startSyncEpoch(server.database, clock.now());
-  const assessment = teammate.buildAssessment(child);
-
-  await teammate.client.push({
-    child: [{ ...child, workerId: teammate.id }],
-    assessment: [assessment],
-  });
-
-  expect((await worker.client.pull()).changes).toEqual({
-    child: [child],
-    assessment: [assessment],
-  });
-  expect((await teammate.client.pull()).removedChildIds).toEqual([child.id]);
+const restoreTest = test.extend({
+  /** A child of `worker` that the backup held. */
+  child: async ({ server, worker, clock }, provide) => {
+    const child = worker.buildChild();
+    await worker.client.push({ child: [child] });
+    await startSyncEpoch(server.database, clock.now());
+    await provide(child);
+  },
 });
 
-test("refuses a teammate's upload 30 days after the restore", async ({
-  server,
-  worker,
-  teammate,
-  clock,
-}) => {
-  const child = worker.buildChild();
-  await worker.client.push({ child: [child] });
-  await startSyncEpoch(server.database, clock.now());
+restoreTest(
+  'keeps the work for a child whose move the restore undid',
+  async ({ worker, teammate, child }) => {
+    const assessment = teammate.buildAssessment(child);
+
+    await teammate.client.push({
+      child: [{ ...child, workerId: teammate.id }],
+      assessment: [assessment],
+    });
+
+    expect((await worker.client.pull()).changes).toEqual({
+      child: [child],
+      assessment: [assessment],
+    });
+    expect((await teammate.client.pull()).removedChildIds).toEqual([child.id]);
+  },
+);
+
+restoreTest("refuses a teammate's upload after 30 days", async ({ teammate, child, clock }) => {
   clock.advance({ days: 30 });
 
   const results = await teammate.client.push({ assessment: [teammate.buildAssessment(child)] });
@@ -71,16 +68,7 @@ test("refuses a teammate's upload 30 days after the restore", async ({
   expect(results).toMatchObject([{ reason: 'forbidden' }]);
 });
 
-test("refuses another team's upload during recovery", async ({
-  server,
-  worker,
-  otherSupervisor: outsider,
-  clock,
-}) => {
-  const child = worker.buildChild();
-  await worker.client.push({ child: [child] });
-  await startSyncEpoch(server.database, clock.now());
-
+restoreTest("refuses another team's upload", async ({ otherSupervisor: outsider, child }) => {
   const results = await outsider.client.push({ assessment: [outsider.buildAssessment(child)] });
 
   expect(results).toMatchObject([{ reason: 'forbidden' }]);
