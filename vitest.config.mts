@@ -26,6 +26,8 @@ export default defineConfig({
           include: [`test/${name}/**/*.test.ts`],
           globalSetup: 'test/browser/export-preview.ts',
           expect: { poll: { timeout: 20_000 } },
+          // One screenshot test captures a whole flow in every variant.
+          ...(name === 'screenshots' && { testTimeout: 600_000 }),
         },
       })),
     ],

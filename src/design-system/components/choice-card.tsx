@@ -87,5 +87,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
   column: { flex: 1, justifyContent: 'center', gap: spacing.xs },
   rowContent: { flex: 1, gap: 2 },
   columnContent: { alignSelf: 'stretch' },
-  cornerMark: { position: 'absolute', top: spacing.xs, right: spacing.xs },
+  cornerMark: {
+    position: 'absolute',
+    top: spacing.xs,
+    right: spacing.xs,
+    borderRadius: radius.pill,
+    backgroundColor: colors.brandTint,
+  },
 }));

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Card, Picture, Text, useIsCompact } from '@/design-system';
+import { Button, Card, Picture, Text } from '@/design-system';
+import { useSizeByHeight } from '@/hooks/assessment/use-size-by-height';
 import type { HelpCause } from '@/hooks/assessment/use-tape-capture';
 
 import type { RetryHandlers } from './retry-actions';
@@ -18,7 +19,7 @@ export function HelpStage({
   ...frame
 }: StepFrame & RetryHandlers & { cause: HelpCause }): ReactElement {
   const { t } = useTranslation();
-  const pictureSize = useIsCompact() ? 68 : 92;
+  const pictureSize = useSizeByHeight({ compact: 68, regular: 92, tall: 132 });
   return (
     <StepScreen
       {...frame}

@@ -1,7 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyState, Picture, useIsCompact } from '@/design-system';
+import { Button, EmptyState, Picture } from '@/design-system';
+import { useSizeByHeight } from '@/hooks/assessment/use-size-by-height';
 
 import { type StepFrame, StepScreen } from '../steps/step-screen';
 
@@ -18,7 +19,7 @@ export function PrintCheckStage({
 }: PrintCheckStageProps): ReactElement {
   const { t } = useTranslation();
   const [isRejected, setIsRejected] = useState(false);
-  const pictureSize = useIsCompact() ? 112 : 168;
+  const pictureSize = useSizeByHeight({ compact: 112, regular: 168, tall: 240 });
 
   if (isRejected) {
     return (

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { borderWidth, createThemedStyles, radius } from '@/design-system';
 import type { TapePhoto } from '@/services/device/tape-camera';
@@ -28,6 +28,8 @@ export function TapePhotoView({
   const { t } = useTranslation();
   const styles = useStyles();
   const [viewSize, setViewSize] = useState({ width: 1, height: 1 });
+  // A taller view would crop the sides of the photo, where the mark may be.
+  const maxHeight = useWindowDimensions().width;
   const viewport = createViewport(photo, viewSize, zoom);
   const marker = markPoint && toViewPoint(markPoint, photo, viewport);
 
@@ -36,7 +38,7 @@ export function TapePhotoView({
       accessible
       role="img"
       aria-label={t('camera.photo')}
-      style={styles.frame}
+      style={[styles.frame, { maxHeight }]}
       onLayout={({ nativeEvent: { layout } }) => setViewSize(layout)}
       onStartShouldSetResponder={() => onTap !== undefined}
       onResponderRelease={({ nativeEvent: { locationX, locationY } }) =>
@@ -56,6 +58,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   frame: {
     flexGrow: 1,
     minHeight: 160,
+    marginVertical: 'auto',
     overflow: 'hidden',
     borderRadius: radius.card,
     backgroundColor: colors.inset,

@@ -6,7 +6,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { getDisplayStatus, getRequiredUrgency } from '@domain/assessment-result';
 import { Screen, type ScreenProps } from '@/components/common/screen';
-import { Card, Picture, spacing, StatusShape, Text, useIsCompact, useTheme } from '@/design-system';
+import { Card, Picture, spacing, StatusShape, Text, useTheme } from '@/design-system';
+import { useSizeByHeight } from '@/hooks/assessment/use-size-by-height';
 
 import { FindingsCard } from './findings-card';
 import type { Outcome } from './result-prompt';
@@ -30,7 +31,7 @@ export function ResultView({
   const { t } = useTranslation();
   const { status } = useTheme();
   const isFocused = useIsFocused();
-  const isCompact = useIsCompact();
+  const shapeSize = useSizeByHeight({ compact: 80, regular: 128, tall: 176 });
   const displayStatus = getDisplayStatus(outcome);
   const urgency = getRequiredUrgency(outcome.referralReasons);
   const colours = displayStatus === 'refer' ? undefined : status[displayStatus];
@@ -44,7 +45,7 @@ export function ResultView({
       {colours && isFocused && <StatusBar style={displayStatus === 'red' ? 'light' : 'dark'} />}
       {colours ? (
         <View style={styles.verdict}>
-          <StatusShape status={displayStatus} size={isCompact ? 80 : 128} isOnFill />
+          <StatusShape status={displayStatus} size={shapeSize} isOnFill />
           <Text role="heading" variant="title" color={colours.onFill}>
             {t(`common.status.${displayStatus}`)}
           </Text>
@@ -54,7 +55,7 @@ export function ResultView({
         </View>
       ) : (
         <Card variant="outlined" style={[styles.verdict, styles.referCard]}>
-          <StatusShape status="refer" size={isCompact ? 64 : 96} />
+          <StatusShape status="refer" size={shapeSize * 0.75} />
           <Text role="heading" variant="heading" align="center">
             {t('result.referTitle')}
           </Text>

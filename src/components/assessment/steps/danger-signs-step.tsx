@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { DANGER_SIGNS, type DangerSign } from '@domain/records';
-import { Button, ChoiceCard, Picture, Text, useIsCompact } from '@/design-system';
+import { Button, ChoiceCard, Picture, Text } from '@/design-system';
+import { useSizeByHeight } from '@/hooks/assessment/use-size-by-height';
 import { useVoice } from '@/providers/voice-provider';
 
 import { type StepProps, StepScreen } from './step-screen';
@@ -17,7 +18,8 @@ export function DangerSignsStep({ form, onNext, ...frame }: StepProps): ReactEle
   const { t } = useTranslation();
   const voice = useVoice();
   const { field } = useController({ control: form.control, name: 'dangerSigns' });
-  const pictureSize = useIsCompact() ? 92 : 120;
+  const pictureSize = useSizeByHeight({ compact: 92, regular: 120, tall: 136 });
+  const headingPictureSize = useSizeByHeight({ compact: 0, regular: 0, tall: 120 });
   const hasSigns = field.value.length > 0;
 
   function toggleSign(sign: DangerSign): void {
@@ -43,7 +45,8 @@ export function DangerSignsStep({ form, onNext, ...frame }: StepProps): ReactEle
         </RepeatedTapGuard>
       }
     >
-      <View style={stepStyles.stage}>
+      <View style={[stepStyles.stage, stepStyles.centred]}>
+        {headingPictureSize > 0 && <Picture name="warning" size={headingPictureSize} />}
         <Text role="heading" variant="heading" align="center">
           {t('assessment.dangerSigns.title')}
         </Text>

@@ -3,7 +3,8 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ChoiceCard, Picture, Text, useIsCompact } from '@/design-system';
+import { ChoiceCard, Picture, Text } from '@/design-system';
+import { useSizeByHeight } from '@/hooks/assessment/use-size-by-height';
 
 import { OedemaTimer } from './oedema-timer';
 import { type StepProps, StepScreen } from './step-screen';
@@ -12,7 +13,7 @@ import { stepStyles } from './step-styles';
 export function OedemaStep({ form, onNext, ...frame }: StepProps): ReactElement {
   const { t } = useTranslation();
   const { field } = useController({ control: form.control, name: 'oedema' });
-  const pictureSize = useIsCompact() ? 96 : 116;
+  const pictureSize = useSizeByHeight({ compact: 96, regular: 116, tall: 132 });
 
   const renderAnswer = (oedema: boolean): ReactElement => (
     <ChoiceCard

@@ -10,9 +10,9 @@ import {
   ProgressRing,
   radius,
   Text,
-  useIsCompact,
   useTheme,
 } from '@/design-system';
+import { useSizeByHeight } from '@/hooks/assessment/use-size-by-height';
 import { useServices } from '@/providers/services-provider';
 import { useVoice } from '@/providers/voice-provider';
 
@@ -28,7 +28,7 @@ export function OedemaTimer(): ReactElement {
   const { colors } = useTheme();
   const { haptics } = useServices();
   const voice = useVoice();
-  const size = useIsCompact() ? 176 : 224;
+  const size = useSizeByHeight({ compact: 176, regular: 224, tall: 312 });
   /** Null at rest, 0 during the lead-in, and then the second that is being counted. */
   const [second, setSecond] = useState<number | null>(null);
 

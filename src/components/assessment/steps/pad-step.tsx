@@ -11,6 +11,7 @@ import {
   Text,
   useIsCompact,
 } from '@/design-system';
+import { useSizeByHeight } from '@/hooks/assessment/use-size-by-height';
 import type { VoiceKey } from '@/locales';
 
 import { type StepFrame, StepScreen } from './step-screen';
@@ -43,7 +44,9 @@ export function PadStep({
   const { t } = useTranslation();
   const isCompact = useIsCompact();
   const isCrowded = Boolean(scale ?? errorKey);
-  const pictureSize = (isCrowded ? 80 : 132) - (isCompact ? 24 : 0);
+  const pictureSize = useSizeByHeight(
+    isCrowded ? { compact: 56, regular: 80, tall: 144 } : { compact: 108, regular: 132, tall: 160 },
+  );
 
   return (
     <StepScreen {...screenProps} prompt={errorKey ? [promptKey, errorKey] : promptKey}>

@@ -2,7 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, ChoiceCard, IconDisc, Picture, Text, useIsCompact } from '@/design-system';
+import { Button, ChoiceCard, IconDisc, Picture, Text } from '@/design-system';
+import { useSizeByHeight } from '@/hooks/assessment/use-size-by-height';
 import type { AssessmentStep } from '@/hooks/assessment/assessment-draft';
 import type { AssessmentAnswers, ValidAnswers } from '@/hooks/assessment/assessment-form';
 import type { AssessmentFlow } from '@/hooks/assessment/use-assessment-flow';
@@ -37,7 +38,7 @@ export function ReviewStep({
   ...frame
 }: ReviewStepProps): ReactElement {
   const { t } = useTranslation();
-  const pictureSize = useIsCompact() ? 64 : 92;
+  const pictureSize = useSizeByHeight({ compact: 64, regular: 92, tall: 132 });
   const [doubtfulAnswers, setDoubtfulAnswers] = useState<ValidAnswers | null>(null);
   const answers = flow.form.getValues();
 
