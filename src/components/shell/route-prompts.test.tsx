@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import { join, sep } from 'node:path';
 
-import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
 import { en } from '@/locales/en';
 import type { SessionPhase } from '@/stores/session-store';
@@ -70,9 +70,9 @@ test.each(ROUTES)('%s has a speaker button that speaks', async (route) => {
 
   const outputCount = countOutputs();
   // A screen may have no prompt until its data has loaded, so the press is repeated.
-  await waitFor(async () => {
+  await waitFor(() => {
     // The header's button comes before those of list rows.
-    await act(async () => fireEvent.press(screen.getAllByLabelText(en.common.listen)[0]!));
+    fireEvent.press(screen.getAllByLabelText(en.common.listen)[0]!);
     expect(countOutputs()).toBeGreaterThan(outputCount);
   });
 

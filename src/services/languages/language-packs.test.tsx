@@ -123,3 +123,19 @@ test('restores the bundled text when a Swahili pack is removed', async () => {
   await packs.setAvailable([]);
   expect(i18n.t('common.back')).toBe('Rudi');
 });
+
+test('choosing another language aborts a download without an error', async () => {
+  const { packs, publish } = await loadPacks();
+  await publish();
+  const installation = packs.install('lg');
+  await packs.install('en');
+  expect(await installation).toBe(false);
+});
+
+test('a language chosen again after an abort is installed', async () => {
+  const { packs, publish } = await loadPacks();
+  await publish();
+  const results = await Promise.all(['lg', 'en', 'lg'].map(packs.install));
+  expect(results).toEqual([false, true, true]);
+  expect(packs.findRecording('lg', RED)).toBeDefined();
+});

@@ -27,8 +27,11 @@ export interface LanguagePacksState {
 export interface LanguagePacks {
   store: StoreApi<LanguagePacksState>;
   findRecording(language: string, key: string): string | undefined;
-  /** Aborts the download of any other language. Rejects when the pack stays incomplete. */
-  install(code: string): Promise<void>;
+  /**
+   * Brings the language's pack, if it has one, up to date, and aborts any other download.
+   * Resolves to false when a later call aborted this one, and rejects when the download fails.
+   */
+  install(code: string): Promise<boolean>;
   /** Takes the server's list, and starts to update the current language's pack if it changed. */
   setAvailable(available: LanguageSummary[]): Promise<void>;
 }
@@ -50,7 +53,7 @@ export async function loadLanguagePacks(
     installed: [],
     download: null,
   }));
-  let activeDownload: { code: string; controller: AbortController; done: Promise<void> } | null =
+  let activeDownload: { code: string; controller: AbortController; done: Promise<boolean> } | null =
     null;
 
   const findInstalled = (code: string): InstalledPack | undefined =>
@@ -85,7 +88,7 @@ export async function loadLanguagePacks(
     }
   }
 
-  async function runDownload(summary: LanguageSummary, signal: AbortSignal): Promise<void> {
+  async function runDownload(summary: LanguageSummary, signal: AbortSignal): Promise<boolean> {
     const { code } = summary;
     const onProgress = (progress: number): void => store.setState({ download: { code, progress } });
     onProgress(0);
@@ -93,17 +96,22 @@ export async function loadLanguagePacks(
       setInstalled(code, await downloadPack(summary, { api, fileStore, signal, onProgress }));
       await saveState();
       await deleteUnusedFiles();
+    } catch (error) {
+      if (!signal.aborted) throw error;
     } finally {
       store.setState({ download: null });
     }
+    return !signal.aborted;
   }
 
-  async function install(code: string): Promise<void> {
-    if (activeDownload?.code === code) return activeDownload.done;
-    const summary = store.getState().available.find((candidate) => candidate.code === code);
-    if (!summary || summary.manifestSha256 === findInstalled(code)?.manifestSha256) return;
-
+  async function install(code: string): Promise<boolean> {
+    if (activeDownload?.code === code && !activeDownload.controller.signal.aborted) {
+      return activeDownload.done;
+    }
     activeDownload?.controller.abort();
+    const summary = store.getState().available.find((candidate) => candidate.code === code);
+    if (!summary || summary.manifestSha256 === findInstalled(code)?.manifestSha256) return true;
+
     const controller = new AbortController();
     // Downloads share one temporary file, so this one waits until the aborted one has ended.
     const done = Promise.resolve(activeDownload?.done)
