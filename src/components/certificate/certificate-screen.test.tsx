@@ -85,6 +85,6 @@ describe('the certificate screen', () => {
     await app.database.content.set(null);
     app.render('/certificate');
 
-    expect(await screen.findByText('Not here yet')).toBeOnTheScreen();
+    expect(await screen.findByText(/to see your certificate/)).toBeOnTheScreen();
   });
 });

@@ -3,12 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CertificateView } from '@/components/common/certificate/certificate-view';
+import { ContentPendingScreen } from '@/components/common/content-pending-screen';
 import { QueryScreen } from '@/components/common/query-screen';
-import { Screen } from '@/components/common/screen';
-import { Button, EmptyState, Picture } from '@/design-system';
+import { Button } from '@/design-system';
 import { useCertificationStatus } from '@/hooks/certificate/use-certification-status';
 import { useLocalQuery } from '@/hooks/records/use-local-query';
-import { useSyncStatus } from '@/hooks/records/use-sync-status';
 import { useWorkerSession } from '@/hooks/session/use-worker-session';
 import type { ProgrammeContent } from '@/services/api/api-types';
 import { type CertificationEvidence, EMPTY_CERTIFICATION_EVIDENCE } from '@domain/certification';
@@ -36,32 +35,6 @@ function OwnCertificate(props: {
   return <CertificateView {...props} name={worker.name} footer={renderNextStep()} />;
 }
 
-function NotSyncedScreen(): ReactElement {
-  const { t } = useTranslation();
-  const { syncEngine } = useWorkerSession();
-  const { isSyncing } = useSyncStatus();
-  return (
-    <Screen
-      title={t('certificate.title')}
-      prompt="certificate.voice.notSynced"
-      footer={
-        <Button
-          icon="retry"
-          label={t('common.tryAgain')}
-          loading={isSyncing}
-          onPress={() => void syncEngine.syncNow()}
-        />
-      }
-    >
-      <EmptyState
-        picture={<Picture name="offline" size={160} />}
-        title={t('certificate.notSyncedTitle')}
-        message={t('certificate.voice.notSynced')}
-      />
-    </Screen>
-  );
-}
-
 export function CertificateScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useLocalQuery(['certificate'], async (database) => ({
@@ -71,7 +44,14 @@ export function CertificateScreen(): ReactElement {
   return (
     <QueryScreen title={t('certificate.title')} query={query}>
       {({ evidence, content }) =>
-        content ? <OwnCertificate evidence={evidence} content={content} /> : <NotSyncedScreen />
+        content ? (
+          <OwnCertificate evidence={evidence} content={content} />
+        ) : (
+          <ContentPendingScreen
+            title={t('certificate.title')}
+            messageKey="certificate.voice.notSynced"
+          />
+        )
       }
     </QueryScreen>
   );

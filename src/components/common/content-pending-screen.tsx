@@ -4,18 +4,28 @@ import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, Picture } from '@/design-system';
 import { useSyncStatus } from '@/hooks/records/use-sync-status';
 import { useWorkerSession } from '@/hooks/session/use-worker-session';
+import type { TranslationKey } from '@/locales';
 
 import { Screen } from './screen';
 
+interface ContentPendingScreenProps {
+  title: string;
+  /** Both shown and spoken. */
+  messageKey?: TranslationKey;
+}
+
 /** Shown until the first sync has brought the list of modules and foods. */
-export function ContentPendingScreen({ title }: { title: string }): ReactElement {
+export function ContentPendingScreen({
+  title,
+  messageKey = 'downloads.voice.notSynced',
+}: ContentPendingScreenProps): ReactElement {
   const { t } = useTranslation();
   const { syncEngine } = useWorkerSession();
   const { isSyncing } = useSyncStatus();
   return (
     <Screen
       title={title}
-      prompt="downloads.voice.notSynced"
+      prompt={messageKey}
       footer={
         <Button
           icon="retry"
@@ -28,7 +38,7 @@ export function ContentPendingScreen({ title }: { title: string }): ReactElement
       <EmptyState
         picture={<Picture name="offline" size={160} />}
         title={t('downloads.notSynced')}
-        message={t('downloads.voice.notSynced')}
+        message={t(messageKey)}
       />
     </Screen>
   );

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing, useTheme } from '@/design-system';
@@ -16,6 +16,15 @@ export interface ScreenProps extends ScreenHeaderProps {
   speaksOnArrival?: boolean;
   children: ReactNode;
 }
+
+/** Also the `contentContainerStyle` of a list that fills a screen. */
+export const screenContentStyle: ViewStyle = {
+  flexGrow: 1,
+  gap: spacing.list,
+  paddingHorizontal: spacing.screen,
+  paddingTop: spacing.xs,
+  paddingBottom: spacing.md,
+};
 
 /** The frame of every route: safe areas, header, spoken prompt, scrolling content and footer. */
 export function Screen({
@@ -43,7 +52,7 @@ export function Screen({
         {isScrollable ? (
           <ScrollView
             style={styles.fill}
-            contentContainerStyle={styles.content}
+            contentContainerStyle={screenContentStyle}
             keyboardShouldPersistTaps="handled"
           >
             {children}
@@ -59,13 +68,6 @@ export function Screen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  content: {
-    flexGrow: 1,
-    gap: spacing.list,
-    paddingHorizontal: spacing.screen,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.md,
-  },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.screen,

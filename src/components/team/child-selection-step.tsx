@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
 import { ChildAvatar } from '@/components/common/child-avatar';
-import { Screen } from '@/components/common/screen';
+import { Screen, screenContentStyle } from '@/components/common/screen';
 import { VillageLandmark } from '@/components/common/village-landmark';
 import { Button, Chip, ChoiceCard, Text } from '@/design-system';
 import { useChildAgeMonths, useChildName } from '@/hooks/children/use-child-name';
@@ -87,7 +87,7 @@ export function ChildSelectionStep({
       <FlatList
         data={workerChildren}
         extraData={selectedIds}
-        contentContainerStyle={listStyles.content}
+        contentContainerStyle={screenContentStyle}
         ListHeaderComponent={
           <View style={listStyles.header}>
             <Text role="heading" variant="heading">

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
-import { Screen } from '@/components/common/screen';
+import { Screen, screenContentStyle } from '@/components/common/screen';
 import { Button, Card, EmptyState, Picture, Text } from '@/design-system';
 import { useToday } from '@/hooks/records/use-today';
 import type { PromptSegment } from '@/services/voice/prompt';
@@ -66,7 +66,7 @@ function Dashboard({ team }: { team: LoadedTeam }): ReactElement {
         renderItem={({ item }) => <WorkerCard {...item} />}
         refreshing={false}
         onRefresh={team.refresh}
-        contentContainerStyle={listStyles.content}
+        contentContainerStyle={screenContentStyle}
         ListHeaderComponent={
           <View style={listStyles.header}>
             <CopyAgeNotice team={team} />
