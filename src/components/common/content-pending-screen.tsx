@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, Picture } from '@/design-system';
 import { useSyncStatus } from '@/hooks/records/use-sync-status';
 import { useWorkerSession } from '@/hooks/session/use-worker-session';
-import type { TranslationKey } from '@/locales';
+import type { VoiceKey } from '@/locales';
 
 import { Screen } from './screen';
 
 interface ContentPendingScreenProps {
   title: string;
   /** Both shown and spoken. */
-  messageKey?: TranslationKey;
+  messageKey?: VoiceKey;
 }
 
 /** Shown until the first sync has brought the list of modules and foods. */
