@@ -64,7 +64,7 @@ function ReferralSummary({ entry, isLatest }: ReferralSummaryProps): ReactElemen
         <Picture name="healthCentre" size={52} />
         <View style={styles.text}>
           <Text variant="label">{centreName}</Text>
-          <Text variant="caption" tone="muted">
+          <Text variant="caption" tone="muted" scaleLimit="control">
             {t('referral.goBy')} {formatDate(referral.dueBy)}
           </Text>
         </View>

@@ -36,7 +36,7 @@ export function CentreCard({
     >
       <View style={styles.facts}>
         {distanceKm === null ? (
-          <Text variant="caption" tone="muted">
+          <Text variant="caption" tone="muted" scaleLimit="control">
             {t('referral.distanceUnknown')}
           </Text>
         ) : (
@@ -57,14 +57,14 @@ export function CentreCard({
         )}
       </View>
       {services === null && (
-        <Text variant="caption" tone="muted">
+        <Text variant="caption" tone="muted" scaleLimit="control">
           {t('referral.servicesUnknown')}
         </Text>
       )}
       {services?.map((service) => (
         <View key={service} style={styles.fact}>
           <Picture name={service} size={28} />
-          <Text variant="caption" tone="muted" style={styles.factText}>
+          <Text variant="caption" tone="muted" scaleLimit="control" style={styles.factText}>
             {t(`referral.services.${service}`)}
           </Text>
         </View>

@@ -45,7 +45,7 @@ export function ReferralCard({ details }: { details: ReferralDetails }): ReactEl
   return (
     <Card variant="outlined" style={styles.card}>
       <ChildHeader child={child} size="large">
-        <Text variant="caption" tone="muted">
+        <Text variant="caption" tone="muted" scaleLimit="control">
           {t(`children.sex.${child.sex}`)} ·{' '}
           {t('common.ageMonths', { count: assessment.ageMonths })}
         </Text>
@@ -72,7 +72,7 @@ export function ReferralCard({ details }: { details: ReferralDetails }): ReactEl
         <Picture name="healthCentre" size={56} />
         <View style={styles.fill}>
           <Text variant="label">{centre?.name ?? t('referral.anyCentre')}</Text>
-          <Text variant="caption" tone="muted">
+          <Text variant="caption" tone="muted" scaleLimit="control">
             {t('referral.goBy')} {formatDate(referral.dueBy)}
           </Text>
           {referral.urgency === 'urgent' && (
@@ -85,7 +85,7 @@ export function ReferralCard({ details }: { details: ReferralDetails }): ReactEl
         {facts.map(([label, value]) =>
           value ? (
             <View key={label} accessible style={styles.fact}>
-              <Text variant="caption" tone="muted">
+              <Text variant="caption" tone="muted" scaleLimit="control">
                 {label}
               </Text>
               <Text variant="captionStrong" align="right" style={styles.fill}>

@@ -102,7 +102,7 @@ export function ReferralForm({ subject }: { subject: ReferralSubject }): ReactEl
                   <Text role="heading" variant="label">
                     {t('referral.centres')}
                   </Text>
-                  <Text variant="caption" tone="muted">
+                  <Text variant="caption" tone="muted" scaleLimit="control">
                     {t(`referral.origin.${originName}`)}
                   </Text>
                 </View>
