@@ -1,5 +1,6 @@
 import { dirname, join, relative, sep } from 'node:path';
 
+import type { TranslationKey } from '@/locales';
 import { isRecordingRequired, isVoiceKey } from '@domain/language-pack';
 
 import type { AudioClip } from '../../server/src/content/audio-clips';
@@ -11,6 +12,30 @@ export const CLIP_MAP_PATH = join(__dirname, '../../src/services/voice/clips.gen
 
 /** A misheard result or number does the most harm, so those get twice the bit rate. */
 const BITRATES_KBPS = { results: 16, prompts: 8 };
+
+/** The size limit leaves room for only the labels that are on most screens or lead to a referral. */
+const LABEL_KEYS: string[] = [
+  'common.back',
+  'common.listen',
+  'common.next',
+  'common.save',
+  'common.done',
+  'common.yes',
+  'common.no',
+  'common.cancel',
+  'common.close',
+  'common.tryAgain',
+  'common.deleteDigit',
+  'signIn.signIn',
+  'home.children',
+  'home.newAssessment',
+  'home.training',
+  'home.library',
+  'settings.title',
+  'children.add',
+  'result.refer',
+  'referral.save',
+] satisfies TranslationKey[];
 
 /** Keys with the same words share one clip, which is named after the first of them. */
 export interface PromptClip extends AudioClip {
@@ -33,7 +58,9 @@ function listClips(language: ContentLanguage): PromptClip[] {
     clip.keys.push(key);
     clipsByWords.set(words, clip);
   }
-  return [...clipsByWords.values()].filter(({ keys }) => keys.some(isVoiceKey));
+  return [...clipsByWords.values()].filter(({ keys }) =>
+    keys.some((key) => isVoiceKey(key) || LABEL_KEYS.includes(key)),
+  );
 }
 
 function getSetName({ keys }: PromptClip): string {

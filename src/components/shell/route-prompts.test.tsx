@@ -43,7 +43,8 @@ async function startAppWithRecords() {
   await app.database.children.save(child);
   await app.database.assessments.append(assessment);
   await app.database.referrals.create(referral);
-  await app.syncEngine.waitUntilIdle();
+  // A sync in the middle of a test would render outside `act`.
+  await app.syncEngine.stop();
 
   const parameters: Record<string, string> = {
     childId: child.id,
