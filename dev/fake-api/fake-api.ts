@@ -21,7 +21,7 @@ function sendError(context: Context, status: ContentfulStatusCode, code: string)
 
 async function readItems({ req }: Context): Promise<PushItem[]> {
   const body = new Uint8Array(await req.arrayBuffer());
-  const isCompressed = req.header('Content-Encoding') === 'gzip';
+  const isCompressed = req.header('Content-Type') === 'application/gzip';
   return JSON.parse(strFromU8(isCompressed ? gunzipSync(body) : body)).items;
 }
 

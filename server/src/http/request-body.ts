@@ -51,13 +51,16 @@ async function decompress(body: Buffer): Promise<Buffer<ArrayBuffer>> {
   }
 }
 
+/**
+ * Turns an `application/gzip` body into the JSON that it holds. The media type marks the
+ * compression, because React Native on Android removes Content-Encoding from a binary body.
+ */
 export const decompressRequestBody = createMiddleware(async (context, next) => {
-  const encoding = context.req.header('Content-Encoding');
-  if (encoding === 'gzip') {
+  if (context.req.header('Content-Type') === 'application/gzip') {
     const { raw } = context.req;
-    context.req.raw = new Request(raw, { body: await decompress(await readBody(raw)) });
-  } else if (encoding !== undefined) {
-    throw new ApiError('unsupportedMediaType', 'Content-Encoding must be gzip or absent');
+    const headers = new Headers(raw.headers);
+    headers.set('Content-Type', 'application/json');
+    context.req.raw = new Request(raw, { headers, body: await decompress(await readBody(raw)) });
   }
   await next();
 });

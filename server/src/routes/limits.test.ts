@@ -17,7 +17,7 @@ const buildChildItems = (worker, length, overrides) =>
 function pushGzipped({ client }, body) {
   return client.fetch('/sync/push', {
     method: 'POST',
-    headers: { 'Content-Type': 'application/json', 'Content-Encoding': 'gzip' },
+    headers: { 'Content-Type': 'application/gzip' },
     body: gzipSync(JSON.stringify(body)),
   });
 }

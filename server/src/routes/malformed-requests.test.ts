@@ -65,7 +65,13 @@ function generateVariants(example) {
     body: fc.oneof(fc.uint8Array(), fc.uint8Array().map(gzipSync)),
     headers: fc.record(
       {
-        'Content-Type': fc.constantFrom('application/json', 'text/plain', 'a,b', ''),
+        'Content-Type': fc.constantFrom(
+          'application/json',
+          'application/gzip',
+          'text/plain',
+          'a,b',
+          '',
+        ),
         'Content-Encoding': fc.constantFrom('gzip', 'br'),
       },
       { requiredKeys: [] },

@@ -43,3 +43,12 @@ it.each(['', '{}', '<html></html>'])(
     await expect(client.pull(null)).rejects.toMatchObject({ kind: 'serverError' });
   },
 );
+
+it('marks a gzipped push by its media type, since Android drops Content-Encoding', async () => {
+  const handleRequest = jest.fn((_request: Request) => Response.json({ serverTime: new Date() }));
+
+  await createClient(handleRequest).push([]);
+
+  const [request] = handleRequest.mock.calls[0];
+  expect(request.headers.get('Content-Type')).toBe('application/gzip');
+});

@@ -103,7 +103,8 @@ export function createApiClient({ baseUrl, token, adapter }: ApiClientOptions): 
     sendSyncRequest({
       method: 'POST',
       url,
-      headers: { 'Content-Type': 'application/json', 'Content-Encoding': 'gzip' },
+      // React Native on Android removes Content-Encoding from a request with a binary body.
+      headers: { 'Content-Type': 'application/gzip' },
       data: gzipSync(strToU8(JSON.stringify({ items }))),
     });
 

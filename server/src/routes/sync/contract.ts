@@ -59,7 +59,8 @@ export const pushRoute = createRoute({
   method: 'post',
   path: '/sync/push',
   summary: 'Upload records, parents first',
-  description: 'The body may have Content-Encoding gzip. Repeating a push changes nothing.',
+  description:
+    'The JSON may be gzipped and sent as application/gzip. Repeating a push changes nothing.',
   security: SESSION_SECURITY,
   request: { body: describeJsonBody(pushRequestSchema) },
   responses: {
