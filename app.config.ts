@@ -1,5 +1,11 @@
 import type { ExpoConfig } from 'expo/config';
 
+// A release build sends tokens and children's records, so it is built only for an HTTPS server.
+const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
+if (process.env.NODE_ENV === 'production' && !apiUrl.startsWith('https://')) {
+  throw new Error(`EXPO_PUBLIC_API_URL must be an https:// URL, but is "${apiUrl}"`);
+}
+
 const PAGE_COLOR = { light: '#F7F3EA', dark: '#1A1713' };
 const CAMERA_PERMISSION = 'Kula uses the camera to read the arm tape and to take a child’s photo.';
 const MICROPHONE_PERMISSION = 'Kula uses the microphone to record a name instead of typing it.';
@@ -21,11 +27,10 @@ const config: ExpoConfig = {
       backgroundColor: '#303A8C',
     },
     allowBackup: false,
+    // WRITE_EXTERNAL_STORAGE stays: before Android 10, expo-image-picker opens no camera without it.
     blockedPermissions: [
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
-      'android.permission.ACCESS_FINE_LOCATION',
     ],
   },
   plugins: [
@@ -63,6 +68,7 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: 'Kula uses your location to find the nearest health centre.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
       },
     ],
     [

@@ -1,9 +1,9 @@
 import { registerApp } from './src/register-app';
-import { parseReleaseApiUrl } from './src/services/api/release-api-url';
 import { createDeviceServices } from './src/services/create-device-services';
 import { scheduleBackgroundTask } from './src/services/device/background-task';
 
-const apiUrl = parseReleaseApiUrl(process.env.EXPO_PUBLIC_API_URL);
+// app.config.ts fails a release build that has no HTTPS address.
+const apiUrl = process.env.EXPO_PUBLIC_API_URL!;
 const pendingRuntime = registerApp(createDeviceServices(apiUrl));
 
 // The task shares the app's engine, so the database still has one connection and one sync.

@@ -3,7 +3,7 @@ import * as ExpoLocation from 'expo-location';
 import { expoLocation } from './location';
 
 jest.mock('expo-location', () => ({
-  Accuracy: { Balanced: 3 },
+  Accuracy: { High: 4 },
   PermissionStatus: { GRANTED: 'granted' },
   getCurrentPositionAsync: jest.fn(),
   getForegroundPermissionsAsync: jest.fn(),
@@ -38,4 +38,11 @@ it('returns null and shows no dialog without permission', async () => {
 it('returns null when location is switched off', async () => {
   native.getCurrentPositionAsync.mockRejectedValue(new Error('Location services are disabled'));
   expect(await expoLocation.getPosition()).toBeNull();
+});
+
+it('asks for a satellite fix, which needs no connection', async () => {
+  await expoLocation.getPosition();
+  expect(native.getCurrentPositionAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ accuracy: ExpoLocation.Accuracy.High }),
+  );
 });

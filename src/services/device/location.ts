@@ -26,7 +26,8 @@ export const expoLocation: Location = {
       const { coords } =
         (await getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS })) ??
         (await getCurrentPositionAsync({
-          accuracy: Accuracy.Balanced,
+          // Lower accuracies use no satellites, and so find no position without the internet.
+          accuracy: Accuracy.High,
           mayShowUserSettingsDialog: false,
         }));
       return { lat: coords.latitude, lng: coords.longitude };
