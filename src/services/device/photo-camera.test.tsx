@@ -29,6 +29,7 @@ jest.mock('expo-image-manipulator', () => {
     crop: (square) => (mockCrop(square), context),
     resize: () => context,
     renderAsync: async () => image,
+    release: () => undefined,
   };
   return { SaveFormat: { JPEG: 'jpeg' }, ImageManipulator: { manipulate: () => context } };
 });

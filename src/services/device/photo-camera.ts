@@ -1,11 +1,13 @@
 import { File } from 'expo-file-system';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipulator';
 import {
   getPendingResultAsync,
   launchCameraAsync,
   requestCameraPermissionsAsync,
   type ImagePickerAsset,
 } from 'expo-image-picker';
+
+import { withRenderedImage } from './render-image';
 
 export type CaptureResult =
   { status: 'captured'; base64: string } | { status: 'cancelled' } | { status: 'denied' };
@@ -26,30 +28,24 @@ const JPEG_ENCODINGS = [
 ];
 
 /** Re-encoding drops the EXIF data, which holds the GPS position of the household. */
-async function encodePortrait(uri: string, maxBytes: number): Promise<string> {
-  // The dimensions that the picker reports can precede the EXIF rotation.
-  const original = await ImageManipulator.manipulate(uri).renderAsync();
-  try {
-    const side = Math.min(original.width, original.height);
-    const square = {
-      originX: Math.floor((original.width - side) / 2),
-      originY: Math.floor((original.height - side) / 2),
-      width: side,
-      height: side,
-    };
-    for (const { sidePixels, quality } of JPEG_ENCODINGS) {
-      const portrait = await ImageManipulator.manipulate(original)
-        .crop(square)
-        .resize({ width: sidePixels })
-        .renderAsync();
-      const saved = await portrait.saveAsync({ format: SaveFormat.JPEG, compress: quality });
-      const file = new File(saved.uri);
-      const base64 = file.size <= maxBytes ? await file.base64() : null;
-      file.delete();
-      if (base64 !== null) return base64;
-    }
-  } finally {
-    original.release();
+async function encodePortrait(original: ImageRef, maxBytes: number): Promise<string> {
+  // The dimensions that the picker reports can precede the EXIF rotation; those of `original` cannot.
+  const side = Math.min(original.width, original.height);
+  const square = {
+    originX: Math.floor((original.width - side) / 2),
+    originY: Math.floor((original.height - side) / 2),
+    width: side,
+    height: side,
+  };
+  for (const { sidePixels, quality } of JPEG_ENCODINGS) {
+    const { uri } = await withRenderedImage(
+      ImageManipulator.manipulate(original).crop(square).resize({ width: sidePixels }),
+      (portrait) => portrait.saveAsync({ format: SaveFormat.JPEG, compress: quality }),
+    );
+    const file = new File(uri);
+    const base64 = file.size <= maxBytes ? await file.base64() : null;
+    file.delete();
+    if (base64 !== null) return base64;
   }
   throw new Error(`No JPEG encoding fits maxBytes=${maxBytes}`);
 }
@@ -60,7 +56,10 @@ async function consumeAsset(
 ): Promise<CaptureResult> {
   if (!asset) return { status: 'cancelled' };
   try {
-    return { status: 'captured', base64: await encodePortrait(asset.uri, maxBytes) };
+    const base64 = await withRenderedImage(ImageManipulator.manipulate(asset.uri), (original) =>
+      encodePortrait(original, maxBytes),
+    );
+    return { status: 'captured', base64 };
   } finally {
     new File(asset.uri).delete();
   }

@@ -13,6 +13,8 @@ import {
 } from 'react';
 import { type ImageSourcePropType, Platform, StyleSheet } from 'react-native';
 
+import { withRenderedImage } from './render-image';
+
 /** The pixels are upright and carry no EXIF rotation, so recognition and display agree. */
 export interface TapePhoto {
   fileUri: string;
@@ -50,12 +52,10 @@ const READY_TIMEOUT_MS = 8000;
 /** Re-encoding applies the EXIF rotation, which ML Kit's coordinates ignore on iOS. */
 async function createUprightPhoto(capturedUri: string): Promise<TapePhoto> {
   try {
-    const image = await ImageManipulator.manipulate(capturedUri)
-      .resize({ width: PHOTO_WIDTH_PX })
-      .renderAsync();
-    const { uri, base64, width, height } = await image
-      .saveAsync({ format: SaveFormat.JPEG, compress: 0.85, base64: true })
-      .finally(() => image.release());
+    const { uri, base64, width, height } = await withRenderedImage(
+      ImageManipulator.manipulate(capturedUri).resize({ width: PHOTO_WIDTH_PX }),
+      (image) => image.saveAsync({ format: SaveFormat.JPEG, compress: 0.85, base64: true }),
+    );
     return { fileUri: uri, source: { uri: `data:image/jpeg;base64,${base64}` }, width, height };
   } finally {
     new File(capturedUri).delete();
@@ -69,13 +69,21 @@ function ExpoTapePreview({
   onFailure,
 }: TapePreviewProps): ReactElement | null {
   const cameraRef = useRef<CameraView>(null);
-  const [permission] = useCameraPermissions({ request: true });
+  const [permission, requestPermission] = useCameraPermissions();
   const [isReady, setIsReady] = useState(false);
   const isGranted = permission?.granted;
 
   const reportFailure = useEffectEvent(onFailure);
   useEffect(() => {
-    if (isGranted === false) reportFailure('denied');
+    // Android pauses the app even to request a granted permission, which would stop the prompt.
+    if (isGranted !== false) return;
+    requestPermission().then(
+      ({ granted }) => granted || reportFailure('denied'),
+      () => reportFailure('unavailable'),
+    );
+  }, [isGranted, requestPermission]);
+
+  useEffect(() => {
     if (!isGranted || isReady) return undefined;
     const timer = setTimeout(() => reportFailure('unavailable'), READY_TIMEOUT_MS);
     return () => clearTimeout(timer);
