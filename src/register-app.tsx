@@ -1,6 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
-import { Suspense } from 'react';
+import { type ReactElement, Suspense, useEffect } from 'react';
 
 import { App } from './app-root';
 import { loadRuntime, type Runtime } from './providers/runtime';
@@ -10,10 +10,20 @@ import type { Services } from './services/services';
 export function registerApp(services: Services): Promise<Runtime> {
   void preventAutoHideAsync();
   const pendingRuntime = loadRuntime(services);
-  registerRootComponent(() => (
-    <Suspense>
-      <App pendingRuntime={pendingRuntime} />
-    </Suspense>
-  ));
+
+  function Root(): ReactElement {
+    // Android can close the app's window and keep its process, with the session still unlocked.
+    useEffect(
+      () => () => void pendingRuntime.then(({ sessionStore }) => sessionStore.getState().lock()),
+      [],
+    );
+    return (
+      <Suspense>
+        <App pendingRuntime={pendingRuntime} />
+      </Suspense>
+    );
+  }
+
+  registerRootComponent(Root);
   return pendingRuntime;
 }
