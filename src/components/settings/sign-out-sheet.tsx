@@ -13,7 +13,14 @@ import { UnsyncedItemList } from '../common/unsynced-item-list';
 export function SignOutSheet({ onCancel }: { onCancel: () => void }): ReactElement | null {
   const { t } = useTranslation();
   const { showSaveError } = useNotice();
-  const signOut = useMutation({ mutationFn: useSession().signOut, onError: showSaveError });
+  const signOut = useMutation({
+    mutationFn: useSession().signOut,
+    onError(error) {
+      // An open sheet would cover the notice.
+      onCancel();
+      showSaveError(error);
+    },
+  });
   const unsentCount = useLocalQuery(['unsentCount'], async ({ syncItems, attachments }) => {
     return (await syncItems.getCounts()).unsyncedCount + (await attachments.countUnsent());
   });

@@ -54,7 +54,11 @@ export function UnreadableScreen(): ReactElement {
         confirmLabel={t('settings.signOutAndDelete')}
         confirmIcon="delete"
         isDestructive
-        onConfirm={() => signOut().catch(showSaveError)}
+        onConfirm={() =>
+          signOut()
+            .catch(showSaveError)
+            .finally(() => setIsConfirming(false))
+        }
         onCancel={() => setIsConfirming(false)}
       />
     </Screen>

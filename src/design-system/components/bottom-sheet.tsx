@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -39,6 +39,8 @@ function OpenSheet({
   const insets = useSafeAreaInsets();
   const entrance = useSharedValue(0);
   useEffect(() => {
+    // The keyboard of the screen below would cover the sheet.
+    Keyboard.dismiss();
     entrance.set(withTiming(1, { duration: duration.short }));
   }, [entrance]);
   const fadeIn = useAnimatedStyle(() => ({ opacity: entrance.get() }));

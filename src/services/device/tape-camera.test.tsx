@@ -24,7 +24,11 @@ jest.mock('expo-file-system', () => ({
 }));
 jest.mock('expo-image-manipulator', () => {
   const image = { saveAsync: () => mockSaveAsync(), release: () => undefined };
-  const context = { resize: () => context, renderAsync: async () => image, release: () => undefined };
+  const context = {
+    resize: () => context,
+    renderAsync: async () => image,
+    release: () => undefined,
+  };
   return { SaveFormat: { JPEG: 'jpeg' }, ImageManipulator: { manipulate: () => context } };
 });
 
