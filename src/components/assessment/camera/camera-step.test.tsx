@@ -90,6 +90,7 @@ describe('a reading within 3 mm of a cut-off', () => {
     await pressControl('Green');
 
     expect(await screen.findByLabelText('Delete digit')).toBeOnTheScreen();
+    expect(screen.getByRole('alert')).toHaveTextContent(/do not agree/);
     expect(screen.queryByText('124')).toBeNull();
   });
 });

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { useTapeCapture } from '@/hooks/assessment/use-tape-capture';
-import { useNotice } from '@/hooks/voice/use-notice';
+import type { VoiceKey } from '@/locales';
 import type { CameraFailure } from '@/services/device/tape-camera';
 import type { TapeReading } from '@/services/tape-reader';
 
@@ -16,10 +16,10 @@ interface CameraStepProps extends StepFrame {
   isPrintChecked: boolean;
   onPrintChecked: () => void;
   onConfirm: (reading: TapeReading) => void;
-  /** Opens the pad for this and later assessments. */
-  onPreferPad: () => void;
+  /** Opens the pad for this and later assessments. `reasonKey` tells the worker why. */
+  onPreferPad: (reasonKey?: VoiceKey) => void;
   /** Opens the pad for this measurement only. */
-  onTypeOnce: () => void;
+  onTypeOnce: (reasonKey?: VoiceKey) => void;
   onProblem: () => void;
 }
 
@@ -33,17 +33,11 @@ export function CameraStep({
   ...frame
 }: CameraStepProps): ReactElement {
   const { state, capture, locateMark, retake } = useTapeCapture(() => handleFailure('unavailable'));
-  const { showNotice } = useNotice();
+
   const [isTorchOn, setIsTorchOn] = useState(false);
 
   function handleFailure(failure: CameraFailure): void {
-    showNotice(`camera.voice.${failure}`, 'cameraOff');
-    onPreferPad();
-  }
-
-  function handleColourMismatch(): void {
-    showNotice('camera.voice.colourMismatch', 'numberPad');
-    onTypeOnce();
+    onPreferPad(`camera.voice.${failure}`);
   }
 
   const photoFrame = { title: frame.title, onBack: retake };
@@ -79,7 +73,7 @@ export function CameraStep({
           {...retryHandlers}
           offer={state}
           onConfirm={() => onConfirm(state.reading)}
-          onColourMismatch={handleColourMismatch}
+          onColourMismatch={() => onTypeOnce('camera.voice.colourMismatch')}
         />
       );
   }

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { isInRange, MUAC_RANGE_MM } from '@domain/limits';
 import { Button, IconButton } from '@/design-system';
 import { useFieldCheck } from '@/hooks/assessment/use-field-check';
+import type { VoiceKey } from '@/locales';
 import { useVoice } from '@/providers/voice-provider';
 
 import { PadStep } from './pad-step';
@@ -17,6 +18,8 @@ const MUAC_DIGIT_COUNT = 3;
 
 interface MuacPadProps extends StepProps {
   ageMonths: number;
+  /** Why the camera gave way to the pad. It is shown until the first digit is typed. */
+  reasonKey?: VoiceKey;
   onType: (text: string) => void;
   onUseCamera: () => void;
   onProblem: () => void;
@@ -25,6 +28,7 @@ interface MuacPadProps extends StepProps {
 export function MuacPad({
   form,
   ageMonths,
+  reasonKey,
   onType,
   onNext,
   onUseCamera,
@@ -50,7 +54,7 @@ export function MuacPad({
     <PadStep
       {...frame}
       promptKey="assessment.voice.muac"
-      errorKey={errorKey}
+      errorKey={errorKey ?? (text === '' && reasonKey ? reasonKey : null)}
       picture="measureArm"
       label={t('assessment.muac.title')}
       unit={t('common.millimetres')}

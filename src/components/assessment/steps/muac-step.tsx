@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { AssessmentAnswers } from '@/hooks/assessment/assessment-form';
 import type { MuacPreferences } from '@/hooks/assessment/muac-preferences';
+import type { VoiceKey } from '@/locales';
+import { useVoice } from '@/providers/voice-provider';
 
 import { MuacPad } from './muac-pad';
 import { MuacProblemSheet } from './muac-problem-sheet';
@@ -32,10 +34,12 @@ export function MuacStep({
   ...frame
 }: MuacStepProps): ReactElement {
   const { t } = useTranslation();
+  const voice = useVoice();
   // A value that was already given is shown on the pad, where it can be kept or changed.
   const [method, setMethod] = useState(form.getValues('muacMm') ? 'manual' : preferences.method);
   const [isProblemOpen, setIsProblemOpen] = useState(false);
   const [conflict, setConflict] = useState<{ previousMm: number; muacMm: number } | null>(null);
+  const [padReasonKey, setPadReasonKey] = useState<VoiceKey>();
   const [attemptNumber, setAttemptNumber] = useState(1);
 
   function setAnswer(answer: Partial<MuacAnswer>): void {
@@ -50,6 +54,12 @@ export function MuacStep({
     const previousMm = text ? findConflict?.(Number(text)) : null;
     if (previousMm) setConflict({ previousMm, muacMm: Number(text) });
     else onNext();
+  }
+
+  function openPad(reasonKey?: VoiceKey): void {
+    setMethod('manual');
+    setPadReasonKey(reasonKey);
+    if (reasonKey) voice.speakNotice(reasonKey);
   }
 
   function chooseMethod(nextMethod: MuacPreferences['method']): void {
@@ -70,10 +80,13 @@ export function MuacStep({
             setAnswer({ muacMm: String(muacMm), ocrConfidence: confidence });
             submitAnswer();
           }}
-          onPreferPad={() => chooseMethod('manual')}
-          onTypeOnce={() => {
+          onPreferPad={(reasonKey) => {
+            chooseMethod('manual');
+            openPad(reasonKey);
+          }}
+          onTypeOnce={(reasonKey) => {
             setAnswer({});
-            setMethod('manual');
+            openPad(reasonKey);
           }}
           onProblem={() => setIsProblemOpen(true)}
         />
@@ -82,6 +95,7 @@ export function MuacStep({
           {...frame}
           form={form}
           ageMonths={ageMonths}
+          reasonKey={padReasonKey}
           onType={(muacMm) => setAnswer({ muacMm })}
           onNext={submitAnswer}
           onUseCamera={() => chooseMethod('camera')}

@@ -49,7 +49,7 @@ export function PadStep({
   );
 
   return (
-    <StepScreen {...screenProps} prompt={errorKey ? [promptKey, errorKey] : promptKey}>
+    <StepScreen {...screenProps} prompt={promptKey}>
       <View style={[stepStyles.stage, styles.stage]}>
         <View style={[stepStyles.centredRow, styles.reading]}>
           <Picture name={picture} size={pictureSize} />
