@@ -10,7 +10,9 @@ export interface ChildListItem {
   child: ChildOverview['child'];
   /** Null for a child who has left care. */
   status: ChildStatus | null;
-  /** The child's name and then the caregiver's, in lower case and without accents. */
+  /** The child's name after a space, in lower case and without accents. */
+  nameText: string;
+  /** `nameText` and then the caregiver's name. */
   searchText: string;
 }
 
@@ -37,20 +39,29 @@ function compareItems(first: ChildListItem, second: ChildListItem): number {
 /** Orders by name, with the children who have left care last. */
 export function buildChildList(overviews: ChildOverview[]): ChildListItem[] {
   return overviews
-    .map(({ child, latestResult }) => ({
-      child,
-      status: child.careExitReason === null ? getChildStatus(latestResult) : null,
-      searchText: normalizeSearchText(`${child.name} ${child.caregiverName}`),
-    }))
+    .map(({ child, latestResult }) => {
+      const nameText = ` ${normalizeSearchText(child.name)}`;
+      return {
+        child,
+        status: child.careExitReason === null ? getChildStatus(latestResult) : null,
+        nameText,
+        searchText: `${nameText} ${normalizeSearchText(child.caregiverName)}`,
+      };
+    })
     .sort(compareItems);
 }
 
+/** A child whose own names begin with the query precedes one that matches elsewhere or by caregiver. */
 export function filterChildList(items: ChildListItem[], filter: ChildFilter): ChildListItem[] {
   const queryWords = splitSearchWords(filter.query);
-  return items.filter(
+  const matches = items.filter(
     ({ child, status, searchText }) =>
       (filter.status === null || status === filter.status) &&
       (filter.villageId === null || child.villageId === filter.villageId) &&
       queryWords.every((word) => searchText.includes(word)),
   );
+  const wordPrefixes = queryWords.map((word) => ` ${word}`);
+  const isNameMatch = ({ nameText }: ChildListItem): boolean =>
+    wordPrefixes.every((prefix) => nameText.includes(prefix));
+  return [...matches.filter(isNameMatch), ...matches.filter((item) => !isNameMatch(item))];
 }

@@ -1,41 +1,22 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import {
-  borderWidth,
-  Control,
-  createThemedStyles,
-  IconButton,
-  radius,
-  spacing,
-  StatusShape,
-  TextField,
-} from '@/design-system';
-import { useVoice } from '@/providers/voice-provider';
-import type { ChildFilter, ChildListItem, ChildStatus } from '@/services/children/child-list';
+import { IconButton, spacing, TextField } from '@/design-system';
+import type { ChildFilter, ChildListItem } from '@/services/children/child-list';
 
+import { StatusFilter } from './status-filter';
 import { VillageFilter } from './village-filter';
-
-const STATUSES: ChildStatus[] = ['red', 'yellow', 'green', 'refer', 'none'];
 
 interface ChildFiltersProps {
   items: ChildListItem[];
   filter: ChildFilter;
-  onChange: (filter: ChildFilter) => void;
+  /** Must be stable, or the picture filters re-render on each keystroke. */
+  onChange: (changes: Partial<ChildFilter>) => void;
 }
 
 export function ChildFilters({ items, filter, onChange }: ChildFiltersProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const voice = useVoice();
-
-  function toggleStatus(status: ChildStatus): void {
-    const isSelecting = filter.status !== status;
-    if (isSelecting) voice.speakNotice(`children.voice.status.${status}`);
-    onChange({ ...filter, status: isSelecting ? status : null });
-  }
-
   return (
     <View style={styles.filters}>
       <TextField
@@ -44,7 +25,7 @@ export function ChildFilters({ items, filter, onChange }: ChildFiltersProps): Re
         label={t('children.search')}
         placeholder={t('children.search')}
         value={filter.query}
-        onChangeText={(query) => onChange({ ...filter, query })}
+        onChangeText={(query) => onChange({ query })}
         autoCorrect={false}
         autoCapitalize="none"
         enterKeyHint="search"
@@ -54,42 +35,16 @@ export function ChildFilters({ items, filter, onChange }: ChildFiltersProps): Re
               <IconButton
                 icon="close"
                 label={t('children.clearSearch')}
-                onPress={() => onChange({ ...filter, query: '' })}
+                onPress={() => onChange({ query: '' })}
               />
             )}
-            <VillageFilter
-              items={items}
-              villageId={filter.villageId}
-              onChange={(villageId) => onChange({ ...filter, villageId })}
-            />
+            <VillageFilter items={items} villageId={filter.villageId} onChange={onChange} />
           </>
         }
       />
-      <View role="group" aria-label={t('children.statusFilter')} style={styles.statuses}>
-        {STATUSES.map((status) => (
-          <Control
-            key={status}
-            role="checkbox"
-            label={t(`common.status.${status}`)}
-            aria-checked={filter.status === status}
-            onPress={() => toggleStatus(status)}
-            style={[styles.status, filter.status === status && styles.selected]}
-          >
-            <StatusShape status={status} size={32} />
-          </Control>
-        ))}
-      </View>
+      <StatusFilter selectedStatus={filter.status} onChange={onChange} />
     </View>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  filters: { gap: spacing.sm },
-  statuses: { flexDirection: 'row', borderRadius: radius.choice, backgroundColor: colors.inset },
-  status: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radius.choice },
-  selected: {
-    borderWidth: borderWidth.selected,
-    borderColor: colors.brand,
-    backgroundColor: colors.card,
-  },
-}));
+const styles = StyleSheet.create({ filters: { gap: spacing.sm } });

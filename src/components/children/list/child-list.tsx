@@ -7,7 +7,12 @@ import { ChildRow } from '@/components/common/child-row';
 import { Screen } from '@/components/common/screen';
 import { Button, EmptyState, IconButton, Picture, spacing, useIsCompact } from '@/design-system';
 import type { VoiceKey } from '@/locales';
-import { type ChildListItem, EMPTY_FILTER, filterChildList } from '@/services/children/child-list';
+import {
+  type ChildFilter,
+  type ChildListItem,
+  EMPTY_FILTER,
+  filterChildList,
+} from '@/services/children/child-list';
 
 import { ChildFilters } from './child-filters';
 
@@ -44,6 +49,10 @@ export function ChildList({ title, prompt, items, onSelect }: ChildListProps): R
   const router = useRouter();
   const isCompact = useIsCompact();
   const [filter, setFilter] = useState(EMPTY_FILTER);
+  const updateFilter = useCallback(
+    (changes: Partial<ChildFilter>) => setFilter((current) => ({ ...current, ...changes })),
+    [],
+  );
   const appliedFilter = useDeferredValue(filter);
   const matches = useMemo(() => filterChildList(items, appliedFilter), [items, appliedFilter]);
   const renderItem = useCallback(
@@ -84,7 +93,7 @@ export function ChildList({ title, prompt, items, onSelect }: ChildListProps): R
         data={matches}
         keyExtractor={getChildId}
         renderItem={renderItem}
-        ListHeaderComponent={<ChildFilters items={items} filter={filter} onChange={setFilter} />}
+        ListHeaderComponent={<ChildFilters items={items} filter={filter} onChange={updateFilter} />}
         ListEmptyComponent={
           <EmptyState
             picture={<Picture name="search" size={isCompact ? 64 : 96} />}

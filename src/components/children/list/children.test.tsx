@@ -66,6 +66,12 @@ test('search ignores case, accents and word order', async () => {
   await expectNames(['Ámélie Akello']);
 });
 
+test('a name that begins with the query precedes other matches', async () => {
+  await renderList();
+  await typeText('Search', 'o');
+  await expectNames(['Okello Sam', 'Ámélie Akello', 'Adong Joy']);
+});
+
 test('a search with no match offers to show all children', async () => {
   await renderList();
   await typeText('Search', 'zzz');

@@ -1,22 +1,22 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { memo, type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SpokenSheet } from '@/components/common/spoken-sheet';
 import { VillageLandmark } from '@/components/common/village-landmark';
 import { ChoiceCard, Control, IconDisc, Picture, touchTarget } from '@/design-system';
 import { useContent } from '@/hooks/records/use-content';
-import type { ChildListItem } from '@/services/children/child-list';
+import type { ChildFilter, ChildListItem } from '@/services/children/child-list';
 
 import { VillageChoices } from '../village-choices';
 
 interface VillageFilterProps {
   items: ChildListItem[];
   villageId: string | null;
-  onChange: (villageId: string | null) => void;
+  onChange: (changes: Partial<ChildFilter>) => void;
 }
 
 /** Renders nothing while all of `items` live in one village. */
-export function VillageFilter({
+export const VillageFilter = memo(function VillageFilter({
   items,
   villageId,
   onChange,
@@ -32,7 +32,7 @@ export function VillageFilter({
 
   function selectVillage(selectedId: string | null): void {
     setIsOpen(false);
-    onChange(selectedId);
+    onChange({ villageId: selectedId });
   }
 
   const villageName = villages.find(({ id }) => id === villageId)?.name;
@@ -64,4 +64,4 @@ export function VillageFilter({
       </SpokenSheet>
     </>
   );
-}
+});
