@@ -40,6 +40,8 @@ const config: ExpoConfig = {
     'expo-status-bar',
     'expo-background-task',
     '@react-native-community/datetimepicker',
+    // Only emulators need the x86 libraries, which would enlarge the APK.
+    ['expo-build-properties', { android: { buildArchs: ['armeabi-v7a', 'arm64-v8a'] } }],
     ['expo-sqlite', { useSQLCipher: true }],
     ['expo-secure-store', { faceIDPermission: false }],
     [

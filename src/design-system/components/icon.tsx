@@ -1,7 +1,7 @@
-import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import type { ReactElement } from 'react';
 
 import { useTheme } from '../theme/theme-provider';
+import { IconFont } from '../tokens/icon-font';
 import { iconGlyphs, type IconName } from './icon-glyphs';
 
 interface IconProps {
@@ -14,7 +14,5 @@ interface IconProps {
 /** A decorative icon. The enclosing control carries the accessible label. */
 export function Icon({ name, size = 24, color }: IconProps): ReactElement {
   const { colors } = useTheme();
-  return (
-    <MaterialIcons aria-hidden name={iconGlyphs[name]} size={size} color={color ?? colors.brand} />
-  );
+  return <IconFont aria-hidden name={iconGlyphs[name]} size={size} color={color ?? colors.brand} />;
 }

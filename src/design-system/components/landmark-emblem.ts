@@ -3,7 +3,7 @@ import type MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import { createSeededPicker } from './seeded-picker';
 import { identityColors } from '../tokens/identity-colors';
 
-const GLYPHS = [
+export const LANDMARK_GLYPHS = [
   'park',
   'terrain',
   'waves',
@@ -21,7 +21,7 @@ const GLYPHS = [
 ] as const satisfies (keyof typeof MaterialIcons.glyphMap)[];
 
 export interface LandmarkEmblem {
-  glyph: (typeof GLYPHS)[number];
+  glyph: (typeof LANDMARK_GLYPHS)[number];
   backgroundColor: string;
 }
 
@@ -32,12 +32,15 @@ export interface LandmarkEmblem {
 export function getLandmarkEmblem(seed: string, peerSeeds: string[]): LandmarkEmblem {
   const usedIndexes = new Set<number>();
   function allocateEmblem(currentSeed: string): LandmarkEmblem {
-    if (usedIndexes.size === GLYPHS.length) usedIndexes.clear();
+    if (usedIndexes.size === LANDMARK_GLYPHS.length) usedIndexes.clear();
     const pickOption = createSeededPicker(currentSeed);
-    let index = GLYPHS.indexOf(pickOption(GLYPHS));
-    while (usedIndexes.has(index)) index = (index + 1) % GLYPHS.length;
+    let index = LANDMARK_GLYPHS.indexOf(pickOption(LANDMARK_GLYPHS));
+    while (usedIndexes.has(index)) index = (index + 1) % LANDMARK_GLYPHS.length;
     usedIndexes.add(index);
-    return { glyph: GLYPHS[index]!, backgroundColor: pickOption(identityColors.backgrounds) };
+    return {
+      glyph: LANDMARK_GLYPHS[index]!,
+      backgroundColor: pickOption(identityColors.backgrounds),
+    };
   }
   for (const peerSeed of peerSeeds.filter((peer) => peer < seed).sort()) allocateEmblem(peerSeed);
   return allocateEmblem(seed);

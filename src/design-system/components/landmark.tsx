@@ -1,8 +1,8 @@
-import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getLandmarkEmblem } from './landmark-emblem';
+import { IconFont } from '../tokens/icon-font';
 import { palette } from '../tokens/palette';
 
 interface LandmarkProps {
@@ -21,7 +21,7 @@ export function Landmark({ seed, peerSeeds, size = 44 }: LandmarkProps): ReactEl
       aria-hidden
       style={[styles.tile, { width: size, height: size, borderRadius: size / 4, backgroundColor }]}
     >
-      <MaterialIcons name={glyph} size={size * 0.66} color={palette.paper[850]} />
+      <IconFont name={glyph} size={size * 0.66} color={palette.paper[850]} />
     </View>
   );
 }
