@@ -1,5 +1,5 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { type Href, useGlobalSearchParams, usePathname, useRouter } from 'expo-router';
+import { type Href, useGlobalSearchParams, usePathname, useRouter, useSegments } from 'expo-router';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { AppState } from 'react-native';
 
@@ -14,12 +14,13 @@ export function useAutoLock(): void {
   const { clock } = useServices();
   const { phase, lock } = useSession();
   const router = useRouter();
-  const href: Href = { pathname: usePathname(), params: useGlobalSearchParams() };
+  const isOnHome = usePathname() === '/';
+  const href: Href = { pathname: `/${useSegments().join('/')}`, params: useGlobalSearchParams() };
   const resumeHref = useRef<Href | null>(null);
 
   const lockAndRememberRoute = useEffectEvent(() => {
     if (phase !== 'unlocked') return;
-    resumeHref.current = href.pathname === '/' ? null : href;
+    resumeHref.current = isOnHome ? null : href;
     lock();
   });
 
@@ -37,7 +38,6 @@ export function useAutoLock(): void {
     return () => subscription.remove();
   }, [clock]);
 
-  const isOnHome = href.pathname === '/';
   useEffect(() => {
     if (phase === 'locked' || (phase === 'unlocked' && !isOnHome)) return;
     if (phase === 'unlocked' && resumeHref.current) router.push(resumeHref.current);
