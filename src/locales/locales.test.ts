@@ -1,7 +1,7 @@
 import { isOptionalNumberKey, isVoiceKey } from '@domain/language-pack';
 
 import { flattenTexts } from './flatten-texts';
-import { BUNDLED_TRANSLATIONS } from './index';
+import { BUNDLED_TRANSLATIONS, createI18n } from './index';
 
 const englishTexts = flattenTexts(BUNDLED_TRANSLATIONS.en!);
 
@@ -28,4 +28,13 @@ describe.each(Object.entries(BUNDLED_TRANSLATIONS))('%s', (_language, translatio
   test('has no placeholder in a spoken text, which is one clip', () => {
     expect(keys.filter((key) => isVoiceKey(key) && listPlaceholders(texts[key]))).toEqual([]);
   });
+});
+
+test('plurals need no Intl.PluralRules, which Hermes lacks', () => {
+  const replacedIntl = jest.replaceProperty(globalThis, 'Intl', {});
+  const { t } = createI18n();
+  const texts = [1, 2].map((count) => t('team.childCount', { count }));
+  replacedIntl.restore();
+
+  expect(texts).toEqual(['1 child', '2 children']);
 });
