@@ -5,7 +5,7 @@ import { idSchema, slugSchema, timestampSchema } from './fields';
 import type { Module } from './learning-content';
 import { PRACTICAL_SKILLS, type PracticalSkill } from './records';
 
-export const CERTIFICATION_LEVELS = ['none', 'trainee', 'certified'] as const;
+const CERTIFICATION_LEVELS = ['none', 'trainee', 'certified'] as const;
 export const REQUIRED_ASSESSMENT_COUNT = 10;
 export const CERTIFICATION_VALIDITY_MONTHS = 12;
 

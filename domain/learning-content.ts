@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { slugSchema } from './fields';
 import { SEASONS, type Season } from './seasons';
 
-export const LIBRARY_ITEM_TYPES = ['foodGuide', 'recipe'] as const;
+const LIBRARY_ITEM_TYPES = ['foodGuide', 'recipe'] as const;
 
 /** A younger baby takes breast milk only. */
 export const MIN_FOOD_AGE_MONTHS = 6;
@@ -11,7 +11,7 @@ export const MIN_FOOD_AGE_MONTHS = 6;
 /** Relative to `GET /content/files/`, such as `pictures/tape-red.svg`. */
 const contentPathSchema = z.string().regex(/^[a-z0-9-]+(\/[a-z0-9-]+)*\.(svg|mp3)$/);
 
-export const contentFileSchema = z
+const contentFileSchema = z
   .object({
     path: contentPathSchema,
     sha256: z.string().regex(/^[0-9a-f]{64}$/),
@@ -39,10 +39,10 @@ const narrationSchema = z.object({
   captions: z.array(captionSchema),
 });
 
-export const lessonSchema = narrationSchema.meta({ id: 'Lesson' });
+const lessonSchema = narrationSchema.meta({ id: 'Lesson' });
 
 /** The three `option…` arrays have the same length and order. */
-export const questionSchema = z
+const questionSchema = z
   .object({
     id: slugSchema,
     prompt: z.string(),

@@ -40,7 +40,7 @@ export const pushItemSchema = z
   .object({ id: idSchema, entity: z.enum(SYNC_ENTITIES), record: z.unknown() })
   .meta({ id: 'PushItem' });
 
-export const PUSH_FAILURE_REASONS = ['invalid', 'forbidden', 'missingParent'] as const;
+const PUSH_FAILURE_REASONS = ['invalid', 'forbidden', 'missingParent'] as const;
 
 export const pushResultSchema = z
   .object({

@@ -28,7 +28,7 @@ const unreferredChildSchema = z
   .meta({ id: 'UnreferredChild' });
 
 /** Deleted children count nowhere. Children who left care count only as past assessments. */
-export const workerSummarySchema = z
+const workerSummarySchema = z
   .object({
     worker: workerSchema,
     deactivatedAt: timestampSchema.nullable(),

@@ -5,7 +5,7 @@ import { calculateDigitPreference } from './digit-preference';
 import { countUrgentReferrals, type WorkerSummary } from './team-dashboard';
 
 /** In descending order of priority. */
-export const WORKER_NEEDS = [
+const WORKER_NEEDS = [
   'unreferredChildren',
   'urgentReferrals',
   'childrenToMove',

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Team, Village, Worker } from '../../domain/team';
 import type { ProgrammeContent } from '../../src/services/api/api-types';
 
-export const TEST_TEAM: Team = {
+const TEST_TEAM: Team = {
   id: '00000000-0000-4000-8000-000000000001',
   name: 'Lira North',
   country: 'UG',

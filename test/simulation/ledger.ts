@@ -17,7 +17,7 @@ export interface SavedVersion {
 }
 
 /** The fields that a worker sets. The simulation makes them unique to each version. */
-export function getFingerprint({ entity, record }: HeldRecord): string {
+function getFingerprint({ entity, record }: HeldRecord): string {
   const serverFields = ['updatedAt', 'smsState', 'reminderSmsState', 'smsDropReason'];
   const ignoredFields = entity === 'child' ? [...serverFields, 'workerId'] : serverFields;
   const fieldNames = Object.keys(record).filter((name) => !ignoredFields.includes(name));

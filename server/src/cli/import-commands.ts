@@ -15,8 +15,7 @@ interface ImportOptions extends TeamOptions {
   dryRun: boolean;
 }
 
-/** Returns the `import` command, so that other modules can add to it. */
-export function addImportCommands(program: Command, context: AdminContext): Command {
+export function addImportCommands(program: Command, context: AdminContext): void {
   const { getDatabase, clock, write } = context;
   const importCommand = program
     .command('import')
@@ -57,5 +56,4 @@ export function addImportCommands(program: Command, context: AdminContext): Comm
       await writeOutcome(`Growth standards ${outcome}.`, options);
     });
 
-  return importCommand;
-}
+  }

@@ -1,7 +1,7 @@
 import type { Services } from '../services';
 
 export const PIN_LENGTH = 4;
-export const MAX_PIN_ATTEMPT_COUNT = 5;
+const MAX_PIN_ATTEMPT_COUNT = 5;
 
 const PIN_KEY = 'pin';
 const SALT_BYTE_COUNT = 16;

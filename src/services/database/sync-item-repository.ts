@@ -8,7 +8,7 @@ import type { QueryQueue } from './query-queue';
 import { type AnyRecord, IS_ITEM_OF_RECORD } from './record-queries';
 import { records, type SyncErrorCode, syncItems } from './schema';
 
-export type SyncState = 'pending' | 'synced' | 'failed';
+
 
 export interface UnsyncedItem {
   id: string;
@@ -31,7 +31,7 @@ export interface SyncItemRepository {
   /** Failed items first, then in the order queued. Without `limit`, returns every item. */
   list(limit?: number): Promise<UnsyncedItem[]>;
   getCounts(): Promise<SyncItemCounts>;
-  getSyncState(entity: SyncEntity, recordId: string): Promise<SyncState>;
+  
 }
 
 export function createSyncItemRepository(queue: QueryQueue): SyncItemRepository {
@@ -68,15 +68,6 @@ export function createSyncItemRepository(queue: QueryQueue): SyncItemRepository 
       );
       return counts!;
     },
-    async getSyncState(entity, recordId) {
-      const [item] = await queue.read((builder) =>
-        builder
-          .select({ lastError: syncItems.lastError })
-          .from(syncItems)
-          .where(and(eq(syncItems.entity, entity), eq(syncItems.recordId, recordId))),
-      );
-      if (!item) return 'synced';
-      return item.lastError === null ? 'pending' : 'failed';
-    },
+    
   };
 }

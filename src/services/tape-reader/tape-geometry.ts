@@ -20,7 +20,7 @@ export const KULA_TAPE = {
 } as const;
 
 /** Thickness in mm of each stock that the tape is printed on. */
-export const STOCK_THICKNESS_MM = { paper: 0.1, laminated: 0.3 } as const;
+const STOCK_THICKNESS_MM = { paper: 0.1, laminated: 0.3 } as const;
 
 export type TapeStock = keyof typeof STOCK_THICKNESS_MM;
 
