@@ -49,10 +49,14 @@ export async function loadRuntime(services: Services): Promise<Runtime> {
     void sessionStore.getState().session?.syncEngine.requestSync();
   });
 
-  // By default react-query pauses work while offline, which would hold back local writes.
   const queryClient = new QueryClient({
-    defaultOptions: { queries: { networkMode: 'always' }, mutations: { networkMode: 'always' } },
-  });
+defaultOptions: {
+// The default network mode would pause local reads and writes while the phone is offline.
+// A failed query shows its error at once, with a button to try again.
+queries: { networkMode: 'always', retry: false },
+mutations: { networkMode: 'always' },
+},
+});
   connectQueryCache(queryClient, sessionStore);
   await sessionStore.getState().restore();
 

@@ -1,9 +1,9 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useId } from 'react';
+import type { UseQueryResult } from '@tanstack/react-query';
 
 import { getEffectiveAssessments } from '@domain/assessment-history';
 import type { GrowthStandards } from '@domain/growth-standards';
 import type { Assessment, Child } from '@domain/records';
+import { useSnapshotQuery } from '@/hooks/records/use-snapshot-query';
 import { useWorkerSession } from '@/hooks/session/use-worker-session';
 import { useServices } from '@/providers/services-provider';
 
@@ -26,10 +26,7 @@ export interface Visit {
   preferences: MuacPreferences;
 }
 
-/**
- * Reads the visit once for each mount: a sync must not disturb a form that is being filled in.
- * The data is null when the child does not exist, or `replacesId` is unknown or already replaced.
- */
+/** The data is null when the child does not exist, or `replacesId` is unknown or replaced. */
 export function useVisit(childId: string, replacesId: string | null): UseQueryResult<Visit | null> {
   const { database } = useWorkerSession();
   const { crypto } = useServices();
@@ -61,13 +58,5 @@ export function useVisit(childId: string, replacesId: string | null): UseQueryRe
     };
   }
 
-  // The key is unique to the mount, so a later visit never starts from this one's draft.
-  return useQuery({
-    queryKey: ['visit', useId(), childId, replacesId],
-    queryFn: readVisit,
-    networkMode: 'always',
-    staleTime: Infinity,
-    gcTime: 0,
-    retry: false,
-  });
+  return useSnapshotQuery([childId, replacesId], readVisit);
 }

@@ -24,8 +24,6 @@ function createAttachmentQuery(
     queryFn: ({ signal }) => loadAttachment({ database, api, signal }, { childId, path }),
     staleTime: Infinity,
     gcTime: CACHE_TIME_MS,
-    networkMode: 'always',
-    retry: false,
   });
 }
 

@@ -1,6 +1,7 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { useSnapshotQuery } from '@/hooks/records/use-snapshot-query';
 import { useServices } from '@/providers/services-provider';
 import {
   type ChildDraft,
@@ -63,15 +64,9 @@ export function useChildFormSource(
     return createDraft({ id, householdId }, values, 'photo');
   }
 
-  return useQuery({
-    queryKey: [draftKey.name],
-    async queryFn() {
+  return useSnapshotQuery([draftKey.name], async () => {
       const storedDraft = await database.drafts.get(draftKey);
       const draft = storedDraft ?? (await createInitialDraft());
       return draft && { mode, draftKey, draft, isResumed: storedDraft !== null, villages, country };
-    },
-    staleTime: Infinity,
-    gcTime: 0,
-    networkMode: 'always',
-  });
+    });
 }

@@ -42,7 +42,6 @@ export function useContentPackages(): ContentPackagesQuery {
     queryFn: () => downloader.load().then(() => null),
     enabled: !isLoaded,
     staleTime: 0,
-    retry: false,
   });
 
   const content = contentQuery.data;

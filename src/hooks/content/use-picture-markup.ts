@@ -14,7 +14,6 @@ export function usePictureMarkup(
     queryKey: ['contentPicture', name],
     queryFn: name ? () => contentFileStore.readText(name) : skipToken,
     staleTime: Infinity,
-    retry: false,
   });
   return !name || isError ? null : data;
 }

@@ -12,7 +12,6 @@ export function useLocalMutation<Variables, Data>(
   const { showSaveError } = useNotice();
   return useMutation({
     mutationFn: (variables) => writeData(database, variables),
-    networkMode: 'always',
     onError: showSaveError,
   });
 }

@@ -28,10 +28,7 @@ export function useLocalQuery<Data>(
   return useQuery({
     queryKey: ['local', worker.id, ...key],
     queryFn: ({ signal }) => readUntilCurrent(database, readData, signal),
-    // The default would pause the query while the phone is offline.
-    networkMode: 'always',
     staleTime: Infinity,
-    retry: false,
     ...options,
   });
 }

@@ -19,13 +19,11 @@ export function usePhonePosition(): PhonePosition {
   const query = useQuery({
     queryKey: ['phonePosition'],
     queryFn: () => location.getPosition(),
-    networkMode: 'always',
     // A position from an earlier referral may be from another village.
     gcTime: 0,
   });
   const request = useMutation({
     mutationFn: async () => (await location.requestPermission()) && (await query.refetch()).data,
-    networkMode: 'always',
   });
 
   return {

@@ -1,5 +1,6 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 
+import { useSnapshotQuery } from '@/hooks/records/use-snapshot-query';
 import type { ValueKey } from '@/services/database/value-store';
 
 import { useWorkerSession } from '../session/use-worker-session';
@@ -14,15 +15,9 @@ export interface Draft<Values> {
 
 /** Keeps an unfinished form across a lock or a restart. */
 export function useDraft<Values>(key: ValueKey<Values>, createValues: () => Values): Draft<Values> {
-  const { worker, database } = useWorkerSession();
+  const { database } = useWorkerSession();
   const { showSaveError } = useNotice();
-  const query = useQuery({
-    queryKey: ['draft', worker.id, key.name],
-    queryFn: async () => (await database.drafts.get(key)) ?? createValues(),
-    staleTime: Infinity,
-    gcTime: 0,
-    retry: false,
-  });
+  const query = useSnapshotQuery([key.name], async () => (await database.drafts.get(key)) ?? createValues());
   return {
     query,
     save: (values) => void database.drafts.set(key, values).catch(showSaveError),

@@ -48,7 +48,6 @@ export function useTeam(): TeamQuery {
     },
     staleTime: millisecondsInMinute,
     gcTime: 0,
-    retry: false,
   });
 
   const error = stored.error ?? remote.error;

@@ -14,6 +14,5 @@ export function useWorkerChildren(workerId: string): UseQueryResult<Child[]> {
       return children.sort((first, second) => (first.name < second.name ? -1 : 1));
     },
     gcTime: 0,
-    retry: false,
   });
 }

@@ -1,5 +1,6 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 
+import { useSnapshotQuery } from '@/hooks/records/use-snapshot-query';
 import { defineValueKey } from '@/services/database/value-store';
 
 import { useWorkerSession } from '../session/use-worker-session';
@@ -15,12 +16,7 @@ export function useLessonProgress(moduleId: string, lessonId: string): LessonPro
   const { worker, database } = useWorkerSession();
   // An index rather than a time, so that it also holds in another language.
   const key = defineValueKey<number>(`lessonCaption:${moduleId}:${lessonId}`);
-  const resumeIndexQuery = useQuery({
-    queryKey: ['lessonCaption', worker.id, key.name],
-    queryFn: async () => (await database.drafts.get(key)) ?? 0,
-    staleTime: Infinity,
-    gcTime: 0,
-  });
+  const resumeIndexQuery = useSnapshotQuery([key.name], async () => (await database.drafts.get(key)) ?? 0);
 
   return {
     resumeIndexQuery,

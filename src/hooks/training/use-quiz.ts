@@ -1,6 +1,7 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import { useSnapshotQuery } from '@/hooks/records/use-snapshot-query';
 import { useServices } from '@/providers/services-provider';
 import { defineValueKey, type ValueKey } from '@/services/database/value-store';
 import { gradeQuiz, type Module } from '@domain/learning-content';
@@ -37,18 +38,13 @@ function createDraft({ version, quiz }: Module, attemptId: string): QuizDraft {
 
 /** Gives the unfinished attempt at this version of the module, or a new one. */
 export function useQuizDraft(module: Module): UseQueryResult<QuizDraft> {
-  const { worker, database } = useWorkerSession();
+  const { database } = useWorkerSession();
   const { crypto } = useServices();
-  return useQuery({
-    queryKey: ['quizDraft', worker.id, module.id, module.version],
-    async queryFn() {
+  return useSnapshotQuery([module.id, module.version], async () => {
       const draft = await database.drafts.get(getDraftKey(module));
       const isCurrent = draft?.moduleVersion === module.version;
       return isCurrent ? draft : createDraft(module, crypto.createUuid());
-    },
-    staleTime: Infinity,
-    gcTime: 0,
-  });
+    });
 }
 
 export function useQuiz(module: Module, initialDraft: QuizDraft): Quiz {
