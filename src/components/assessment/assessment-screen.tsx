@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import type { CalendarDate } from '@domain/calendar-date';
 import { QueryScreen } from '@/components/common/query-screen';
 import { useVisit } from '@/hooks/assessment/use-visit';
-import { useWorkerSession } from '@/hooks/session/use-worker-session';
 import { useNotice } from '@/hooks/voice/use-notice';
+import { useWorkerSession } from '@/providers/worker-session-provider';
 
 import { AssessmentSteps } from './assessment-steps';
 import { DateStep } from './steps/date-step';

@@ -8,7 +8,7 @@ import { QueryScreen } from '@/components/common/query-screen';
 import { Button } from '@/design-system';
 import { useCertificationStatus } from '@/hooks/certificate/use-certification-status';
 import { useLocalQuery } from '@/hooks/records/use-local-query';
-import { useWorkerSession } from '@/hooks/session/use-worker-session';
+import { useWorkerSession } from '@/providers/worker-session-provider';
 import type { ProgrammeContent } from '@/services/api/api-types';
 import { type CertificationEvidence, EMPTY_CERTIFICATION_EVIDENCE } from '@domain/certification';
 

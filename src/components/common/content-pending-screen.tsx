@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState, Picture } from '@/design-system';
 import { useSyncStatus } from '@/hooks/records/use-sync-status';
-import { useWorkerSession } from '@/hooks/session/use-worker-session';
 import type { VoiceKey } from '@/locales';
+import { useWorkerSession } from '@/providers/worker-session-provider';
 
 import { Screen } from './screen';
 

@@ -8,7 +8,7 @@ import { UnsyncedItemList } from '@/components/common/unsynced-item-list';
 import { Button } from '@/design-system';
 import { useSyncStatus, useUnsentAttachmentCount } from '@/hooks/records/use-sync-status';
 import { useToday } from '@/hooks/records/use-today';
-import { useWorkerSession } from '@/hooks/session/use-worker-session';
+import { useWorkerSession } from '@/providers/worker-session-provider';
 import type { PromptSegment } from '@/services/voice/prompt';
 import { buildRelativeDatePrompt } from '@/services/voice/relative-date-prompt';
 import { summarizeSync } from '@/services/sync/sync-summary';

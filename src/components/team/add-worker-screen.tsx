@@ -9,13 +9,13 @@ import { QueryScreen } from '@/components/common/query-screen';
 import { Screen } from '@/components/common/screen';
 import { VillageLandmark } from '@/components/common/village-landmark';
 import { Button, Chip, Field, TextField } from '@/design-system';
-import { useWorkerSession } from '@/hooks/session/use-worker-session';
 import { type Draft, useDraft } from '@/hooks/team/use-draft';
 import { useLanguageOptions } from '@/hooks/locale/use-language-options';
 import { useTeamAction } from '@/hooks/team/use-team-action';
 import { useNotice } from '@/hooks/voice/use-notice';
 import { useServices } from '@/providers/services-provider';
 import { useVoice } from '@/providers/voice-provider';
+import { useWorkerSession } from '@/providers/worker-session-provider';
 import type { ProgrammeContent } from '@/services/api/api-types';
 import {
   createWorkerFormSchema,

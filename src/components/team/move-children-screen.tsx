@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/common/screen';
 import { EmptyState, Picture } from '@/design-system';
 import { useBackInterceptor } from '@/hooks/navigation/use-back-interceptor';
-import { useWorkerSession } from '@/hooks/session/use-worker-session';
 import { useDraft } from '@/hooks/team/use-draft';
 import { useWorkerChildren } from '@/hooks/team/use-worker-children';
 import { useNotice } from '@/hooks/voice/use-notice';
+import { useWorkerSession } from '@/providers/worker-session-provider';
 import { defineValueKey } from '@/services/database/value-store';
 import { classifyTeamError } from '@/services/team/team-error';
 

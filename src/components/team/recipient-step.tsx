@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/common/confirm-sheet';
 import { Screen } from '@/components/common/screen';
 import { ListGroup, ListRow, Monogram, Text } from '@/design-system';
-import { useWorkerSession } from '@/hooks/session/use-worker-session';
 import { useTeamAction } from '@/hooks/team/use-team-action';
+import { useWorkerSession } from '@/providers/worker-session-provider';
 
 import type { WorkerScreenProps } from './team-gate';
 

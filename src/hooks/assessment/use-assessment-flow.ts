@@ -1,9 +1,9 @@
 import { useRouter } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 
-import { useWorkerSession } from '@/hooks/session/use-worker-session';
 import { useNotice } from '@/hooks/voice/use-notice';
 import { useServices } from '@/providers/services-provider';
+import { useWorkerSession } from '@/providers/worker-session-provider';
 
 import { type AssessmentStep, getDraftKey } from './assessment-draft';
 import { type AssessmentForm, useAssessmentForm, type ValidAnswers } from './assessment-form';

@@ -4,8 +4,8 @@ import { getEffectiveAssessments } from '@domain/assessment-history';
 import type { GrowthStandards } from '@domain/growth-standards';
 import type { Assessment, Child } from '@domain/records';
 import { useSnapshotQuery } from '@/hooks/records/use-snapshot-query';
-import { useWorkerSession } from '@/hooks/session/use-worker-session';
 import { useServices } from '@/providers/services-provider';
+import { useWorkerSession } from '@/providers/worker-session-provider';
 
 import { type AssessmentDraft, getDraftKey, isDraftCurrent } from './assessment-draft';
 import { EMPTY_ANSWERS, toAnswers } from './assessment-form';

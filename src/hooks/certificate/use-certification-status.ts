@@ -4,9 +4,9 @@ import {
   evaluateCertification,
 } from '@domain/certification';
 import type { Module } from '@domain/learning-content';
+import { useWorkerSession } from '@/providers/worker-session-provider';
 
 import { useToday } from '../records/use-today';
-import { useWorkerSession } from '../session/use-worker-session';
 
 /** Evaluated on the phone's corrected clock, so that an award also expires offline. */
 export function useCertificationStatus(

@@ -5,9 +5,10 @@ import {
   type UseQueryOptions,
 } from '@tanstack/react-query';
 
-import { useWorkerSession, type WorkerSession } from '@/hooks/session/use-worker-session';
+import { useWorkerSession } from '@/providers/worker-session-provider';
 import { createAttachmentUri } from '@/services/children/attachment-uri';
 import { loadAttachment } from '@/services/sync/transfer-attachments';
+import type { WorkerSession } from '@/stores/session-store';
 
 const CACHE_TIME_MS = 60_000;
 /** How long a user's action waits for a download, which then continues in the background. */

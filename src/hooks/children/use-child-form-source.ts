@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useSnapshotQuery } from '@/hooks/records/use-snapshot-query';
 import { useServices } from '@/providers/services-provider';
+import { useWorkerSession } from '@/providers/worker-session-provider';
 import {
   type ChildDraft,
   createDraft,
@@ -16,7 +17,6 @@ import type { ProgrammeContent } from '@/services/api/api-types';
 import type { Village } from '@domain/team';
 
 import { useLoadAttachment } from './use-attachment';
-import { useWorkerSession } from '../session/use-worker-session';
 
 export interface ChildFormSource {
   mode: 'add' | 'edit';

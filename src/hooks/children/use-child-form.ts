@@ -4,6 +4,7 @@ import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 
 import { useServices } from '@/providers/services-provider';
 import { useVoice } from '@/providers/voice-provider';
+import { useWorkerSession } from '@/providers/worker-session-provider';
 import type { ChildDraft } from '@/services/children/child-draft';
 import {
   type ChildFormErrorKey,
@@ -15,7 +16,6 @@ import {
 
 import type { ChildFormSource } from './use-child-form-source';
 import { useToday } from '../records/use-today';
-import { useWorkerSession } from '../session/use-worker-session';
 import { useNotice } from '../voice/use-notice';
 
 export interface ChildForm {

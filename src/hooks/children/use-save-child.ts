@@ -1,13 +1,13 @@
 import { useRef } from 'react';
 
 import { useServices } from '@/providers/services-provider';
+import { useWorkerSession } from '@/providers/worker-session-provider';
 import { type ComparedChild, findLikelyDuplicates } from '@/services/children/find-duplicates';
 import { saveChild, toEditedChild, toNewChild } from '@/services/children/save-child';
 import type { WorkerDatabase } from '@/services/database/worker-database';
 
 import type { ChildForm } from './use-child-form';
 import { useLocalMutation } from '../records/use-local-mutation';
-import { useWorkerSession } from '../session/use-worker-session';
 import { useNotice } from '../voice/use-notice';
 
 interface SaveOptions {

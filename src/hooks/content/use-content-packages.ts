@@ -2,12 +2,12 @@ import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
+import { useWorkerSession } from '@/providers/worker-session-provider';
 import type { ProgrammeContent } from '@/services/api/api-types';
 import type { ContentDownloader } from '@/services/content/content-downloader';
 import { type ContentPackage, splitIntoPackages } from '@/services/content/content-package';
 
 import { useContent } from '../records/use-content';
-import { useWorkerSession } from '../session/use-worker-session';
 
 export interface PackageVersions {
   /** What the server last offered. */

@@ -1,7 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import { useWorkerSession } from '@/hooks/session/use-worker-session';
 import { useNotice } from '@/hooks/voice/use-notice';
+import { useWorkerSession } from '@/providers/worker-session-provider';
 import type { WorkerDatabase } from '@/services/database/worker-database';
 
 /** Writes to the worker's database, offline too, and tells the worker when the write fails. */

@@ -1,6 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { useWorkerSession } from '@/hooks/session/use-worker-session';
+import { useWorkerSession } from '@/providers/worker-session-provider';
 import type { WorkerDatabase } from '@/services/database/worker-database';
 
 type ReadData<Data> = (database: WorkerDatabase) => Promise<Data>;

@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 
-import { useWorkerSession } from '@/hooks/session/use-worker-session';
+import { useWorkerSession } from '@/providers/worker-session-provider';
 import type { SyncItemCounts, UnsyncedItem } from '@/services/database/sync-item-repository';
 import type { SyncStatus } from '@/services/sync/sync-status';
 

@@ -1,8 +1,8 @@
 import { useCallback, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-import { useWorkerSession } from '@/hooks/session/use-worker-session';
 import type { CalendarDate } from '@domain/calendar-date';
+import { useWorkerSession } from '@/providers/worker-session-provider';
 
 /** Polling also catches a change of the phone's clock or time zone, which fires no event. */
 const POLL_INTERVAL_MS = 60_000;

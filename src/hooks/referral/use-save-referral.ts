@@ -2,11 +2,11 @@ import type { UseMutationResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { useLocalMutation } from '@/hooks/records/use-local-mutation';
-import { useWorkerSession } from '@/hooks/session/use-worker-session';
 import { useServices } from '@/providers/services-provider';
 import type { Referral } from '@domain/records';
 import { calculateDueBy } from '@domain/referral-state';
 import { findLatestReferral } from '@domain/visits';
+import { useWorkerSession } from '@/providers/worker-session-provider';
 
 import type { ReferralSubject } from './use-referral-subject';
 

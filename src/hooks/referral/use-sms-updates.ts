@@ -1,9 +1,9 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useRef } from 'react';
 
-import { useWorkerSession } from '@/hooks/session/use-worker-session';
 import { useVoice } from '@/providers/voice-provider';
 import type { Referral } from '@domain/records';
+import { useWorkerSession } from '@/providers/worker-session-provider';
 
 /** The sync that uploads a referral ends before the SMS leaves, and the next is 15 minutes away. */
 const PULL_DELAYS_MS = [8_000, 25_000, 90_000];

@@ -1,6 +1,6 @@
 import type { Worker } from '@domain/team';
+import { useWorkerSession } from '@/providers/worker-session-provider';
 
-import { useWorkerSession } from './use-worker-session';
 import { useContent } from '../records/use-content';
 
 /** The session's `worker` is as at sign-in; this one follows later changes of role and villages. */

@@ -1,9 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { useSnapshotQuery } from '@/hooks/records/use-snapshot-query';
+import { useWorkerSession } from '@/providers/worker-session-provider';
 import type { ValueKey } from '@/services/database/value-store';
 
-import { useWorkerSession } from '../session/use-worker-session';
 import { useNotice } from '../voice/use-notice';
 
 export interface Draft<Values> {

@@ -1,11 +1,11 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { useServices } from '@/providers/services-provider';
+import { useWorkerSession } from '@/providers/worker-session-provider';
 import type { TeamApi } from '@/services/api/team-api';
 import { refreshTeamCopy } from '@/services/team/team-copy';
 import { classifyTeamError } from '@/services/team/team-error';
 
-import { useWorkerSession } from '../session/use-worker-session';
 import { useNotice } from '../voice/use-notice';
 
 /**

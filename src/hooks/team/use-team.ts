@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { differenceInHours } from 'date-fns/differenceInHours';
 
+import { useWorkerSession } from '@/providers/worker-session-provider';
 import type { ProgrammeContent } from '@/services/api/api-types';
 import { refreshTeamCopy, TEAM_COPY_KEY } from '@/services/team/team-copy';
 import { classifyTeamError, type TeamErrorKind } from '@/services/team/team-error';
@@ -9,7 +10,6 @@ import { type RankedWorker, rankWorkers } from '@domain/worker-needs';
 
 import { useLocalQuery } from '../records/use-local-query';
 import { useSyncStatus } from '../records/use-sync-status';
-import { useWorkerSession } from '../session/use-worker-session';
 
 export interface TeamCopy {
   /** When the server made the copy. */

@@ -1,9 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { useSnapshotQuery } from '@/hooks/records/use-snapshot-query';
+import { useWorkerSession } from '@/providers/worker-session-provider';
 import { defineValueKey } from '@/services/database/value-store';
-
-import { useWorkerSession } from '../session/use-worker-session';
 
 interface LessonProgress {
   /** The caption at which the worker left the lesson. */

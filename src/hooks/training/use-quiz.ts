@@ -3,11 +3,11 @@ import { useState } from 'react';
 
 import { useSnapshotQuery } from '@/hooks/records/use-snapshot-query';
 import { useServices } from '@/providers/services-provider';
+import { useWorkerSession } from '@/providers/worker-session-provider';
 import { defineValueKey, type ValueKey } from '@/services/database/value-store';
 import { gradeQuiz, type Module } from '@domain/learning-content';
 import { shuffleItems } from '@domain/shuffle';
 
-import { useWorkerSession } from '../session/use-worker-session';
 import { useNotice } from '../voice/use-notice';
 
 export interface QuizDraft {

@@ -7,7 +7,7 @@ import { Button, EmptyState, Picture } from '@/design-system';
 import { type ChildFormSource, useChildFormSource } from '@/hooks/children/use-child-form-source';
 import { useContent } from '@/hooks/records/use-content';
 import { useSyncStatus } from '@/hooks/records/use-sync-status';
-import { useWorkerSession } from '@/hooks/session/use-worker-session';
+import { useWorkerSession } from '@/providers/worker-session-provider';
 import type { ProgrammeContent } from '@/services/api/api-types';
 
 import { AddChildForm } from './add-child-form';

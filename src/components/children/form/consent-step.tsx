@@ -5,8 +5,8 @@ import { View } from 'react-native';
 
 import { ChoiceCard, Field, IconDisc, Picture, Text, useIsCompact } from '@/design-system';
 import { useFormField } from '@/hooks/children/use-form-field';
-import { useWorkerSession } from '@/hooks/session/use-worker-session';
 import { useVoice } from '@/providers/voice-provider';
+import { useWorkerSession } from '@/providers/worker-session-provider';
 
 import { type StepProps, StepScreen, stepStyles } from './step-screen';
 

@@ -1,2 +1,0 @@
-export { useWorkerSession } from '@/providers/worker-session-provider';
-export type { WorkerSession } from '@/stores/session-store';
