@@ -1,4 +1,4 @@
-import { Redirect } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,7 +8,8 @@ import { isInCare } from '@domain/visits';
 
 import { ReferralForm } from './referral-form';
 
-export function ReferScreen({ assessmentId }: { assessmentId: string }): ReactElement {
+export function ReferScreen(): ReactElement {
+const { assessmentId } = useLocalSearchParams<{ assessmentId: string }>();
   const { t } = useTranslation();
   return (
     <QueryScreen title={t('referral.title')} query={useReferralSubject(assessmentId)}>

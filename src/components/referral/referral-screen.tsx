@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { useLocalSearchParams, useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -19,7 +19,8 @@ import { isInCare } from '@domain/visits';
 import { OutcomePicker } from './outcome-picker';
 import { ReferralCard } from './referral-card';
 
-export function ReferralScreen({ referralId }: { referralId: string }): ReactElement {
+export function ReferralScreen(): ReactElement {
+const { referralId } = useLocalSearchParams<{ referralId: string }>();
   const { t } = useTranslation();
   return (
     <QueryScreen title={t('referral.cardTitle')} query={useReferralDetails(referralId)}>

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { useLocalSearchParams, useRouter } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -21,7 +21,8 @@ const REASON_PICTURES: Record<CareExitReason, PictureName> = {
   agedOut: 'tooOld',
 };
 
-export function LeaveCareScreen({ childId }: { childId: string }): ReactElement {
+export function LeaveCareScreen(): ReactElement {
+const { childId } = useLocalSearchParams<{ childId: string }>();
   const { t } = useTranslation();
   const router = useRouter();
   const { showNotice } = useNotice();

@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -19,7 +20,17 @@ interface ChildFormScreenProps {
   subjectId?: string;
 }
 
-export function ChildFormScreen(props: ChildFormScreenProps): ReactElement {
+export function AddChildScreen(): ReactElement {
+const { siblingId } = useLocalSearchParams<{ siblingId?: string }>();
+return <ChildFormScreen mode="add" subjectId={siblingId} />;
+}
+
+export function EditChildScreen(): ReactElement {
+const { childId } = useLocalSearchParams<{ childId: string }>();
+return <ChildFormScreen mode="edit" subjectId={childId} />;
+}
+
+function ChildFormScreen(props: ChildFormScreenProps): ReactElement {
   const { t } = useTranslation();
   const title = t(props.mode === 'add' ? 'children.add' : 'children.form.editTitle');
   const contentQuery = useContent();

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { useLocalSearchParams, useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -31,7 +31,8 @@ import { Household } from './household';
 import { LatestResultCard } from './latest-result-card';
 import { NextVisitRow } from './next-visit-row';
 
-export function ChildProfileScreen({ childId }: { childId: string }): ReactElement {
+export function ChildProfileScreen(): ReactElement {
+const { childId } = useLocalSearchParams<{ childId: string }>();
   const { t } = useTranslation();
   return (
     <QueryScreen title={t('children.profile.title')} query={useChildProfile(childId)}>
