@@ -60,6 +60,10 @@ export function isPassingScore(
   return score >= (isCore ? Math.max(passMark, MIN_CORE_PASS_MARK) : passMark);
 }
 
+export function isRenewalDue(awardState: AwardState): boolean {
+return awardState === 'expiring' || awardState === 'expired';
+}
+
 function getAwardState(expiresAt: string | null, now: Date): AwardState {
   if (expiresAt === null) return 'none';
   if (expiresAt <= now.toISOString()) return 'expired';

@@ -1,6 +1,6 @@
 import { differenceInDays } from 'date-fns/differenceInDays';
 
-import { evaluateCertification } from './certification';
+import { evaluateCertification, isRenewalDue } from './certification';
 import { calculateDigitPreference } from './digit-preference';
 import { countUrgentReferrals, type WorkerSummary } from './team-dashboard';
 
@@ -36,7 +36,7 @@ export function measureWorkerNeeds(summary: WorkerSummary, now: Date): WorkerNee
     missedReferrals: summary.unresolvedReferrals.filter(
       ({ state, referral }) => state === 'missed' && referral.urgency === 'routine',
     ).length,
-    renewal: Number(isActive && (awardState === 'expiring' || awardState === 'expired')),
+    renewal: Number(isActive && isRenewalDue(awardState)),
     roundedReadings: Number(isActive && digitRating === 'poor'),
   };
 }

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Control, spacing, Text } from '@/design-system';
-import { useChildAgeMonths, useChildName } from '@/hooks/children/use-child-name';
+import { useChildAgeMonths } from '@/hooks/children/use-child-age-months';
+import { useChildName } from '@/hooks/children/use-child-name';
 import { useSpeakChildName } from '@/hooks/children/use-speak-child-name';
 
 import { ChildAvatar } from './child-avatar';

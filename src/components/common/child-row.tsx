@@ -13,7 +13,8 @@ import {
   Text,
 } from '@/design-system';
 import { useAttachmentUri } from '@/hooks/children/use-attachment';
-import { useChildAgeMonths, useChildName } from '@/hooks/children/use-child-name';
+import { useChildAgeMonths } from '@/hooks/children/use-child-age-months';
+import { useChildName } from '@/hooks/children/use-child-name';
 import { type NamedChild, useSpeakChildName } from '@/hooks/children/use-speak-child-name';
 import type { Prompt } from '@/services/voice/prompt';
 import type { Child } from '@domain/records';

@@ -3,21 +3,21 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState, Picture } from '@/design-system';
 import { useSyncStatus } from '@/hooks/records/use-sync-status';
-import type { VoiceKey } from '@/locales';
+import type { TranslationKey, VoiceKey } from '@/locales';
 import { useWorkerSession } from '@/providers/worker-session-provider';
 
 import { Screen } from './screen';
 
 interface ContentPendingScreenProps {
   title: string;
+headingKey?: TranslationKey;
   /** Both shown and spoken. */
   messageKey?: VoiceKey;
 }
 
-/** Shown until the first sync has brought the list of modules and foods. */
+/** Shown until the first sync has downloaded the programme's content. */
 export function ContentPendingScreen({
-  title,
-  messageKey = 'downloads.voice.notSynced',
+  title, headingKey = 'downloads.notSynced', messageKey = 'downloads.voice.notSynced',
 }: ContentPendingScreenProps): ReactElement {
   const { t } = useTranslation();
   const { syncEngine } = useWorkerSession();
@@ -37,7 +37,7 @@ export function ContentPendingScreen({
     >
       <EmptyState
         picture={<Picture name="offline" size={160} />}
-        title={t('downloads.notSynced')}
+        title={t(headingKey)}
         message={t(messageKey)}
       />
     </Screen>

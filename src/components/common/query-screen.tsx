@@ -1,12 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-
-import { SkeletonList } from '@/design-system';
 
 import { ErrorScreen } from './error-screen';
+import { LoadingScreen } from './loading-screen';
 import { NotFoundScreen } from './not-found-screen';
-import { Screen } from './screen';
 
 interface QueryScreenProps<Data> {
   /** The heading while `query` is loading or has failed. */
@@ -22,13 +19,8 @@ export function QueryScreen<Data>({
   query,
   children,
 }: QueryScreenProps<Data>): ReactElement {
-  const { t } = useTranslation();
   if (query.data === null) return <NotFoundScreen />;
   if (query.data !== undefined) return children(query.data);
   if (query.isError) return <ErrorScreen title={title} onRetry={() => query.refetch()} />;
-  return (
-    <Screen title={title} prompt={[]}>
-      <SkeletonList label={t('common.loading')} />
-    </Screen>
-  );
+  return <LoadingScreen title={title} />;
 }

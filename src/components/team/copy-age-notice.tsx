@@ -1,3 +1,4 @@
+import { lightFormat } from 'date-fns/lightFormat';
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +16,7 @@ export function CopyAgeNotice({ team }: { team: LoadedTeam }): ReactElement | nu
   const { errorKind, isRefreshing, serverTime } = team;
   if (errorKind === null && !(isRefreshing && team.isOld)) return null;
 
-  const time = new Date(serverTime).toTimeString().slice(0, 5);
+  const time = lightFormat(serverTime, 'HH:mm');
   const action =
     errorKind === 'signedOut' ? (
       <IconButton

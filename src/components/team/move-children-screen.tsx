@@ -13,8 +13,9 @@ import { defineValueKey } from '@/services/database/value-store';
 import { classifyTeamError } from '@/services/team/team-error';
 
 import { ChildSelectionStep } from './child-selection-step';
+import { PendingScreen } from './pending-screen';
 import { RecipientStep } from './recipient-step';
-import { PendingScreen, WorkerGate, type WorkerScreenProps } from './team-gate';
+import { WorkerGate, type WorkerScreenProps } from './team-gate';
 
 function MoveFlow(props: WorkerScreenProps): ReactElement {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DoneMark } from '@/components/common/certificate/requirement-lists';
 import { SKILL_PICTURES } from '@/components/common/certificate/skill-pictures';
 import { ConfirmSheet } from '@/components/common/confirm-sheet';
+import { DoneMark } from '@/components/common/done-mark';
 import { Screen } from '@/components/common/screen';
 import { Icon, ListGroup, ListRow, Picture, Text } from '@/design-system';
 import { useDateFormat } from '@/hooks/locale/use-date-format';

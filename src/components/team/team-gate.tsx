@@ -1,65 +1,18 @@
-import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NotFoundScreen } from '@/components/common/not-found-screen';
-import { Screen } from '@/components/common/screen';
-import { Button, EmptyState, Picture, type PictureName, SkeletonList } from '@/design-system';
 import { useCurrentWorker } from '@/hooks/session/use-current-worker';
 import { type TeamCopy, type TeamQuery, useTeam } from '@/hooks/team/use-team';
-import type { TeamErrorKind } from '@/services/team/team-error';
 import type { RankedWorker } from '@domain/worker-needs';
+
+import { PendingScreen } from './pending-screen';
 
 export type LoadedTeam = TeamCopy & Omit<TeamQuery, 'copy'>;
 
 export interface WorkerScreenProps extends RankedWorker {
   team: LoadedTeam;
-}
-
-const ERROR_PICTURES: Record<TeamErrorKind, PictureName> = {
-  offline: 'offline',
-  signedOut: 'key',
-  failed: 'warning',
-};
-
-interface PendingScreenProps {
-  title: string;
-  /** Null while loading. */
-  errorKind: TeamErrorKind | null;
-  onRetry: () => void;
-}
-
-/** The loading and error states of a screen that has nothing to show without the server. */
-export function PendingScreen({ title, errorKind, onRetry }: PendingScreenProps): ReactElement {
-  const { t } = useTranslation();
-  const router = useRouter();
-  if (errorKind === null) {
-    return (
-      <Screen title={title} prompt={[]}>
-        <SkeletonList label={t('common.loading')} />
-      </Screen>
-    );
-  }
-  const messageKey = `team.voice.errors.${errorKind}` as const;
-  const footer =
-    errorKind === 'signedOut' ? (
-      <Button
-        icon="signIn"
-        label={t('team.signIn')}
-        onPress={() => router.push('/renew-session')}
-      />
-    ) : (
-      <Button icon="retry" label={t('common.tryAgain')} onPress={onRetry} />
-    );
-  return (
-    <Screen title={title} prompt={messageKey} footer={footer}>
-      <EmptyState
-        picture={<Picture name={ERROR_PICTURES[errorKind]} size={160} />}
-        title={t(`team.errorTitles.${errorKind}`)}
-        message={t(messageKey)}
-      />
-    </Screen>
-  );
 }
 
 interface TeamGateProps {

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { isRenewalDue } from '@domain/certification';
 import { Icon, Picture, PressableCard, SegmentedProgress, spacing, Text } from '@/design-system';
 import type { TrainingState } from '@/hooks/training/use-training-records';
 
@@ -19,8 +20,7 @@ export function CertificateCard({
 }: CertificateCardProps): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
-  const isRenewalDue = awardState === 'expiring' || awardState === 'expired';
-  const heading = t(`training.level.${isRenewalDue ? 'renew' : level}`);
+  const heading = t(`training.level.${isRenewalDue(awardState) ? 'renew' : level}`);
   const progressLabel = t('training.modulesPassed', { passedCount, coreCount });
 
   return (

@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Icon, ListGroup, ListRow, Picture, ProgressRing, useTheme } from '@/design-system';
+import { DoneMark } from '@/components/common/done-mark';
+import { Button, ListGroup, ListRow, Picture, ProgressRing } from '@/design-system';
 import type { VoiceKey } from '@/locales';
 import type { ModuleSummary } from '@domain/training-progress';
 
@@ -34,16 +35,9 @@ function ModuleOverview({
 }: InstalledModuleProps): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
-  const { colors } = useTheme();
   const { nextLesson, doneLessonIds, bestScore, isPassed, progress } = summary;
 
-  const renderMark = (isDone: boolean): ReactElement => (
-    <Icon
-      name={isDone ? 'success' : 'unselected'}
-      size={28}
-      color={isDone ? colors.brand : colors.border}
-    />
-  );
+  
 
   return (
     <Screen
@@ -81,7 +75,7 @@ function ModuleOverview({
               }
               label={lesson.title}
               description={isDone ? t('common.done') : minutes}
-              trailing={renderMark(isDone)}
+              trailing={<DoneMark isDone={isDone} />}
               onPress={() => router.push(getStepHref(module, lesson))}
             />
           );
@@ -94,7 +88,7 @@ function ModuleOverview({
               ? t('training.quiz.questionCount', { total: module.quiz.length })
               : t('training.quiz.bestScore', { score: bestScore })
           }
-          trailing={renderMark(isPassed)}
+          trailing={<DoneMark isDone={isPassed} />}
           onPress={() => router.push(getStepHref(module, undefined))}
         />
       </ListGroup>

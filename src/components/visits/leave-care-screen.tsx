@@ -7,7 +7,7 @@ import { ConfirmSheet } from '@/components/common/confirm-sheet';
 import { QueryScreen } from '@/components/common/query-screen';
 import { Screen } from '@/components/common/screen';
 import { Button, ChoiceCard, EmptyState, Picture, type PictureName, Text } from '@/design-system';
-import { useChildAgeMonths } from '@/hooks/children/use-child-name';
+import { useChildAgeMonths } from '@/hooks/children/use-child-age-months';
 import { useChild } from '@/hooks/records/use-child';
 import { useLocalMutation } from '@/hooks/records/use-local-mutation';
 import { useNotice } from '@/hooks/voice/use-notice';

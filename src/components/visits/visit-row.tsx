@@ -9,9 +9,9 @@ import { spacing } from '@/design-system';
 import { useChildName } from '@/hooks/children/use-child-name';
 import { useDateFormat } from '@/hooks/locale/use-date-format';
 import type { ListedVisit } from '@/hooks/visits/use-visit-sections';
+import { getChildStatus } from '@/services/children/child-list';
 import type { PromptSegment } from '@/services/voice/prompt';
 import { buildRelativeDatePrompt } from '@/services/voice/relative-date-prompt';
-import { getDisplayStatus } from '@domain/assessment-result';
 import type { CalendarDate } from '@domain/calendar-date';
 
 interface VisitRowProps {
@@ -42,7 +42,7 @@ export function VisitRow({ visit, today }: VisitRowProps): ReactElement {
     <ChildRow
       child={child}
       description={description}
-      status={latestResult ? getDisplayStatus(latestResult) : 'none'}
+      status={getChildStatus(latestResult)}
       prompt={prompt}
       action={
         <View style={styles.callButton}>

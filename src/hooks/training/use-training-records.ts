@@ -1,10 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import {
-  type CertificationStatus,
-  EMPTY_CERTIFICATION_EVIDENCE,
-  evaluateCertification,
-} from '@domain/certification';
+import { EMPTY_CERTIFICATION_EVIDENCE, evaluateCertification, isRenewalDue, type CertificationStatus } from '@domain/certification';
 import type { TrainingRecords } from '@domain/training-progress';
 
 import { useLocalQuery } from '../records/use-local-query';
@@ -17,11 +13,10 @@ export function useTrainingRecords(): UseQueryResult<TrainingState> {
   return useLocalQuery(['trainingRecords'], async (database) => {
     const evidence = (await database.certification.get()) ?? EMPTY_CERTIFICATION_EVIDENCE;
     const { level, awardState } = evaluateCertification(evidence, [], database.clock.now());
-    const isRenewalDue = awardState === 'expiring' || awardState === 'expired';
     return {
       progress: await database.moduleProgress.list(),
       attempts: await database.quizAttempts.list(),
-      renewalSince: isRenewalDue ? evidence.awardedAt : null,
+      renewalSince: isRenewalDue(awardState) ? evidence.awardedAt : null,
       certification: { level, awardState },
     };
   });

@@ -1,6 +1,7 @@
 import { findMuacDecline } from '@domain/assessment-history';
 import type { CalendarDate } from '@domain/calendar-date';
 import type { Assessment, Child } from '@domain/records';
+import { buildMuacPrompt } from '@/services/voice/muac-prompt';
 
 import { getChildStatus } from './child-list';
 import type { PromptSegment } from '../voice/prompt';
@@ -8,9 +9,7 @@ import { buildRelativeDatePrompt } from '../voice/relative-date-prompt';
 
 export function buildAssessmentPrompt(assessment: Assessment | undefined): PromptSegment[] {
   const status = `children.voice.status.${getChildStatus(assessment)}` as const;
-  return assessment?.muacMm
-    ? [status, 'common.voice.armSize', assessment.muacMm, 'common.voice.millimetres']
-    : [status];
+  return [status, ...buildMuacPrompt(assessment?.muacMm ?? null)];
 }
 
 export function buildNextVisitPrompt(date: CalendarDate, today: CalendarDate): PromptSegment[] {

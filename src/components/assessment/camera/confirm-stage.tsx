@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { classifyMuac } from '@domain/nutrition-status';
 import { Button, Control, radius, spacing, StatusShape, Text, useTheme } from '@/design-system';
 import type { OfferedReading } from '@/hooks/assessment/use-tape-capture';
+import { buildMuacPrompt } from '@/services/voice/muac-prompt';
 
 import { RetryActions, type RetryHandlers } from './retry-actions';
 import { TapePhotoView } from './tape-photo-view';
 import { MeasuredValue } from '../measured-value';
-import { buildMuacPrompt } from '../muac-prompt';
 import { RepeatedTapGuard } from '../repeated-tap-guard';
 import { type StepFrame, StepScreen } from '../steps/step-screen';
 import { stepStyles } from '../steps/step-styles';

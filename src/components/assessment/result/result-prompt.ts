@@ -5,9 +5,8 @@ import {
   getRequiredUrgency,
 } from '@domain/assessment-result';
 import type { VoiceKey } from '@/locales';
+import { buildMuacPrompt } from '@/services/voice/muac-prompt';
 import type { PromptSegment } from '@/services/voice/prompt';
-
-import { buildMuacPrompt } from '../muac-prompt';
 
 export type Outcome = Findings & AssessmentResult;
 

@@ -7,6 +7,7 @@ import { useSizeByHeight } from '@/hooks/assessment/use-size-by-height';
 import type { AssessmentStep } from '@/hooks/assessment/assessment-draft';
 import type { AssessmentAnswers, ValidAnswers } from '@/hooks/assessment/assessment-form';
 import type { AssessmentFlow } from '@/hooks/assessment/use-assessment-flow';
+import { buildMuacPrompt } from '@/services/voice/muac-prompt';
 
 import { AnswerSummary } from './answer-summary';
 import type { BodyMeasurement } from './body-measurements';
@@ -15,7 +16,6 @@ import { type StepFrame, StepScreen } from './step-screen';
 import { stepStyles } from './step-styles';
 import { ValueCard } from './value-card';
 import { MeasuredValue } from '../measured-value';
-import { buildMuacPrompt } from '../muac-prompt';
 
 const STEP_BY_FIELD: [keyof AssessmentAnswers, AssessmentStep][] = [
   ['oedema', 'oedema'],

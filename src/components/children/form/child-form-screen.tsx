@@ -2,13 +2,10 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ContentPendingScreen } from '@/components/common/content-pending-screen';
 import { QueryScreen } from '@/components/common/query-screen';
-import { Screen } from '@/components/common/screen';
-import { Button, EmptyState, Picture } from '@/design-system';
 import { type ChildFormSource, useChildFormSource } from '@/hooks/children/use-child-form-source';
 import { useContent } from '@/hooks/records/use-content';
-import { useSyncStatus } from '@/hooks/records/use-sync-status';
-import { useWorkerSession } from '@/providers/worker-session-provider';
 import type { ProgrammeContent } from '@/services/api/api-types';
 
 import { AddChildForm } from './add-child-form';
@@ -34,8 +31,9 @@ function ChildFormScreen(props: ChildFormScreenProps): ReactElement {
   const { t } = useTranslation();
   const title = t(props.mode === 'add' ? 'children.add' : 'children.form.editTitle');
   const contentQuery = useContent();
-  if (contentQuery.data === null || contentQuery.data?.villages.length === 0) {
-    return <NoVillagesScreen title={title} />;
+  // A child needs a village, and the villages arrive with the first sync.
+if (contentQuery.data === null || contentQuery.data?.villages.length === 0) {
+    return <ContentPendingScreen title={title} headingKey="children.form.noVillagesTitle" messageKey="children.voice.noVillages" />;
   }
   return (
     <QueryScreen title={title} query={contentQuery}>
@@ -55,32 +53,5 @@ function ChildFormLoader({
     <QueryScreen title={title} query={useChildFormSource(mode, subjectId, content)}>
       {(source) => <Form key={source.draft.childId} source={source} />}
     </QueryScreen>
-  );
-}
-
-/** A child needs a village, and the villages arrive with the first sync. */
-function NoVillagesScreen({ title }: { title: string }): ReactElement {
-  const { t } = useTranslation();
-  const { syncEngine } = useWorkerSession();
-  const { isSyncing } = useSyncStatus();
-  return (
-    <Screen
-      title={title}
-      prompt="children.voice.noVillages"
-      footer={
-        <Button
-          icon="sync"
-          label={t('common.tryAgain')}
-          loading={isSyncing}
-          onPress={syncEngine.syncNow}
-        />
-      }
-    >
-      <EmptyState
-        picture={<Picture name="offline" size={140} />}
-        title={t('children.form.noVillagesTitle')}
-        message={t('children.voice.noVillages')}
-      />
-    </Screen>
   );
 }

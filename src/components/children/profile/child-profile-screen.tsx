@@ -18,7 +18,7 @@ import {
   spacing,
   Text,
 } from '@/design-system';
-import { useChildAgeMonths } from '@/hooks/children/use-child-name';
+import { useChildAgeMonths } from '@/hooks/children/use-child-age-months';
 import { type ChildProfile, useChildProfile } from '@/hooks/children/use-child-profile';
 import { useNamePrompt } from '@/hooks/children/use-speak-child-name';
 import { useReferralHistory } from '@/hooks/referral/use-referral-history';

@@ -9,7 +9,7 @@ import type { ProgrammeContent } from '@/services/api/api-types';
 import type { PromptSegment } from '@/services/voice/prompt';
 import { buildRelativeDatePrompt } from '@/services/voice/relative-date-prompt';
 import { toCalendarDate } from '@domain/calendar-date';
-import type { CertificationEvidence } from '@domain/certification';
+import { isRenewalDue, type CertificationEvidence } from '@domain/certification';
 
 import { Screen } from '../screen';
 import { AwardCard } from './award-card';
@@ -37,7 +37,7 @@ export function CertificateView({
   const stage = getCertificateStage(status);
   const requirements = listRequirements(status, modules);
   const { awardedAt, expiresAt } = evidence;
-  const needsRenewal = stage === 'expiring' || stage === 'expired';
+  const needsRenewal = isRenewalDue(status.awardState);
 
   const prompt: PromptSegment[] = [`certificate.voice.stages.${stage}`];
   if (expiresAt && stage !== 'expired') {

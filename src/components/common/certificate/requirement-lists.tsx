@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Icon, ListGroup, ListRow, Picture, useTheme } from '@/design-system';
+import { DoneMark } from '@/components/common/done-mark';
+import { ListGroup, ListRow, Picture } from '@/design-system';
 import { useContentPackages } from '@/hooks/content/use-content-packages';
 import { COVERS_PACKAGE_ID } from '@/services/content/content-package';
 import type { CertificationStatus } from '@domain/certification';
@@ -10,17 +11,6 @@ import { PRACTICAL_SKILLS } from '@domain/records';
 
 import { ContentPicture } from '../content-picture';
 import { SKILL_PICTURES } from './skill-pictures';
-
-export function DoneMark({ isDone }: { isDone: boolean }): ReactElement {
-  const { colors } = useTheme();
-  return (
-    <Icon
-      name={isDone ? 'success' : 'unselected'}
-      size={28}
-      color={isDone ? colors.brand : colors.border}
-    />
-  );
-}
 
 interface RequirementListsProps {
   status: CertificationStatus;
