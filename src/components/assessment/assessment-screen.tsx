@@ -2,11 +2,11 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { CalendarDate } from '@domain/calendar-date';
 import { QueryScreen } from '@/components/common/query-screen';
 import { useVisit } from '@/hooks/assessment/use-visit';
 import { useNotice } from '@/hooks/voice/use-notice';
 import { useWorkerSession } from '@/providers/worker-session-provider';
+import type { CalendarDate } from '@domain/calendar-date';
 
 import { AssessmentSteps } from './assessment-steps';
 import { DateStep } from './steps/date-step';

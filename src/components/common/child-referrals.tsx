@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, Icon, Picture, PressableCard, spacing, Tag, Text } from '@/design-system';
 import { useDateFormat } from '@/hooks/locale/use-date-format';
 import { type ReferralEntry, useReferralHistory } from '@/hooks/referral/use-referral-history';
-import { useSmsUpdates } from '@/hooks/referral/use-sms-updates';
+import { useSmsAnnouncement } from '@/hooks/referral/use-sms-announcement';
 import type { Child } from '@domain/records';
 import { isInCare } from '@domain/visits';
 
@@ -46,7 +46,7 @@ function ReferralSummary({ entry, isLatest }: ReferralSummaryProps): ReactElemen
   const { t } = useTranslation();
   const router = useRouter();
   const { formatDate } = useDateFormat();
-  useSmsUpdates(referral);
+  useSmsAnnouncement(referral);
 
   const isPending = isLatest && (state === 'open' || state === 'missed');
   const smsStatus = getSmsStatus(referral.smsState, referral, state);

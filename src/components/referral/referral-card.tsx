@@ -15,9 +15,9 @@ import {
 } from '@/design-system';
 import { useDateFormat } from '@/hooks/locale/use-date-format';
 import type { ReferralDetails } from '@/hooks/referral/use-referral-history';
+import { useWorkerSession } from '@/providers/worker-session-provider';
 import { getDisplayStatus } from '@domain/assessment-result';
 import { toCalendarDate } from '@domain/calendar-date';
-import { useWorkerSession } from '@/providers/worker-session-provider';
 
 /** The referral note, worded for the staff of the health centre. */
 export function ReferralCard({ details }: { details: ReferralDetails }): ReactElement {

@@ -9,9 +9,9 @@ import { Button } from '@/design-system';
 import { useSyncStatus, useUnsentAttachmentCount } from '@/hooks/records/use-sync-status';
 import { useToday } from '@/hooks/records/use-today';
 import { useWorkerSession } from '@/providers/worker-session-provider';
+import { summarizeSync } from '@/services/sync/sync-summary';
 import type { PromptSegment } from '@/services/voice/prompt';
 import { buildRelativeDatePrompt } from '@/services/voice/relative-date-prompt';
-import { summarizeSync } from '@/services/sync/sync-summary';
 import { toCalendarDate } from '@domain/calendar-date';
 
 import { SyncSummaryCard } from './sync-summary-card';

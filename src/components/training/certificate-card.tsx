@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { isRenewalDue } from '@domain/certification';
 import { Icon, Picture, PressableCard, SegmentedProgress, spacing, Text } from '@/design-system';
 import type { TrainingState } from '@/hooks/training/use-training-records';
+import { isRenewalDue } from '@domain/certification';
 
 interface CertificateCardProps {
   certification: TrainingState['certification'];

@@ -1,11 +1,11 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { getEffectiveAssessments } from '@domain/assessment-history';
-import type { GrowthStandards } from '@domain/growth-standards';
-import type { Assessment, Child } from '@domain/records';
 import { useSnapshotQuery } from '@/hooks/records/use-snapshot-query';
 import { useServices } from '@/providers/services-provider';
 import { useWorkerSession } from '@/providers/worker-session-provider';
+import { getEffectiveAssessments } from '@domain/assessment-history';
+import type { GrowthStandards } from '@domain/growth-standards';
+import type { Assessment, Child } from '@domain/records';
 
 import { type AssessmentDraft, getDraftKey, isDraftCurrent } from './assessment-draft';
 import { EMPTY_ANSWERS, toAnswers } from './assessment-form';

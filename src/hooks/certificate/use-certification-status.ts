@@ -1,10 +1,10 @@
+import { useWorkerSession } from '@/providers/worker-session-provider';
 import {
   type CertificationEvidence,
   type CertificationStatus,
   evaluateCertification,
 } from '@domain/certification';
 import type { Module } from '@domain/learning-content';
-import { useWorkerSession } from '@/providers/worker-session-provider';
 
 import { useToday } from '../records/use-today';
 

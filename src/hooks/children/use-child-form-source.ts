@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useSnapshotQuery } from '@/hooks/records/use-snapshot-query';
 import { useServices } from '@/providers/services-provider';
 import { useWorkerSession } from '@/providers/worker-session-provider';
+import type { ProgrammeContent } from '@/services/api/api-types';
 import {
   type ChildDraft,
   createDraft,
@@ -13,7 +14,6 @@ import {
 } from '@/services/children/child-draft';
 import { createEmptyValues, toFormValues } from '@/services/children/child-form';
 import type { ValueKey } from '@/services/database/value-store';
-import type { ProgrammeContent } from '@/services/api/api-types';
 import type { Village } from '@domain/team';
 
 import { useLoadAttachment } from './use-attachment';

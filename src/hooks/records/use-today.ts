@@ -1,8 +1,8 @@
 import { useCallback, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-import type { CalendarDate } from '@domain/calendar-date';
 import { useWorkerSession } from '@/providers/worker-session-provider';
+import type { CalendarDate } from '@domain/calendar-date';
 
 /** Polling also catches a change of the phone's clock or time zone, which fires no event. */
 const POLL_INTERVAL_MS = 60_000;

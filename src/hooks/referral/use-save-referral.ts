@@ -3,10 +3,10 @@ import { useState } from 'react';
 
 import { useLocalMutation } from '@/hooks/records/use-local-mutation';
 import { useServices } from '@/providers/services-provider';
+import { useWorkerSession } from '@/providers/worker-session-provider';
 import type { Referral } from '@domain/records';
 import { calculateDueBy } from '@domain/referral-state';
 import { findLatestReferral } from '@domain/visits';
-import { useWorkerSession } from '@/providers/worker-session-provider';
 
 import type { ReferralSubject } from './use-referral-subject';
 

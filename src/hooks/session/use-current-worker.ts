@@ -1,5 +1,5 @@
-import type { Worker } from '@domain/team';
 import { useWorkerSession } from '@/providers/worker-session-provider';
+import type { Worker } from '@domain/team';
 
 import { useContent } from '../records/use-content';
 

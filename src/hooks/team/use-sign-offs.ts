@@ -1,9 +1,9 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 
+import { useWorkerSession } from '@/providers/worker-session-provider';
 import { type CalendarDate, toCalendarDate } from '@domain/calendar-date';
 import { PRACTICAL_SKILLS, type PracticalSignOff, type PracticalSkill } from '@domain/records';
 import type { WorkerSummary } from '@domain/team-dashboard';
-import { useWorkerSession } from '@/providers/worker-session-provider';
 
 import { useLocalMutation } from '../records/use-local-mutation';
 import { useLocalQuery } from '../records/use-local-query';

@@ -1,7 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import type { Child } from '@domain/records';
 import { useWorkerSession } from '@/providers/worker-session-provider';
+import type { Child } from '@domain/records';
 
 /** Fetches the children of a worker of the team, in order of name. */
 export function useWorkerChildren(workerId: string): UseQueryResult<Child[]> {

@@ -1,7 +1,7 @@
+import { buildMuacPrompt } from '@/services/voice/muac-prompt';
 import { findMuacDecline } from '@domain/assessment-history';
 import type { CalendarDate } from '@domain/calendar-date';
 import type { Assessment, Child } from '@domain/records';
-import { buildMuacPrompt } from '@/services/voice/muac-prompt';
 
 import { getChildStatus } from './child-list';
 import type { PromptSegment } from '../voice/prompt';

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { classifyMuac } from '@domain/nutrition-status';
 import { Button, Control, radius, spacing, StatusShape, Text, useTheme } from '@/design-system';
 import type { OfferedReading } from '@/hooks/assessment/use-tape-capture';
 import { buildMuacPrompt } from '@/services/voice/muac-prompt';
+import { classifyMuac } from '@domain/nutrition-status';
 
 import { RetryActions, type RetryHandlers } from './retry-actions';
 import { TapePhotoView } from './tape-photo-view';

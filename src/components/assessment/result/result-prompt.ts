@@ -1,12 +1,12 @@
+import type { VoiceKey } from '@/locales';
+import { buildMuacPrompt } from '@/services/voice/muac-prompt';
+import type { PromptSegment } from '@/services/voice/prompt';
 import {
   type AssessmentResult,
   type Findings,
   getDisplayStatus,
   getRequiredUrgency,
 } from '@domain/assessment-result';
-import type { VoiceKey } from '@/locales';
-import { buildMuacPrompt } from '@/services/voice/muac-prompt';
-import type { PromptSegment } from '@/services/voice/prompt';
 
 export type Outcome = Findings & AssessmentResult;
 

@@ -21,8 +21,8 @@ import {
 import { useChildAgeMonths } from '@/hooks/children/use-child-age-months';
 import { type ChildProfile, useChildProfile } from '@/hooks/children/use-child-profile';
 import { useNamePrompt } from '@/hooks/children/use-speak-child-name';
-import { useReferralHistory } from '@/hooks/referral/use-referral-history';
 import { useToday } from '@/hooks/records/use-today';
+import { useReferralHistory } from '@/hooks/referral/use-referral-history';
 import { buildProfilePrompt } from '@/services/children/profile-prompt';
 import { findMuacDecline } from '@domain/assessment-history';
 
