@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryScreen } from '@/components/common/query-screen';
-import { useVisit } from '@/hooks/assessment/use-visit';
+import { useAssessmentSubject } from '@/hooks/assessment/use-assessment-subject';
 import { useNotice } from '@/hooks/voice/use-notice';
 import { useWorkerSession } from '@/providers/worker-session-provider';
 import type { CalendarDate } from '@domain/calendar-date';
@@ -15,8 +15,8 @@ function LoadedAssessment(): ReactElement {
   const { t } = useTranslation();
   const { childId, replacesId } = useLocalSearchParams<{ childId: string; replacesId?: string }>();
   return (
-    <QueryScreen title={t('assessment.title')} query={useVisit(childId, replacesId ?? null)}>
-      {(visit) => <AssessmentSteps key={visit.draft.id} visit={visit} />}
+    <QueryScreen title={t('assessment.title')} query={useAssessmentSubject(childId, replacesId ?? null)}>
+      {(subject) => <AssessmentSteps key={subject.draft.id} subject={subject} />}
     </QueryScreen>
   );
 }

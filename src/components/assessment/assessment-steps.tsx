@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 
+import { ChildHeader } from '@/components/common/child-header';
+import { useAssessmentFlow } from '@/hooks/assessment/use-assessment-flow';
+import type { AssessmentStep } from '@/services/assessment/assessment-draft';
+import type { AssessmentSubject } from '@/services/assessment/assessment-subject';
+import { calculateAgeDays, calculateSubjectZScores } from '@/services/assessment/create-assessment';
 import { findConflictingMuac } from '@domain/assessment-history';
 import { toCalendarDate } from '@domain/calendar-date';
 import { calculateAgeMonths } from '@domain/child-age';
 import { getMeasuringPosition, hasFlaggedScore } from '@domain/z-scores';
-import { ChildHeader } from '@/components/common/child-header';
-import type { AssessmentStep } from '@/hooks/assessment/assessment-draft';
-import { calculateAgeDays, calculateVisitZScores } from '@/hooks/assessment/create-assessment';
-import { useAssessmentFlow } from '@/hooks/assessment/use-assessment-flow';
-import type { Visit } from '@/hooks/assessment/use-visit';
 
 import { BodyMeasurementStep } from './steps/body-measurement-step';
 import { listBodyMeasurements } from './steps/body-measurements';
@@ -27,13 +27,13 @@ const STEPS: Record<AssessmentStep, { stepNumber: number; previous?: AssessmentS
   review: { stepNumber: 4, previous: 'muac' },
 };
 
-export function AssessmentSteps({ visit }: { visit: Visit }): ReactElement {
-  const flow = useAssessmentFlow(visit);
+export function AssessmentSteps({ subject }: { subject: AssessmentSubject }): ReactElement {
+  const flow = useAssessmentFlow(subject);
   const { form, step, setStep } = flow;
   const { stepNumber, previous } = STEPS[step];
   const frame = {
     title: (
-      <ChildHeader child={visit.child}>
+      <ChildHeader child={subject.child}>
         <StepMarkers stepNumber={stepNumber} />
       </ChildHeader>
     ),
@@ -41,7 +41,7 @@ export function AssessmentSteps({ visit }: { visit: Visit }): ReactElement {
   };
   const takenAt = flow.getTakenAt();
   const date = toCalendarDate(takenAt);
-  const measurements = listBodyMeasurements(getMeasuringPosition(calculateAgeDays(visit, takenAt)));
+  const measurements = listBodyMeasurements(getMeasuringPosition(calculateAgeDays(subject, takenAt)));
 
   switch (step) {
     case 'oedema':
@@ -53,11 +53,11 @@ export function AssessmentSteps({ visit }: { visit: Visit }): ReactElement {
         <MuacStep
           {...frame}
           form={form}
-          ageMonths={calculateAgeMonths(visit.child.birthDate, date)}
+          ageMonths={calculateAgeMonths(subject.child.birthDate, date)}
           preferences={flow.preferences}
           onPreferencesChange={flow.setPreferences}
           findConflict={(muacMm) =>
-            findConflictingMuac(muacMm, date, visit.assessments, visit.replaced?.id)
+            findConflictingMuac(muacMm, date, subject.assessments, subject.replaced?.id)
           }
           onNext={() => setStep('review')}
         />
@@ -80,7 +80,7 @@ export function AssessmentSteps({ visit }: { visit: Visit }): ReactElement {
           flow={flow}
           measurements={measurements}
           isImplausible={(answers) => {
-            const zScores = calculateVisitZScores(visit, answers, takenAt);
+            const zScores = calculateSubjectZScores(subject, answers, takenAt);
             return zScores !== null && hasFlaggedScore(zScores);
           }}
         />

@@ -1,13 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Findings } from '@domain/assessment-result';
 import { Text } from '@/design-system';
-import { EMPTY_ANSWERS, useAssessmentForm } from '@/hooks/assessment/assessment-form';
-import {
-  DEFAULT_MUAC_PREFERENCES,
-  type MuacPreferences,
-} from '@/hooks/assessment/muac-preferences';
+import { useAssessmentForm } from '@/hooks/assessment/use-assessment-form';
+import { EMPTY_ANSWERS } from '@/services/assessment/assessment-form';
+import { DEFAULT_MUAC_PREFERENCES, type MuacPreferences } from '@/services/assessment/muac-preferences';
+import type { Findings } from '@domain/assessment-result';
 
 import { QuickResult } from './result/quick-result';
 import { AgeStep } from './steps/age-step';

@@ -4,12 +4,13 @@ import { useEffect, useRef, useState } from 'react';
 import { useNotice } from '@/hooks/voice/use-notice';
 import { useServices } from '@/providers/services-provider';
 import { useWorkerSession } from '@/providers/worker-session-provider';
+import { getDraftKey, type AssessmentStep } from '@/services/assessment/assessment-draft';
+import type { ValidAnswers } from '@/services/assessment/assessment-form';
+import type { AssessmentSubject } from '@/services/assessment/assessment-subject';
+import { createAssessment, getTakenAt } from '@/services/assessment/create-assessment';
+import { MUAC_PREFERENCES_KEY, type MuacPreferences } from '@/services/assessment/muac-preferences';
 
-import { type AssessmentStep, getDraftKey } from './assessment-draft';
-import { type AssessmentForm, useAssessmentForm, type ValidAnswers } from './assessment-form';
-import { createAssessment, getTakenAt } from './create-assessment';
-import { MUAC_PREFERENCES_KEY, type MuacPreferences } from './muac-preferences';
-import type { Visit } from './use-visit';
+import { useAssessmentForm, type AssessmentForm } from './use-assessment-form';
 
 export interface AssessmentFlow {
   form: AssessmentForm;
@@ -27,37 +28,37 @@ export interface AssessmentFlow {
 const ignoreWriteError = (): void => undefined;
 
 /** Holds the answers of one assessment, and stores them as a draft whenever they change. */
-export function useAssessmentFlow(visit: Visit): AssessmentFlow {
+export function useAssessmentFlow(subject: AssessmentSubject): AssessmentFlow {
   const { worker, database } = useWorkerSession();
   const { haptics } = useServices();
   const { showSaveError } = useNotice();
   const router = useRouter();
-  const form = useAssessmentForm(visit.draft.answers);
-  const [step, setStep] = useState(visit.draft.step);
-  const [preferences, setPreferences] = useState(visit.preferences);
+  const form = useAssessmentForm(subject.draft.answers);
+  const [step, setStep] = useState(subject.draft.step);
+  const [preferences, setPreferences] = useState(subject.preferences);
   const [isSaving, setIsSaving] = useState(false);
   // State would not stop a second tap that arrives before the next render.
   const isSavingRef = useRef(false);
 
   useEffect(() => {
-    const draftKey = getDraftKey(visit.child.id, visit.replaced?.id ?? null);
+    const draftKey = getDraftKey(subject.child.id, subject.replaced?.id ?? null);
     function storeDraft(): void {
       const editedAt = database.clock.now().toISOString();
-      const draft = { id: visit.draft.id, editedAt, step, answers: form.getValues() };
+      const draft = { id: subject.draft.id, editedAt, step, answers: form.getValues() };
       database.drafts.set(draftKey, draft).catch(ignoreWriteError);
     }
     storeDraft();
     return form.subscribe({ formState: { values: true }, callback: storeDraft });
-  }, [database, form, step, visit]);
+  }, [database, form, step, subject]);
 
   async function save(answers: ValidAnswers): Promise<void> {
     if (isSavingRef.current) return;
     isSavingRef.current = true;
     setIsSaving(true);
     try {
-      const takenAt = getTakenAt(visit, database.clock.now());
+      const takenAt = getTakenAt(subject, database.clock.now());
       await database.assessments.append(
-        createAssessment(visit, answers, { workerId: worker.id, takenAt }),
+        createAssessment(subject, answers, { workerId: worker.id, takenAt }),
       );
     } catch (error) {
       isSavingRef.current = false;
@@ -67,9 +68,9 @@ export function useAssessmentFlow(visit: Visit): AssessmentFlow {
     }
     haptics.play('success');
     database.drafts
-      .delete(getDraftKey(visit.child.id, visit.replaced?.id ?? null))
+      .delete(getDraftKey(subject.child.id, subject.replaced?.id ?? null))
       .catch(ignoreWriteError);
-    router.replace(`/results/${visit.draft.id}`);
+    router.replace(`/results/${subject.draft.id}`);
   }
 
   return {
@@ -81,7 +82,7 @@ export function useAssessmentFlow(visit: Visit): AssessmentFlow {
       setPreferences(nextPreferences);
       database.drafts.set(MUAC_PREFERENCES_KEY, nextPreferences).catch(ignoreWriteError);
     },
-    getTakenAt: () => getTakenAt(visit, database.clock.now()),
+    getTakenAt: () => getTakenAt(subject, database.clock.now()),
     isSaving,
     save,
   };

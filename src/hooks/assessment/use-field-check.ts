@@ -4,7 +4,7 @@ import type { VoiceKey } from '@/locales';
 import { useServices } from '@/providers/services-provider';
 import { useVoice } from '@/providers/voice-provider';
 
-import type { AssessmentForm } from './assessment-form';
+import type { AssessmentForm } from './use-assessment-form';
 
 export type PadFieldName = 'muacMm' | 'weightKg' | 'heightCm';
 

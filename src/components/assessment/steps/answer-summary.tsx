@@ -13,8 +13,8 @@ import {
   useIsCompact,
   useTheme,
 } from '@/design-system';
-import type { AssessmentStep } from '@/hooks/assessment/assessment-draft';
-import type { AssessmentAnswers } from '@/hooks/assessment/assessment-form';
+import type { AssessmentStep } from '@/services/assessment/assessment-draft';
+import type { AssessmentAnswers } from '@/services/assessment/assessment-form';
 
 import { stepStyles } from './step-styles';
 import { MeasuredValue } from '../measured-value';

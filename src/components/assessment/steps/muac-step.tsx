@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { AssessmentAnswers } from '@/hooks/assessment/assessment-form';
-import type { MuacPreferences } from '@/hooks/assessment/muac-preferences';
 import type { VoiceKey } from '@/locales';
 import { useVoice } from '@/providers/voice-provider';
+import type { AssessmentAnswers } from '@/services/assessment/assessment-form';
+import type { MuacPreferences } from '@/services/assessment/muac-preferences';
 
 import { MuacPad } from './muac-pad';
 import { MuacProblemSheet } from './muac-problem-sheet';

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, ChoiceCard, IconDisc, Picture, Text } from '@/design-system';
-import type { AssessmentStep } from '@/hooks/assessment/assessment-draft';
-import type { AssessmentAnswers, ValidAnswers } from '@/hooks/assessment/assessment-form';
 import type { AssessmentFlow } from '@/hooks/assessment/use-assessment-flow';
 import { useSizeByHeight } from '@/hooks/assessment/use-size-by-height';
+import type { AssessmentStep } from '@/services/assessment/assessment-draft';
+import type { AssessmentAnswers, ValidAnswers } from '@/services/assessment/assessment-form';
 import { buildMuacPrompt } from '@/services/voice/muac-prompt';
 
 import { AnswerSummary } from './answer-summary';

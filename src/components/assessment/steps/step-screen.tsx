@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { Screen, type ScreenProps } from '@/components/common/screen';
-import type { AssessmentForm } from '@/hooks/assessment/assessment-form';
+import type { AssessmentForm } from '@/hooks/assessment/use-assessment-form';
 import { useBackInterceptor } from '@/hooks/navigation/use-back-interceptor';
 
 /** What a flow gives each of its steps. */

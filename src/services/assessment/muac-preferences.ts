@@ -1,5 +1,5 @@
-import type { Assessment } from '@domain/records';
 import { defineValueKey } from '@/services/database/value-store';
+import type { Assessment } from '@domain/records';
 
 export interface MuacPreferences {
   /** The method that the MUAC step opens with. */

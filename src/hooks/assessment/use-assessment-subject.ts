@@ -3,35 +3,19 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useSnapshotQuery } from '@/hooks/records/use-snapshot-query';
 import { useServices } from '@/providers/services-provider';
 import { useWorkerSession } from '@/providers/worker-session-provider';
+import { getDraftKey, isDraftCurrent } from '@/services/assessment/assessment-draft';
+import { EMPTY_ANSWERS, toAnswers } from '@/services/assessment/assessment-form';
+import type { AssessmentSubject } from '@/services/assessment/assessment-subject';
+import { DEFAULT_MUAC_PREFERENCES, MUAC_PREFERENCES_KEY } from '@/services/assessment/muac-preferences';
 import { getEffectiveAssessments } from '@domain/assessment-history';
-import type { GrowthStandards } from '@domain/growth-standards';
-import type { Assessment, Child } from '@domain/records';
 
-import { type AssessmentDraft, getDraftKey, isDraftCurrent } from './assessment-draft';
-import { EMPTY_ANSWERS, toAnswers } from './assessment-form';
-import {
-  DEFAULT_MUAC_PREFERENCES,
-  MUAC_PREFERENCES_KEY,
-  type MuacPreferences,
-} from './muac-preferences';
-
-/** What an assessment starts from. */
-export interface Visit {
-  child: Child;
-  assessments: Assessment[];
-  /** The assessment that is being corrected. */
-  replaced: Assessment | null;
-  growthStandards: GrowthStandards | null;
-  draft: Omit<AssessmentDraft, 'editedAt'>;
-  preferences: MuacPreferences;
-}
 
 /** The data is null when the child does not exist, or `replacesId` is unknown or replaced. */
-export function useVisit(childId: string, replacesId: string | null): UseQueryResult<Visit | null> {
+export function useAssessmentSubject(childId: string, replacesId: string | null): UseQueryResult<AssessmentSubject | null> {
   const { database } = useWorkerSession();
   const { crypto } = useServices();
 
-  async function readVisit(): Promise<Visit | null> {
+  async function readSubject(): Promise<AssessmentSubject | null> {
     const [child, assessments, growthStandards, storedDraft, preferences] = await Promise.all([
       database.children.get(childId),
       database.assessments.listByChild(childId),
@@ -58,5 +42,5 @@ export function useVisit(childId: string, replacesId: string | null): UseQueryRe
     };
   }
 
-  return useSnapshotQuery([childId, replacesId], readVisit);
+  return useSnapshotQuery([childId, replacesId], readSubject);
 }

@@ -1,5 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm, type UseFormReturn } from 'react-hook-form';
 import * as z from 'zod';
 
 import { heightCmSchema, muacMmSchema, weightKgSchema } from '@domain/fields';
@@ -13,7 +11,7 @@ function createPadSchema(schema: z.ZodNumber): z.ZodType<number | null, string> 
     .pipe(schema.nullable());
 }
 
-const assessmentFormSchema = z
+export const assessmentFormSchema = z
   .object({
     /** Null until the question is answered. */
     oedema: z.boolean().nullable().pipe(z.boolean()),
@@ -31,7 +29,6 @@ const assessmentFormSchema = z
 
 export type AssessmentAnswers = z.input<typeof assessmentFormSchema>;
 export type ValidAnswers = z.output<typeof assessmentFormSchema>;
-export type AssessmentForm = UseFormReturn<AssessmentAnswers, unknown, ValidAnswers>;
 
 export const EMPTY_ANSWERS: AssessmentAnswers = {
   oedema: null,
@@ -56,6 +53,3 @@ export function toAnswers(assessment: Assessment): AssessmentAnswers {
   };
 }
 
-export function useAssessmentForm(defaultValues: AssessmentAnswers): AssessmentForm {
-  return useForm({ resolver: zodResolver(assessmentFormSchema), defaultValues });
-}
