@@ -42,7 +42,7 @@ function isBelow(score: ZScore | null | undefined, threshold: number): boolean {
 
 function findReferralReasons(findings: Findings, zScores: ZScores | null): ReferralReason[] {
   const isInAgeRange = isInRange(findings.ageMonths, SCREENING_AGE_RANGE_MONTHS);
-  const muacColour =
+  const muacColor =
     isInAgeRange && findings.muacMm !== null ? classifyMuac(findings.muacMm) : null;
   const isSeverelyWasted = isBelow(zScores?.weightForHeight, -3);
 
@@ -50,9 +50,9 @@ function findReferralReasons(findings: Findings, zScores: ZScores | null): Refer
     dangerSign: findings.dangerSigns.length > 0,
     oedema: findings.oedema,
     tooThin: findings.missingMuacReason === 'tooThin',
-    severeMuac: muacColour === 'red',
+    severeMuac: muacColor === 'red',
     severeWasting: isSeverelyWasted,
-    moderateMuac: muacColour === 'yellow',
+    moderateMuac: muacColor === 'yellow',
     moderateWasting: !isSeverelyWasted && isBelow(zScores?.weightForHeight, -2),
     severeUnderweight: isBelow(zScores?.weightForAge, -3),
     outsideAgeRange: !isInAgeRange,

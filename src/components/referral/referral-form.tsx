@@ -48,7 +48,7 @@ export function ReferralForm({ subject }: { subject: ReferralSubject }): ReactEl
     spokenCentreId.current = selectedCentre?.id;
   }, [selectedCentre?.id]);
 
-  function finish({ smsState }: Referral): void {
+  function handleSaved({ smsState }: Referral): void {
     const canUpload = syncStatus.isOnline && !syncStatus.needsSignIn && !syncStatus.failure;
     haptics.play('success');
     if (smsState === 'noPhone') showNotice('referral.voice.saved.noPhone', 'noPhone');
@@ -76,7 +76,7 @@ export function ReferralForm({ subject }: { subject: ReferralSubject }): ReactEl
           onPress={() =>
             saveReferral.mutate(
               { centreId: selectedCentre?.id ?? null, urgency },
-              { onSuccess: finish },
+              { onSuccess: handleSaved },
             )
           }
         />

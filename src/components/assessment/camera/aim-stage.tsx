@@ -69,7 +69,7 @@ export function AimStage({
         </View>
       }
     >
-      <View style={stepStyles.centredRow}>
+      <View style={stepStyles.centeredRow}>
         <Picture name="measureArm" size={56} />
         <Text role="heading" variant="label" style={stepStyles.flexible}>
           {t('camera.aim')}

@@ -73,7 +73,7 @@ export function CameraStep({
           {...retryHandlers}
           offer={state}
           onConfirm={() => onConfirm(state.reading)}
-          onColourMismatch={() => onTypeOnce('camera.voice.colourMismatch')}
+          onColorMismatch={() => onTypeOnce('camera.voice.colourMismatch')}
         />
       );
   }

@@ -15,18 +15,18 @@ import { type StepFrame, StepScreen } from '../steps/step-screen';
 import { stepStyles } from '../steps/step-styles';
 
 /** In the order of the tape's bands. */
-const TAPE_COLOURS = ['red', 'yellow', 'green'] as const;
+const TAPE_COLORS = ['red', 'yellow', 'green'] as const;
 
 interface ConfirmStageProps extends StepFrame, RetryHandlers {
   offer: OfferedReading;
   onConfirm: () => void;
-  onColourMismatch: () => void;
+  onColorMismatch: () => void;
 }
 
 export function ConfirmStage({
   offer: { photo, reading, kind, markPoint },
   onConfirm,
-  onColourMismatch,
+  onColorMismatch,
   onRetake,
   onType,
   ...frame
@@ -34,18 +34,18 @@ export function ConfirmStage({
   const { t } = useTranslation();
   const { status } = useTheme();
 
-  const colourChoices = (
+  const colorChoices = (
     <View style={stepStyles.row}>
-      {TAPE_COLOURS.map((colour) => (
+      {TAPE_COLORS.map((color) => (
         <Control
-          key={colour}
-          label={t(`common.status.${colour}`)}
-          onPress={colour === classifyMuac(reading.muacMm) ? onConfirm : onColourMismatch}
-          style={[styles.colour, { backgroundColor: status[colour].fill }]}
+          key={color}
+          label={t(`common.status.${color}`)}
+          onPress={color === classifyMuac(reading.muacMm) ? onConfirm : onColorMismatch}
+          style={[styles.color, { backgroundColor: status[color].fill }]}
         >
-          <StatusShape status={colour} size={32} isOnFill />
-          <Text variant="captionStrong" scaleLimit="fixed" color={status[colour].onFill}>
-            {t(`common.status.${colour}`)}
+          <StatusShape status={color} size={32} isOnFill />
+          <Text variant="captionStrong" scaleLimit="fixed" color={status[color].onFill}>
+            {t(`common.status.${color}`)}
           </Text>
         </Control>
       ))}
@@ -67,7 +67,7 @@ export function ConfirmStage({
               <Text variant="label" align="center">
                 {t('camera.colourQuestion')}
               </Text>
-              {colourChoices}
+              {colorChoices}
             </>
           ) : (
             <Button icon="check" label={t('camera.confirm')} onPress={onConfirm} />
@@ -76,7 +76,7 @@ export function ConfirmStage({
       }
     >
       <TapePhotoView photo={photo} markPoint={markPoint} />
-      <View style={stepStyles.centred}>
+      <View style={stepStyles.centered}>
         <MeasuredValue
           variant={kind === 'colour' ? 'display' : 'hero'}
           value={reading.muacMm}
@@ -88,7 +88,7 @@ export function ConfirmStage({
 }
 
 const styles = StyleSheet.create({
-  colour: {
+  color: {
     flex: 1,
     alignItems: 'center',
     paddingVertical: spacing.sm,

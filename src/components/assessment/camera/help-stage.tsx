@@ -42,7 +42,7 @@ export function HelpStage({
         </Text>
         <Card>
           {TIPS.map((tip) => (
-            <View key={tip} style={stepStyles.centredRow}>
+            <View key={tip} style={stepStyles.centeredRow}>
               <Picture name={tip} size={pictureSize} />
               <Text variant="label" style={stepStyles.flexible}>
                 {t(`camera.help.${tip}`)}

@@ -33,7 +33,7 @@ export function TapMarkStage({
       prompt="camera.voice.tapMark"
       footer={<RetryActions onRetake={onRetake} onType={onType} />}
     >
-      <View style={stepStyles.centredRow}>
+      <View style={stepStyles.centeredRow}>
         <Picture name="tapeTapArrow" size={80} />
         <Text role="heading" variant="heading" style={stepStyles.flexible}>
           {t('camera.tapMark')}

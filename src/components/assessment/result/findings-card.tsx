@@ -44,7 +44,7 @@ export function FindingsCard({ outcome }: { outcome: Outcome }): ReactElement {
   return (
     <Card style={styles.card}>
       {reasons.map(({ picture, text }) => (
-        <View key={text} style={stepStyles.centredRow}>
+        <View key={text} style={stepStyles.centeredRow}>
           <Picture name={picture} size={48} />
           <Text variant="label" style={stepStyles.flexible}>
             {text}

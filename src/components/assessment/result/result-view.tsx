@@ -34,22 +34,22 @@ export function ResultView({
   const shapeSize = useSizeByHeight({ compact: 80, regular: 128, tall: 176 });
   const displayStatus = getDisplayStatus(outcome);
   const urgency = getRequiredUrgency(outcome.referralReasons);
-  const colours = displayStatus === 'refer' ? undefined : status[displayStatus];
+  const statusColors = displayStatus === 'refer' ? undefined : status[displayStatus];
   const instruction = t(`result.instruction.${urgency ?? 'none'}`);
 
   return (
     <Screen
       {...screenProps}
-      fill={colours && { backgroundColor: colours.fill, color: colours.onFill }}
+      fill={statusColors && { backgroundColor: statusColors.fill, color: statusColors.onFill }}
     >
-      {colours && isFocused && <StatusBar style={displayStatus === 'red' ? 'light' : 'dark'} />}
-      {colours ? (
+      {statusColors && isFocused && <StatusBar style={displayStatus === 'red' ? 'light' : 'dark'} />}
+      {statusColors ? (
         <View style={styles.verdict}>
           <StatusShape status={displayStatus} size={shapeSize} isOnFill />
-          <Text role="heading" variant="title" color={colours.onFill}>
+          <Text role="heading" variant="title" color={statusColors.onFill}>
             {t(`common.status.${displayStatus}`)}
           </Text>
-          <Text variant="label" align="center" color={colours.onFill}>
+          <Text variant="label" align="center" color={statusColors.onFill}>
             {instruction}
           </Text>
         </View>
@@ -59,7 +59,7 @@ export function ResultView({
           <Text role="heading" variant="heading" align="center">
             {t('result.referTitle')}
           </Text>
-          <View style={stepStyles.centredRow}>
+          <View style={stepStyles.centeredRow}>
             <Picture name={urgency ?? 'routine'} size={56} />
             <Text variant="label" tone="brand" style={styles.instruction}>
               {instruction}

@@ -34,7 +34,7 @@ function AnswerRow({ picture, answer, onPress, children }: AnswerRowProps): Reac
     <Control
       label={t('assessment.review.change', { answer })}
       onPress={onPress}
-      style={stepStyles.centredRow}
+      style={stepStyles.centeredRow}
     >
       <Picture name={picture} size={useIsCompact() ? 48 : 56} />
       <View style={stepStyles.flexible}>{children ?? <Text variant="label">{answer}</Text>}</View>

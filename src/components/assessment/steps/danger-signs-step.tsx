@@ -45,7 +45,7 @@ export function DangerSignsStep({ form, onNext, ...frame }: StepProps): ReactEle
         </RepeatedTapGuard>
       }
     >
-      <View style={[stepStyles.stage, stepStyles.centred]}>
+      <View style={[stepStyles.stage, stepStyles.centered]}>
         {headingPictureSize > 0 && <Picture name="warning" size={headingPictureSize} />}
         <Text role="heading" variant="heading" align="center">
           {t('assessment.dangerSigns.title')}

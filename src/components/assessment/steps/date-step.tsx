@@ -54,7 +54,7 @@ export function DateStep({ suggestedDate, onConfirm, ...frame }: DateStepProps):
       }
     >
       <View style={stepStyles.stage}>
-        <View style={stepStyles.centredRow}>
+        <View style={stepStyles.centeredRow}>
           <Picture name="calendar" size={96} />
           <Text role="heading" variant="heading" style={stepStyles.flexible}>
             {t('assessment.date.title')}

@@ -51,7 +51,7 @@ export function PadStep({
   return (
     <StepScreen {...screenProps} prompt={promptKey}>
       <View style={[stepStyles.stage, styles.stage]}>
-        <View style={[stepStyles.centredRow, styles.reading]}>
+        <View style={[stepStyles.centeredRow, styles.reading]}>
           <Picture name={picture} size={pictureSize} />
           <View style={styles.value}>
             {!(isCompact && isCrowded) && (

@@ -77,7 +77,7 @@ export function ReviewStep({
             picture={<Picture name={picture} size={pictureSize} />}
             onPress={() => flow.setStep(step)}
           >
-            <View style={stepStyles.centred}>
+            <View style={stepStyles.centered}>
               {answers[name] ? (
                 <MeasuredValue variant="title" value={answers[name]} unit={t(unitKey)} />
               ) : (

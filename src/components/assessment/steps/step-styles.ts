@@ -4,10 +4,10 @@ import { spacing } from '@/design-system';
 
 export const stepStyles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'stretch', gap: spacing.list },
-  centredRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.list },
+  centeredRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.list },
   /** Takes the spare height of a step and centres its children in it. */
   stage: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm },
-  centred: { alignItems: 'center' },
+  centered: { alignItems: 'center' },
   flexible: { flex: 1 },
   topAligned: { justifyContent: 'flex-start' },
 });

@@ -16,7 +16,7 @@ export function SexStep(props: StepProps): ReactElement {
   const size = useIsCompact() ? 104 : 124;
   return (
     <StepScreen {...props}>
-      <View style={stepStyles.centred}>
+      <View style={stepStyles.centered}>
         <Field error={error}>
           <View
             role="radiogroup"

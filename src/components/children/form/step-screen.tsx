@@ -55,7 +55,7 @@ export function StepScreen({
 export const stepStyles = StyleSheet.create({
   /** Centres the picture of a step in the space above its inputs. */
   picture: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.md },
-  centred: { flexGrow: 1, justifyContent: 'center' },
+  centered: { flexGrow: 1, justifyContent: 'center' },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.list },
   choices: { flexDirection: 'row', gap: spacing.list },
   fill: { flex: 1 },

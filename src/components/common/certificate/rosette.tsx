@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import Svg, { Circle, G, Path, Polygon } from 'react-native-svg';
 
-const CENTRE = { x: 70, y: 50 };
+const CENTER = { x: 70, y: 50 };
 
 /** The points of a star whose corners alternate between two radii. */
 function createStarPoints(tipCount: number, outerRadius: number, innerRadius: number): string {
   return Array.from({ length: tipCount * 2 }, (_, index) => {
     const angle = (index * Math.PI) / tipCount;
     const radius = index % 2 === 0 ? outerRadius : innerRadius;
-    return `${CENTRE.x + radius * Math.sin(angle)},${CENTRE.y - radius * Math.cos(angle)}`;
+    return `${CENTER.x + radius * Math.sin(angle)},${CENTER.y - radius * Math.cos(angle)}`;
   }).join(' ');
 }
 
@@ -32,7 +32,7 @@ export function Rosette({ color, backgroundColor }: RosetteProps): ReactElement 
         LEAF_ANGLES.map((angle) => (
           <G
             key={side * angle}
-            transform={`translate(${CENTRE.x} ${CENTRE.y}) rotate(${side * angle}) translate(0 -48) rotate(${side * -50})`}
+            transform={`translate(${CENTER.x} ${CENTER.y}) rotate(${side * angle}) translate(0 -48) rotate(${side * -50})`}
           >
             <Path d={LEAF} fill={color} opacity={0.55} />
           </G>
@@ -47,8 +47,8 @@ export function Rosette({ color, backgroundColor }: RosetteProps): ReactElement 
         strokeWidth={3}
       />
       <Circle
-        cx={CENTRE.x}
-        cy={CENTRE.y}
+        cx={CENTER.x}
+        cy={CENTER.y}
         r={28}
         fill="none"
         stroke={backgroundColor}
