@@ -32,6 +32,9 @@ export const languageCodeSchema = z.string().regex(/^[a-z]{2,3}$/);
 /** An attachment's random, immutable file name. A new photo or recording gets a new path. */
 export const attachmentPathSchema = z.string().regex(/^[0-9a-f-]{36}\.(jpg|aac)$/);
 
+/** A SHA-256 digest in hexadecimal. */
+export const sha256Schema = z.string().regex(/^[0-9a-f]{64}$/);
+
 export const muacMmSchema = z.int().min(MUAC_RANGE_MM.min).max(MUAC_RANGE_MM.max);
 export const weightKgSchema = z.number().min(WEIGHT_RANGE_KG.min).max(WEIGHT_RANGE_KG.max);
 export const heightCmSchema = z.number().min(HEIGHT_RANGE_CM.min).max(HEIGHT_RANGE_CM.max);

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { languageCodeSchema } from './fields';
+import { languageCodeSchema, sha256Schema } from './fields';
 
 export const LANGUAGE_NAME_KEY = 'common.voice.languageName';
 
@@ -32,7 +32,7 @@ export function isRecordingRequired(key: string): boolean {
   );
 }
 
-const sha256Schema = z.string().regex(/^[0-9a-f]{64}$/);
+
 
 /** A file is named by its SHA-256, so an update downloads only what has changed. */
 export const languageFileNameSchema = z.string().regex(/^[0-9a-f]{64}\.(json|mp3)$/);

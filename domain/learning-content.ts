@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { slugSchema } from './fields';
+import { sha256Schema, slugSchema } from './fields';
 import { SEASONS, type Season } from './seasons';
 
 const LIBRARY_ITEM_TYPES = ['foodGuide', 'recipe'] as const;
@@ -14,7 +14,7 @@ const contentPathSchema = z.string().regex(/^[a-z0-9-]+(\/[a-z0-9-]+)*\.(svg|mp3
 const contentFileSchema = z
   .object({
     path: contentPathSchema,
-    sha256: z.string().regex(/^[0-9a-f]{64}$/),
+    sha256: sha256Schema,
     byteCount: z.int().positive(),
   })
   .meta({ id: 'ContentFile' });

@@ -1,8 +1,8 @@
-import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 
+import { calculateHexSha256 } from '../../server/src/hashing';
 import type { Speech } from './synthesize-speech';
 import type { AudioClip } from '../../server/src/content/audio-clips';
 import {
@@ -27,7 +27,7 @@ export type AudioDirectoryReport = {
   outdatedRecordings: string[];
 };
 
-const computeSha256 = (data: Buffer): string => createHash('sha256').update(data).digest('hex');
+
 
 const roundToTenth = (value: number): number => Math.round(value * 10) / 10;
 
@@ -58,7 +58,7 @@ export async function updateAudioDirectory({
 
   const getClipPath = (name: string): string => join(directory, `${name}.mp3`);
   const hashClipFile = async (name: string): Promise<string | null> =>
-    existsSync(getClipPath(name)) ? computeSha256(await readFile(getClipPath(name))) : null;
+    existsSync(getClipPath(name)) ? calculateHexSha256(await readFile(getClipPath(name))) : null;
   const writeManifest = (): Promise<void> =>
     writeFile(manifestPath, `${JSON.stringify(manifest, null, 2)}\n`);
 
@@ -69,7 +69,7 @@ export async function updateAudioDirectory({
     return {
       isRecording: !speech,
       textSha256: hashPassages(clip.passages),
-      audioSha256: computeSha256(await readFile(path)),
+      audioSha256: calculateHexSha256(await readFile(path)),
       durationSec: roundToTenth(durationSec),
       startsSec: startsSec.map(roundToTenth),
     };

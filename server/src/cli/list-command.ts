@@ -1,27 +1,17 @@
 import { Argument, type Command } from 'commander';
 import { eq } from 'drizzle-orm';
 
-import type { Team } from '@domain/team';
-
 import type { Queryable } from '../database/database';
 import { centres, villages, workers } from '../database/schema/teams';
 import { groupByName, ID_HEADER } from '../imports/plan-import';
 import { toMatchKey } from '../tables/cells';
 import { type CsvRow, formatCsv } from '../tables/format-csv';
+import { listVillages } from '../team/villages';
 import type { AdminContext } from './admin-context';
 import { createTeamOption, findTeam, findTeams, type TeamOptions } from './lookups';
 import { createOutputOption, type OutputOptions, writeOutput } from './output';
 
-function selectVillages(
-  database: Queryable,
-  team: Team,
-): Promise<(typeof villages.$inferSelect)[]> {
-  return database
-    .select()
-    .from(villages)
-    .where(eq(villages.teamId, team.id))
-    .orderBy(villages.name);
-}
+
 
 /** Each listing has the columns that its import reads. */
 const LISTINGS = {
@@ -49,7 +39,8 @@ const LISTINGS = {
   },
 
   async villages(database, options) {
-    const rows = await selectVillages(database, await findTeam(database, options));
+const team = await findTeam(database, options);
+    const rows = await listVillages(database, team.id);
     return [
       [ID_HEADER, 'name', 'latitude', 'longitude'],
       ...rows.map((row) => [row.id, row.name, row.lat, row.lng]),
@@ -58,7 +49,7 @@ const LISTINGS = {
 
   async workers(database, options) {
     const team = await findTeam(database, options);
-    const teamVillages = await selectVillages(database, team);
+    const teamVillages = await listVillages(database, team.id);
     const villagesByName = groupByName(teamVillages);
     const villageLabels = new Map(
       teamVillages.map(({ id, name }) => {

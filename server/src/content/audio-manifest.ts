@@ -1,6 +1,6 @@
-import { createHash } from 'node:crypto';
-
 import * as z from 'zod';
+
+import { calculateHexSha256 } from '../hashing';
 
 export const AUDIO_MANIFEST_FILE_NAME = 'manifest.json';
 
@@ -21,5 +21,5 @@ export type AudioManifestEntry = z.infer<typeof audioManifestEntrySchema>;
 export type AudioManifest = z.infer<typeof audioManifestSchema>;
 
 export function hashPassages(passages: string[]): string {
-  return createHash('sha256').update(passages.join('\n')).digest('hex');
+  return calculateHexSha256(passages.join('\n'));
 }

@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
@@ -14,7 +13,7 @@ import type { QuizAttempt } from '@domain/records';
 import { listSeasons } from '@domain/seasons';
 import type { SeasonCalendar } from '@domain/team';
 
-import { calculateVersion } from '../hashing';
+import { calculateHexSha256, calculateVersion } from '../hashing';
 import { AUDIO_MANIFEST_FILE_NAME, audioManifestSchema } from './audio-manifest';
 import { readContentSource, readDataFile, type ContentLanguage } from './content-source';
 import { localizeContent, type LocalizedContent } from './localize-content';
@@ -39,9 +38,7 @@ function listPaths({ modules, library }: LocalizedContent): string[] {
 
 async function describeFile(directory: string, path: string): Promise<ContentFile> {
   const bytes = await readFile(join(directory, path));
-  return {
-    path,
-    sha256: createHash('sha256').update(bytes).digest('hex'),
+  return { path, sha256: calculateHexSha256(bytes),
     byteCount: bytes.length,
   };
 }

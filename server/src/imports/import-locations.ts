@@ -14,6 +14,7 @@ import {
   splitList,
 } from '../tables/cells';
 import { readTable } from '../tables/read-table';
+import { listVillages } from '../team/villages';
 import { createPhoneCell, idCell, PHONE_HEADERS } from './import-cells';
 import { ID_HEADER } from './plan-import';
 import { type ImportRequest, type ImportResult, runImport } from './run-import';
@@ -86,10 +87,7 @@ export async function importVillages(
   });
   return runImport<Omit<Village, 'teamId'>>(database, request, villages, async (transaction) => ({
     table,
-    storedRecords: await transaction
-      .select()
-      .from(villages)
-      .where(eq(villages.teamId, request.team.id)),
+    storedRecords: await listVillages(transaction, request.team.id),
     rules: { defaults: { lat: null, lng: null }, isSameEntity: isSameLocation },
   }));
 }

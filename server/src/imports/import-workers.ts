@@ -5,7 +5,7 @@ import { languageCodeSchema } from '@domain/fields';
 import type { Village, Worker } from '@domain/team';
 
 import type { Database } from '../database/database';
-import { villages, workers } from '../database/schema/teams';
+import { workers } from '../database/schema/teams';
 import {
   allowEmpty,
   type CellSchema,
@@ -16,6 +16,7 @@ import {
   toMatchKey,
 } from '../tables/cells';
 import { readTable } from '../tables/read-table';
+import { listVillages } from '../team/villages';
 import { workerColumns } from '../team/workers';
 import { createPhoneCell, idCell, PHONE_HEADERS } from './import-cells';
 import { groupByName, ID_HEADER, type ImportValues } from './plan-import';
@@ -73,10 +74,7 @@ export function importWorkers(
   const { team, filePath, now } = request;
   return runImport<Worker>(database, request, workers, async (transaction) => {
     const isInTeam = eq(workers.teamId, team.id);
-    const teamVillages = await transaction
-      .select()
-      .from(villages)
-      .where(eq(villages.teamId, team.id));
+    const teamVillages = await listVillages(transaction, team.id);
     const storedWorkers = await transaction.select(workerColumns).from(workers).where(isInTeam);
     const [supervisor] = await transaction
       .select(workerColumns)

@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { v5 as createNameBasedUuid } from 'uuid';
 
+import { groupBy } from '../group-by';
 import { toMatchKey } from '../tables/cells';
 import type { RowProblem } from '../tables/input-error';
 import type { TableRow } from '../tables/read-table';
@@ -36,14 +37,7 @@ export type PlannedRow<Entity> = { rowNumber: number; record: Entity } & (
 type ImportRow<Entity extends NamedRecord> = TableRow<ImportValues<Entity>>;
 
 export function groupByName<Entity extends NamedRecord>(records: Entity[]): Map<string, Entity[]> {
-  const groups = new Map<string, Entity[]>();
-  for (const record of records) {
-    const key = toMatchKey(record.name);
-    const group = groups.get(key) ?? [];
-    group.push(record);
-    groups.set(key, group);
-  }
-  return groups;
+  return groupBy(records, ({ name }) => toMatchKey(name));
 }
 
 function listChangedFields<Entity extends NamedRecord>(

@@ -1,5 +1,3 @@
-import { createHash } from 'node:crypto';
-
 import { and, eq, inArray, sql } from 'drizzle-orm';
 
 import {
@@ -8,6 +6,7 @@ import {
   type LanguageSummary,
 } from '@domain/language-pack';
 
+import { calculateHexSha256 } from '../hashing';
 import { addSmsKeyPrefix, type Texts } from './source-texts';
 import { markAllContentChanged } from '../content/content-changes';
 import type { Database, Queryable } from '../database/database';
@@ -23,8 +22,7 @@ export interface LanguagePack {
   recordings: Map<string, Buffer>;
 }
 
-const calculateHexSha256 = (bytes: Buffer): string =>
-  createHash('sha256').update(bytes).digest('hex');
+
 
 export function listLanguages(database: Queryable): Promise<LanguageSummary[]> {
   const { code, name, manifestSha256 } = languagePacks;

@@ -53,6 +53,6 @@ export function findStoredName({ files }: ContentPackage, path: string): string 
   return file && getStoredName(file);
 }
 
-export function sumByteCounts(files: ContentFile[]): number {
+export function sumByteCounts(files: Pick<ContentFile, 'byteCount'>[]): number {
   return files.reduce((sum, { byteCount }) => sum + byteCount, 0);
 }

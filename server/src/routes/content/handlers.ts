@@ -6,12 +6,13 @@ import { getMimeType } from 'hono/utils/mime';
 
 import { calculateContentVersion } from '../../content/content-version';
 import { growthStandards } from '../../database/schema/growth-standards';
-import { centres, villages } from '../../database/schema/teams';
+import { centres } from '../../database/schema/teams';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/api-error';
 import type { Guards } from '../../http/guards';
 import { createRouter, type Router } from '../../http/router';
 import { listLanguages } from '../../languages/pack-store';
+import { listVillages } from '../../team/villages';
 import { getContentFileRoute, getContentRoute, getGrowthStandardsRoute } from './contract';
 
 export function createContentRouter(
@@ -29,11 +30,7 @@ export function createContentRouter(
       version: calculateContentVersion(content, caller),
       worker: caller.worker,
       team,
-      villages: await database
-        .select()
-        .from(villages)
-        .where(eq(villages.teamId, team.id))
-        .orderBy(villages.name),
+      villages: await listVillages(database, team.id),
       centres: await database
         .select(centreColumns)
         .from(centres)
