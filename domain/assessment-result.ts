@@ -42,8 +42,7 @@ function isBelow(score: ZScore | null | undefined, threshold: number): boolean {
 
 function findReferralReasons(findings: Findings, zScores: ZScores | null): ReferralReason[] {
   const isInAgeRange = isInRange(findings.ageMonths, SCREENING_AGE_RANGE_MONTHS);
-  const muacColor =
-    isInAgeRange && findings.muacMm !== null ? classifyMuac(findings.muacMm) : null;
+  const muacColor = isInAgeRange && findings.muacMm !== null ? classifyMuac(findings.muacMm) : null;
   const isSeverelyWasted = isBelow(zScores?.weightForHeight, -3);
 
   const conditions: Record<ReferralReason, boolean> = {

@@ -61,7 +61,7 @@ export function isPassingScore(
 }
 
 export function isRenewalDue(awardState: AwardState): boolean {
-return awardState === 'expiring' || awardState === 'expired';
+  return awardState === 'expiring' || awardState === 'expired';
 }
 
 function getAwardState(expiresAt: string | null, now: Date): AwardState {

@@ -32,8 +32,6 @@ export function isRecordingRequired(key: string): boolean {
   );
 }
 
-
-
 /** A file is named by its SHA-256, so an update downloads only what has changed. */
 export const languageFileNameSchema = z.string().regex(/^[0-9a-f]{64}\.(json|mp3)$/);
 

@@ -71,7 +71,9 @@ export function findLatestReferral<Entry extends Pick<Referral, 'id' | 'createdA
   referrals: Entry[],
 ): Entry | undefined {
   const getSortKey = ({ createdAt, id }: Entry): string => createdAt + id;
-  return [...referrals].sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1)).pop();
+  return [...referrals]
+    .sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1))
+    .pop();
 }
 
 function findCurrentReferral(history: CareHistory, today: CalendarDate): CurrentReferral | null {

@@ -27,8 +27,6 @@ export type AudioDirectoryReport = {
   outdatedRecordings: string[];
 };
 
-
-
 const roundToTenth = (value: number): number => Math.round(value * 10) / 10;
 
 /** Shares a recording's duration among its passages in proportion to their length. */

@@ -5,7 +5,7 @@ export function calculateSha256(text: string): string {
 }
 
 export function calculateHexSha256(data: Buffer | string): string {
-return createHash('sha256').update(data).digest('hex');
+  return createHash('sha256').update(data).digest('hex');
 }
 
 /** Returns a short identifier that changes whenever the JSON form of `value` does. */

@@ -50,13 +50,13 @@ export async function loadRuntime(services: Services): Promise<Runtime> {
   });
 
   const queryClient = new QueryClient({
-defaultOptions: {
-// The default network mode would pause local reads and writes while the phone is offline.
-// A failed query shows its error at once, with a button to try again.
-queries: { networkMode: 'always', retry: false },
-mutations: { networkMode: 'always' },
-},
-});
+    defaultOptions: {
+      // The default network mode would pause local reads and writes while the phone is offline.
+      // A failed query shows its error at once, with a button to try again.
+      queries: { networkMode: 'always', retry: false },
+      mutations: { networkMode: 'always' },
+    },
+  });
   connectQueryCache(queryClient, sessionStore);
   await sessionStore.getState().restore();
 

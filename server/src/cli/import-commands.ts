@@ -55,5 +55,4 @@ export function addImportCommands(program: Command, context: AdminContext): void
       const outcome = await importGrowthStandards(getDatabase(), directory, { isDryRun });
       await writeOutcome(`Growth standards ${outcome}.`, options);
     });
-
-  }
+}

@@ -11,8 +11,6 @@ import type { AdminContext } from './admin-context';
 import { createTeamOption, findTeam, findTeams, type TeamOptions } from './lookups';
 import { createOutputOption, type OutputOptions, writeOutput } from './output';
 
-
-
 /** Each listing has the columns that its import reads. */
 const LISTINGS = {
   async teams(database, options) {
@@ -39,7 +37,7 @@ const LISTINGS = {
   },
 
   async villages(database, options) {
-const team = await findTeam(database, options);
+    const team = await findTeam(database, options);
     const rows = await listVillages(database, team.id);
     return [
       [ID_HEADER, 'name', 'latitude', 'longitude'],

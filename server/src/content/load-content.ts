@@ -38,9 +38,7 @@ function listPaths({ modules, library }: LocalizedContent): string[] {
 
 async function describeFile(directory: string, path: string): Promise<ContentFile> {
   const bytes = await readFile(join(directory, path));
-  return { path, sha256: calculateHexSha256(bytes),
-    byteCount: bytes.length,
-  };
+  return { path, sha256: calculateHexSha256(bytes), byteCount: bytes.length };
 }
 
 /** Reads and validates all content. Rejects when a file is invalid or missing. */

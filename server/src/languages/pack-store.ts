@@ -22,8 +22,6 @@ export interface LanguagePack {
   recordings: Map<string, Buffer>;
 }
 
-
-
 export function listLanguages(database: Queryable): Promise<LanguageSummary[]> {
   const { code, name, manifestSha256 } = languagePacks;
   return database.select({ code, name, manifestSha256 }).from(languagePacks).orderBy(code);

@@ -15,7 +15,10 @@ function LoadedAssessment(): ReactElement {
   const { t } = useTranslation();
   const { childId, replacesId } = useLocalSearchParams<{ childId: string; replacesId?: string }>();
   return (
-    <QueryScreen title={t('assessment.title')} query={useAssessmentSubject(childId, replacesId ?? null)}>
+    <QueryScreen
+      title={t('assessment.title')}
+      query={useAssessmentSubject(childId, replacesId ?? null)}
+    >
       {(subject) => <AssessmentSteps key={subject.draft.id} subject={subject} />}
     </QueryScreen>
   );

@@ -41,7 +41,9 @@ export function AssessmentSteps({ subject }: { subject: AssessmentSubject }): Re
   };
   const takenAt = flow.getTakenAt();
   const date = toCalendarDate(takenAt);
-  const measurements = listBodyMeasurements(getMeasuringPosition(calculateAgeDays(subject, takenAt)));
+  const measurements = listBodyMeasurements(
+    getMeasuringPosition(calculateAgeDays(subject, takenAt)),
+  );
 
   switch (step) {
     case 'oedema':

@@ -4,7 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Text } from '@/design-system';
 import { useAssessmentForm } from '@/hooks/assessment/use-assessment-form';
 import { EMPTY_ANSWERS } from '@/services/assessment/assessment-form';
-import { DEFAULT_MUAC_PREFERENCES, type MuacPreferences } from '@/services/assessment/muac-preferences';
+import {
+  DEFAULT_MUAC_PREFERENCES,
+  type MuacPreferences,
+} from '@/services/assessment/muac-preferences';
 import type { Findings } from '@domain/assessment-result';
 
 import { QuickResult } from './result/quick-result';

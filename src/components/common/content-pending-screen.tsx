@@ -10,14 +10,16 @@ import { Screen } from './screen';
 
 interface ContentPendingScreenProps {
   title: string;
-headingKey?: TranslationKey;
+  headingKey?: TranslationKey;
   /** Both shown and spoken. */
   messageKey?: VoiceKey;
 }
 
 /** Shown until the first sync has downloaded the programme's content. */
 export function ContentPendingScreen({
-  title, headingKey = 'downloads.notSynced', messageKey = 'downloads.voice.notSynced',
+  title,
+  headingKey = 'downloads.notSynced',
+  messageKey = 'downloads.voice.notSynced',
 }: ContentPendingScreenProps): ReactElement {
   const { t } = useTranslation();
   const { syncEngine } = useWorkerSession();

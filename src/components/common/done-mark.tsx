@@ -12,4 +12,3 @@ export function DoneMark({ isDone }: { isDone: boolean }): ReactElement {
     />
   );
 }
-

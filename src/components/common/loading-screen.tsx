@@ -7,5 +7,9 @@ import { Screen } from './screen';
 
 export function LoadingScreen({ title }: { title: string }): ReactElement {
   const { t } = useTranslation();
-  return (<Screen title={title} prompt={[]}><SkeletonList label={t('common.loading')} /></Screen>);
+  return (
+    <Screen title={title} prompt={[]}>
+      <SkeletonList label={t('common.loading')} />
+    </Screen>
+  );
 }

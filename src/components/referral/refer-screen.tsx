@@ -9,7 +9,7 @@ import { isInCare } from '@domain/visits';
 import { ReferralForm } from './referral-form';
 
 export function ReferScreen(): ReactElement {
-const { assessmentId } = useLocalSearchParams<{ assessmentId: string }>();
+  const { assessmentId } = useLocalSearchParams<{ assessmentId: string }>();
   const { t } = useTranslation();
   return (
     <QueryScreen title={t('referral.title')} query={useReferralSubject(assessmentId)}>

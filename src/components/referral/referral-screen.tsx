@@ -20,7 +20,7 @@ import { OutcomePicker } from './outcome-picker';
 import { ReferralCard } from './referral-card';
 
 export function ReferralScreen(): ReactElement {
-const { referralId } = useLocalSearchParams<{ referralId: string }>();
+  const { referralId } = useLocalSearchParams<{ referralId: string }>();
   const { t } = useTranslation();
   return (
     <QueryScreen title={t('referral.cardTitle')} query={useReferralDetails(referralId)}>

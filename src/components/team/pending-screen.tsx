@@ -46,4 +46,3 @@ export function PendingScreen({ title, errorKind, onRetry }: PendingScreenProps)
     </Screen>
   );
 }
-

@@ -37,8 +37,6 @@ function ModuleOverview({
   const router = useRouter();
   const { nextLesson, doneLessonIds, bestScore, isPassed, progress } = summary;
 
-  
-
   return (
     <Screen
       title={module.title}

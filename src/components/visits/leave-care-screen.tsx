@@ -22,7 +22,7 @@ const REASON_PICTURES: Record<CareExitReason, PictureName> = {
 };
 
 export function LeaveCareScreen(): ReactElement {
-const { childId } = useLocalSearchParams<{ childId: string }>();
+  const { childId } = useLocalSearchParams<{ childId: string }>();
   const { t } = useTranslation();
   const router = useRouter();
   const { showNotice } = useNotice();

@@ -2,7 +2,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import * as z from 'zod';
 
-import { assessmentFormSchema, type AssessmentAnswers, type ValidAnswers } from '@/services/assessment/assessment-form';
+import {
+  assessmentFormSchema,
+  type AssessmentAnswers,
+  type ValidAnswers,
+} from '@/services/assessment/assessment-form';
 
 export type AssessmentForm = UseFormReturn<AssessmentAnswers, unknown, ValidAnswers>;
 

@@ -6,12 +6,17 @@ import { useWorkerSession } from '@/providers/worker-session-provider';
 import { getDraftKey, isDraftCurrent } from '@/services/assessment/assessment-draft';
 import { EMPTY_ANSWERS, toAnswers } from '@/services/assessment/assessment-form';
 import type { AssessmentSubject } from '@/services/assessment/assessment-subject';
-import { DEFAULT_MUAC_PREFERENCES, MUAC_PREFERENCES_KEY } from '@/services/assessment/muac-preferences';
+import {
+  DEFAULT_MUAC_PREFERENCES,
+  MUAC_PREFERENCES_KEY,
+} from '@/services/assessment/muac-preferences';
 import { getEffectiveAssessments } from '@domain/assessment-history';
 
-
 /** The data is null when the child does not exist, or `replacesId` is unknown or replaced. */
-export function useAssessmentSubject(childId: string, replacesId: string | null): UseQueryResult<AssessmentSubject | null> {
+export function useAssessmentSubject(
+  childId: string,
+  replacesId: string | null,
+): UseQueryResult<AssessmentSubject | null> {
   const { database } = useWorkerSession();
   const { crypto } = useServices();
 

@@ -65,8 +65,8 @@ export function useChildFormSource(
   }
 
   return useSnapshotQuery([draftKey.name], async () => {
-      const storedDraft = await database.drafts.get(draftKey);
-      const draft = storedDraft ?? (await createInitialDraft());
-      return draft && { mode, draftKey, draft, isResumed: storedDraft !== null, villages, country };
-    });
+    const storedDraft = await database.drafts.get(draftKey);
+    const draft = storedDraft ?? (await createInitialDraft());
+    return draft && { mode, draftKey, draft, isResumed: storedDraft !== null, villages, country };
+  });
 }

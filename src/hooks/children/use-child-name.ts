@@ -7,4 +7,3 @@ export function useChildName({ name, sex }: Pick<Child, 'name' | 'sex'>): string
   const { t } = useTranslation();
   return name || t(`children.sex.${sex}`);
 }
-

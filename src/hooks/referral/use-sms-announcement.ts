@@ -6,9 +6,8 @@ import type { Referral } from '@domain/records';
 
 /** Says when a referral's queued SMS has been sent or has failed. */
 export function useSmsAnnouncement({ smsState, smsDropReason }: Referral): void {
-const voice = useVoice();
+  const voice = useVoice();
   const isFocused = useIsFocused();
-  
 
   const previousState = useRef(smsState);
   useEffect(() => {

@@ -17,7 +17,10 @@ export interface Draft<Values> {
 export function useDraft<Values>(key: ValueKey<Values>, createValues: () => Values): Draft<Values> {
   const { database } = useWorkerSession();
   const { showSaveError } = useNotice();
-  const query = useSnapshotQuery([key.name], async () => (await database.drafts.get(key)) ?? createValues());
+  const query = useSnapshotQuery(
+    [key.name],
+    async () => (await database.drafts.get(key)) ?? createValues(),
+  );
   return {
     query,
     save: (values) => void database.drafts.set(key, values).catch(showSaveError),

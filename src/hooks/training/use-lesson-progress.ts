@@ -15,7 +15,10 @@ export function useLessonProgress(moduleId: string, lessonId: string): LessonPro
   const { worker, database } = useWorkerSession();
   // An index rather than a time, so that it also holds in another language.
   const key = defineValueKey<number>(`lessonCaption:${moduleId}:${lessonId}`);
-  const resumeIndexQuery = useSnapshotQuery([key.name], async () => (await database.drafts.get(key)) ?? 0);
+  const resumeIndexQuery = useSnapshotQuery(
+    [key.name],
+    async () => (await database.drafts.get(key)) ?? 0,
+  );
 
   return {
     resumeIndexQuery,

@@ -41,10 +41,10 @@ export function useQuizDraft(module: Module): UseQueryResult<QuizDraft> {
   const { database } = useWorkerSession();
   const { crypto } = useServices();
   return useSnapshotQuery([module.id, module.version], async () => {
-      const draft = await database.drafts.get(getDraftKey(module));
-      const isCurrent = draft?.moduleVersion === module.version;
-      return isCurrent ? draft : createDraft(module, crypto.createUuid());
-    });
+    const draft = await database.drafts.get(getDraftKey(module));
+    const isCurrent = draft?.moduleVersion === module.version;
+    return isCurrent ? draft : createDraft(module, crypto.createUuid());
+  });
 }
 
 export function useQuiz(module: Module, initialDraft: QuizDraft): Quiz {

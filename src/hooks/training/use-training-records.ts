@@ -1,6 +1,11 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { EMPTY_CERTIFICATION_EVIDENCE, evaluateCertification, isRenewalDue, type CertificationStatus } from '@domain/certification';
+import {
+  EMPTY_CERTIFICATION_EVIDENCE,
+  evaluateCertification,
+  isRenewalDue,
+  type CertificationStatus,
+} from '@domain/certification';
 import type { TrainingRecords } from '@domain/training-progress';
 
 import { useLocalQuery } from '../records/use-local-query';

@@ -52,4 +52,3 @@ export function toAnswers(assessment: Assessment): AssessmentAnswers {
     heightCm: String(assessment.heightCm ?? ''),
   };
 }
-

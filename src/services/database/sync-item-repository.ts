@@ -8,8 +8,6 @@ import type { QueryQueue } from './query-queue';
 import { type AnyRecord, IS_ITEM_OF_RECORD } from './record-queries';
 import { records, type SyncErrorCode, syncItems } from './schema';
 
-
-
 export interface UnsyncedItem {
   id: string;
   entity: SyncEntity;
@@ -31,7 +29,6 @@ export interface SyncItemRepository {
   /** Failed items first, then in the order queued. Without `limit`, returns every item. */
   list(limit?: number): Promise<UnsyncedItem[]>;
   getCounts(): Promise<SyncItemCounts>;
-  
 }
 
 export function createSyncItemRepository(queue: QueryQueue): SyncItemRepository {
@@ -68,6 +65,5 @@ export function createSyncItemRepository(queue: QueryQueue): SyncItemRepository 
       );
       return counts!;
     },
-    
   };
 }

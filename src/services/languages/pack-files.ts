@@ -67,7 +67,9 @@ export async function downloadPack(
   await downloadIfMissing(getManifestName(summary), summary.manifestSha256);
   const pack = await readManifest(fileStore, summary);
   const recordings = Object.values(pack.recordings);
-  const missingByteCount = sumByteCounts(recordings.filter(({ sha256 }) => !names.has(getRecordingName(sha256))));
+  const missingByteCount = sumByteCounts(
+    recordings.filter(({ sha256 }) => !names.has(getRecordingName(sha256))),
+  );
   if (fileStore.getFreeByteCount() - missingByteCount < RESERVED_BYTE_COUNT) {
     throw new Error(`ENOSPC: pack ${summary.code} would use the space reserved for records`);
   }

@@ -42,7 +42,9 @@ export function ResultView({
       {...screenProps}
       fill={statusColors && { backgroundColor: statusColors.fill, color: statusColors.onFill }}
     >
-      {statusColors && isFocused && <StatusBar style={displayStatus === 'red' ? 'light' : 'dark'} />}
+      {statusColors && isFocused && (
+        <StatusBar style={displayStatus === 'red' ? 'light' : 'dark'} />
+      )}
       {statusColors ? (
         <View style={styles.verdict}>
           <StatusShape status={displayStatus} size={shapeSize} isOnFill />

@@ -18,13 +18,13 @@ interface ChildFormScreenProps {
 }
 
 export function AddChildScreen(): ReactElement {
-const { siblingId } = useLocalSearchParams<{ siblingId?: string }>();
-return <ChildFormScreen mode="add" subjectId={siblingId} />;
+  const { siblingId } = useLocalSearchParams<{ siblingId?: string }>();
+  return <ChildFormScreen mode="add" subjectId={siblingId} />;
 }
 
 export function EditChildScreen(): ReactElement {
-const { childId } = useLocalSearchParams<{ childId: string }>();
-return <ChildFormScreen mode="edit" subjectId={childId} />;
+  const { childId } = useLocalSearchParams<{ childId: string }>();
+  return <ChildFormScreen mode="edit" subjectId={childId} />;
 }
 
 function ChildFormScreen(props: ChildFormScreenProps): ReactElement {
@@ -32,8 +32,14 @@ function ChildFormScreen(props: ChildFormScreenProps): ReactElement {
   const title = t(props.mode === 'add' ? 'children.add' : 'children.form.editTitle');
   const contentQuery = useContent();
   // A child needs a village, and the villages arrive with the first sync.
-if (contentQuery.data === null || contentQuery.data?.villages.length === 0) {
-    return <ContentPendingScreen title={title} headingKey="children.form.noVillagesTitle" messageKey="children.voice.noVillages" />;
+  if (contentQuery.data === null || contentQuery.data?.villages.length === 0) {
+    return (
+      <ContentPendingScreen
+        title={title}
+        headingKey="children.form.noVillagesTitle"
+        messageKey="children.voice.noVillages"
+      />
+    );
   }
   return (
     <QueryScreen title={title} query={contentQuery}>

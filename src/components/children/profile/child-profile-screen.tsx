@@ -32,7 +32,7 @@ import { LatestResultCard } from './latest-result-card';
 import { NextVisitRow } from './next-visit-row';
 
 export function ChildProfileScreen(): ReactElement {
-const { childId } = useLocalSearchParams<{ childId: string }>();
+  const { childId } = useLocalSearchParams<{ childId: string }>();
   const { t } = useTranslation();
   return (
     <QueryScreen title={t('children.profile.title')} query={useChildProfile(childId)}>
