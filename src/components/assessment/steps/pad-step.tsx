@@ -49,7 +49,7 @@ export function PadStep({
   );
 
   return (
-    <StepScreen {...screenProps} prompt={promptKey}>
+    <StepScreen {...screenProps} prompt={errorKey ? [promptKey, errorKey] : promptKey}>
       <View style={[stepStyles.stage, styles.stage]}>
         <View style={[stepStyles.centeredRow, styles.reading]}>
           <Picture name={picture} size={pictureSize} />
