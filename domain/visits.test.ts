@@ -75,6 +75,25 @@ describe('a child with a reason to refer', () => {
     expect(planVisit('2026-06-18', assessments, [refer(red)]).group).toBe('needsReferral');
   });
 
+  it('needs a new referral when red again after improving to yellow', () => {
+    const improved = assess('2026-07-15', { muacMm: 121 });
+    const assessments = [red, improved, assess('2026-08-15', { muacMm: 112 })];
+    const referral = refer(red, { outcome: 'attended' });
+    expect(planVisit('2026-08-15', assessments, [referral]).group).toBe('needsReferral');
+  });
+
+  it('needs no new referral after improving to yellow in treatment', () => {
+    const assessments = [red, assess('2026-07-15', { muacMm: 121 })];
+    expect(planVisit('2026-07-15', assessments, [refer(red, { outcome: 'attended' })])).toBeNull();
+  });
+
+  it('needs a new referral when yellow after attending as an infant', () => {
+    const infant = assess('2026-06-15', { ageMonths: 4 });
+    const assessments = [infant, assess('2026-08-15', { ageMonths: 6, muacMm: 118 })];
+    const referral = refer(infant, { urgency: 'routine', outcome: 'attended' });
+    expect(planVisit('2026-08-15', assessments, [referral]).group).toBe('needsReferral');
+  });
+
   it('needs a new referral after a relapse', () => {
     const assessments = [red, assess('2026-07-15'), assess('2026-08-15', { muacMm: 112 })];
     const referral = refer(red, { outcome: 'attended' });

@@ -1,7 +1,7 @@
 import { getEffectiveAssessments } from './assessment-history';
 import { getRequiredUrgency } from './assessment-result';
 import { addCalendarDays, type CalendarDate } from './calendar-date';
-import type { Assessment, Child, Referral } from './records';
+import type { Assessment, Child, Referral, ReferralReason } from './records';
 import { deriveReferralState, type ReferralEvidence, type ReferralState } from './referral-state';
 
 /** In descending order of priority. A child is in the first group that applies. */
@@ -60,6 +60,7 @@ interface CurrentReferral extends VisitReferral {
 }
 
 const VISIT_HORIZON_DAYS = 7;
+const NON_NUTRITIONAL_REASONS: ReferralReason[] = ['dangerSign', 'outsideAgeRange', 'cannotMeasure'];
 
 /** A child who is not in care has no visits and gets no SMS. */
 export function isInCare(child: Pick<Child, 'deleted' | 'careExitReason'>): boolean {
@@ -84,31 +85,53 @@ function findCurrentReferral(history: CareHistory, today: CalendarDate): Current
   return state === 'closed' ? null : { ...referral, state, origin };
 }
 
+/** Returns the reasons of the referral's own assessment that every visit since has repeated. */
+function listPersistentReasons(
+  origin: VisitAssessment,
+  assessments: VisitAssessment[],
+): ReferralReason[] {
+  const laterVisits = assessments.filter(({ takenAt }) => takenAt > origin.takenAt);
+  return origin.referralReasons.filter((reason) =>
+    laterVisits.every(({ referralReasons }) => referralReasons.includes(reason)),
+  );
+}
+
+function hasMalnutritionReason({ referralReasons }: VisitAssessment): boolean {
+  return referralReasons.some((reason) => !NON_NUTRITIONAL_REASONS.includes(reason));
+}
+
 /**
  * A referral covers its own visit, and later ones while it is open or attended. It does not cover
- * a new urgent reason, or a danger sign at a later visit.
+ * an urgent reason that is new or has returned, a danger sign at a later visit, or malnutrition
+ * found after the child attended for something else. `assessments` are the effective ones.
  */
-function coversAssessment(referral: CurrentReferral | null, latest: VisitAssessment): boolean {
+function coversAssessment(
+  referral: CurrentReferral | null,
+  latest: VisitAssessment,
+  assessments: VisitAssessment[],
+): boolean {
   const origin = referral?.origin;
   if (!origin) return false;
   const isLaterVisit = latest.takenAt > origin.takenAt;
   if (isLaterVisit && referral.state === 'missed') return false;
   if (isLaterVisit && latest.referralReasons.includes('dangerSign')) return false;
-  const newReasons = latest.referralReasons.filter(
-    (reason) => !origin.referralReasons.includes(reason),
-  );
+  const isNewlyMalnourished = hasMalnutritionReason(latest) && !hasMalnutritionReason(origin);
+  if (isNewlyMalnourished && referral.state === 'attended') return false;
+  const coveredReasons = listPersistentReasons(origin, assessments);
+  const newReasons = latest.referralReasons.filter((reason) => !coveredReasons.includes(reason));
   return getRequiredUrgency(newReasons) !== 'urgent';
 }
 
 /** The result depends on `today` only until the latest referral's `dueBy` has passed. */
 export function planNextVisit(history: CareHistory, today: CalendarDate): VisitPlan {
-  const latest = getEffectiveAssessments(history.assessments).pop();
+  const assessments = getEffectiveAssessments(history.assessments);
+  const latest = assessments.at(-1);
   const plan = { group: null, dueDate: null, assessmentId: latest?.id ?? null, referralId: null };
   if (!latest) return { ...plan, group: 'thisWeek', reason: 'firstAssessment' };
 
   const { nextVisit } = latest;
   const referral = findCurrentReferral(history, today);
-  if (latest.referralReasons.length > 0 && !coversAssessment(referral, latest)) {
+  if (latest.referralReasons.length > 0 && !coversAssessment(referral, latest, assessments)) {
     return { ...plan, group: 'needsReferral', reason: 'needsReferral', dueDate: nextVisit };
   }
 
