@@ -62,16 +62,19 @@ function findReferralReasons(findings: Findings, zScores: ZScores | null): Refer
 
 /**
  * Applies every clinical rule to one visit. `referralReasons` is ordered most severe first.
- * `zScores` is null when the programme has no growth standards.
+ * `zScores` is null when the programme has no growth standards. `carriedReasons` stand from an
+ * earlier visit.
  */
 export function evaluateAssessment(
   findings: Findings,
   assessmentDate: CalendarDate,
   zScores: ZScores | null = null,
+  carriedReasons: ReferralReason[] = [],
 ): AssessmentResult {
   // An arm that is too thin for the tape is below every cut-off.
   const muacMm = findings.missingMuacReason === 'tooThin' ? 0 : findings.muacMm;
-  const referralReasons = findReferralReasons(findings, zScores);
+  const reasons = [...findReferralReasons(findings, zScores), ...carriedReasons];
+  const referralReasons = REFERRAL_REASONS.filter((reason) => reasons.includes(reason));
   const dayCount = NEXT_VISIT_DAYS[getRequiredUrgency(referralReasons) ?? 'none'];
   return {
     status: classifyNutritionStatus({ ...findings, muacMm }),

@@ -21,3 +21,12 @@ export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarD
 export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
   return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
 }
+
+/**
+ * Returns `now`, or 1 ms after the latest of `timestamps` if that is later. A record that was dated
+ * by a clock running ahead would otherwise outrank every newer one.
+ */
+export function createLatestTimestamp(now: Date, timestamps: string[]): string {
+  const minimumTimesMs = timestamps.map((timestamp) => Date.parse(timestamp) + 1);
+  return new Date(Math.max(now.getTime(), ...minimumTimesMs)).toISOString();
+}

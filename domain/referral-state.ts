@@ -1,7 +1,8 @@
 import { getEffectiveAssessments } from './assessment-history';
 import { getDisplayStatus } from './assessment-result';
 import { addCalendarDays, type CalendarDate } from './calendar-date';
-import type { Assessment, Referral, ReferralReason, Urgency } from './records';
+import type { Assessment, Referral, Urgency } from './records';
+import { listUncheckedReasons } from './weight-reasons';
 
 export type ReferralState = 'open' | 'attended' | 'missed' | 'closed';
 
@@ -24,21 +25,6 @@ export function calculateDueBy(urgency: Urgency, referralDate: CalendarDate): Ca
   return addCalendarDays(referralDate, DUE_DAYS[urgency]);
 }
 
-export const WEIGHT_REASONS: ReferralReason[] = [
-  'severeWasting',
-  'moderateWasting',
-  'severeUnderweight',
-];
-
-/** A referral made on weight or height is not disproved by a MUAC alone. */
-function repeatsMeasurements(candidate: ReferralEvidence, origin: ReferralEvidence): boolean {
-  return origin.referralReasons.every((reason) => {
-    if (!WEIGHT_REASONS.includes(reason)) return true;
-    if (reason === 'severeUnderweight') return candidate.weightKg !== null;
-    return candidate.weightKg !== null && candidate.heightCm !== null;
-  });
-}
-
 /**
  * Returns the first green assessment after the one that caused `referral`, or a green correction
  * of it. `assessments` is all of the child's, replaced ones included.
@@ -54,7 +40,8 @@ export function findClosingAssessment<Evidence extends ReferralEvidence>(
       candidate.id !== origin.id &&
       candidate.takenAt >= origin.takenAt &&
       getDisplayStatus(candidate) === 'green' &&
-      (candidate.replacesId === origin.id || repeatsMeasurements(candidate, origin)),
+      (candidate.takenAt === origin.takenAt ||
+ listUncheckedReasons(origin.referralReasons, candidate).length === 0),
   );
 }
 

@@ -2,7 +2,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
 import { URGENT_REASONS } from '@domain/assessment-result';
-import { WEIGHT_REASONS } from '@domain/referral-state';
+import { WEIGHT_REASONS } from '@domain/weight-reasons';
 
 import { equalsAny, isEffectiveAssessment } from '../database/conditions';
 import type { Queryable } from '../database/database';

@@ -6,6 +6,7 @@ import {
   answerByPad,
   saveAssessment,
   startAppWithChild,
+  TODAY,
 } from '../../../test/jest/assessment-actions';
 import { pressControl } from '../../../test/jest/user-actions';
 
@@ -66,5 +67,28 @@ describe('when the clock has reset to 1970', () => {
     await saveAssessment();
 
     expect(await app.listAssessments()).toMatchObject([{ ageMonths: 21, nextVisit: '2026-09-04' }]);
+  });
+});
+
+describe('after a green result that a fast clock dated in the future', () => {
+  async function assessRed() {
+    const app = await startAppWithChild();
+    await app.addAssessment('2026-10-01', { muacMm: 140 });
+    await assessChild(app, '112');
+    return app;
+  }
+
+  it('lists the child by the new red result', async () => {
+    const app = await assessRed();
+
+    expect(await app.database.children.listOverviews()).toMatchObject([
+      { latestResult: { status: 'red' } },
+    ]);
+  });
+
+  it('counts the next visit from today', async () => {
+    const app = await assessRed();
+
+    expect(await app.database.listVisits(TODAY)).toMatchObject([{ dueDate: '2026-08-03' }]);
   });
 });

@@ -55,6 +55,29 @@ it("does not reuse an earlier day's answers", async () => {
   expect(await screen.findByRole('radio', { name: 'No' })).not.toBeChecked();
 });
 
+it("does not reuse the evening's answers the next morning", async () => {
+  const app = await startAppWithChild();
+  app.services.clock.now = () => new Date(`${TODAY}T20:00:00`);
+  app.openAssessment();
+  await answerByPad('140');
+  screen.unmount();
+
+  app.services.clock.now = () => new Date('2026-08-02T07:00:00');
+  app.openAssessment();
+
+  expect(await screen.findByRole('radio', { name: 'No' })).not.toBeChecked();
+});
+
+it('asks each question again, with its answer, after a pause of hours', async () => {
+  const app = await typePartOfMuac();
+  screen.unmount();
+
+  app.services.clock.now = () => new Date(`${TODAY}T17:00:00`);
+  app.openAssessment();
+
+  expect(await screen.findByRole('radio', { name: 'No' })).toBeChecked();
+});
+
 it('starts the next assessment empty', async () => {
   const app = await startAppWithChild();
   app.openAssessment();

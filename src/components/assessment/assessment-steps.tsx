@@ -4,9 +4,9 @@ import { ChildHeader } from '@/components/common/child-header';
 import { useAssessmentFlow } from '@/hooks/assessment/use-assessment-flow';
 import type { AssessmentStep } from '@/services/assessment/assessment-draft';
 import type { AssessmentSubject } from '@/services/assessment/assessment-subject';
-import { calculateAgeDays, calculateSubjectZScores } from '@/services/assessment/create-assessment';
 import { findConflictingMuac } from '@domain/assessment-history';
-import { toCalendarDate } from '@domain/calendar-date';
+import { countDaysBetween } from '@domain/calendar-date';
+import { calculateVisitZScores } from '@domain/visit-result';
 import { calculateAgeMonths } from '@domain/child-age';
 import { getMeasuringPosition, hasFlaggedScore } from '@domain/z-scores';
 
@@ -39,11 +39,9 @@ export function AssessmentSteps({ subject }: { subject: AssessmentSubject }): Re
     ),
     onBack: previous && (() => setStep(previous)),
   };
-  const takenAt = flow.getTakenAt();
-  const date = toCalendarDate(takenAt);
-  const measurements = listBodyMeasurements(
-    getMeasuringPosition(calculateAgeDays(subject, takenAt)),
-  );
+  const date = flow.getVisitDate();
+  const ageDays = countDaysBetween(subject.child.birthDate, date);
+  const measurements = listBodyMeasurements(getMeasuringPosition(ageDays));
 
   switch (step) {
     case 'oedema':
@@ -82,7 +80,7 @@ export function AssessmentSteps({ subject }: { subject: AssessmentSubject }): Re
           flow={flow}
           measurements={measurements}
           isImplausible={(answers) => {
-            const zScores = calculateSubjectZScores(subject, answers, takenAt);
+            const zScores = calculateVisitZScores(subject, answers, date);
             return zScores !== null && hasFlaggedScore(zScores);
           }}
         />

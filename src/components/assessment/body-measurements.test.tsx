@@ -92,3 +92,16 @@ it.each([
 
   expect(screen.getByText(colour)).toBeOnTheScreen();
 });
+
+it('asks for a new weight, and shows no green, for a MUAC alone after severe wasting', async () => {
+  const app = await startAppWithChild();
+  const weighing = { weightKg: 7, heightCm: 82, referralReasons: ['severeWasting'] };
+  await app.addAssessment('2026-07-30', weighing);
+  app.openAssessment();
+
+  await answerByPad('140');
+  await saveAssessment();
+
+  expect(screen.queryByText('Green')).toBeNull();
+  expect(screen.getByText(/Weigh and measure the child again/)).toBeOnTheScreen();
+});

@@ -1,7 +1,9 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
+
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildReferral } from '../../../test/factories/records';
-import { startAppWithChild, TODAY } from '../../../test/jest/assessment-actions';
+import { answerByPad, saveAssessment, startAppWithChild, TODAY } from '../../../test/jest/assessment-actions';
 import { pressControl } from '../../../test/jest/user-actions';
 
 async function openResult(app, assessment) {
@@ -112,4 +114,18 @@ it('offers neither a referral nor a correction for a replaced result', async () 
 
   expect(screen.getByText(/It no longer counts/)).toBeOnTheScreen();
   expect(screen.queryByLabelText(/^(Refer|Correct a mistake)$/)).toBeNull();
+});
+
+it('keeps showing a red result when its sync finds the child reassigned', async () => {
+  const app = await startAppWithChild();
+  await app.syncEngine.waitUntilIdle();
+  app.openAssessment();
+  await answerByPad('112');
+  app.services.fakeApi.records.reassignChild(app.child.id, randomUUID());
+
+  await saveAssessment();
+  await act(() => app.syncEngine.waitUntilIdle());
+
+  expect(await screen.findByText(/no longer on your list/)).toBeOnTheScreen();
+  expect(screen.getByText('Red')).toBeOnTheScreen();
 });

@@ -9,8 +9,11 @@ import type { ValidAnswers } from '@/services/assessment/assessment-form';
 import type { AssessmentSubject } from '@/services/assessment/assessment-subject';
 import { createAssessment, getTakenAt } from '@/services/assessment/create-assessment';
 import { MUAC_PREFERENCES_KEY, type MuacPreferences } from '@/services/assessment/muac-preferences';
+import type { CalendarDate } from '@domain/calendar-date';
+import { getVisitDate } from '@domain/visit-result';
 
 import { useAssessmentForm, type AssessmentForm } from './use-assessment-form';
+import { useCacheSavedAssessment } from './use-saved-assessment';
 
 export interface AssessmentFlow {
   form: AssessmentForm;
@@ -18,7 +21,7 @@ export interface AssessmentFlow {
   setStep(step: AssessmentStep): void;
   preferences: MuacPreferences;
   setPreferences(preferences: MuacPreferences): void;
-  getTakenAt(): string;
+  getVisitDate(): CalendarDate;
   isSaving: boolean;
   /** Appends the assessment and opens its result. A failure is spoken and keeps the form. */
   save(answers: ValidAnswers): Promise<void>;
@@ -33,6 +36,7 @@ export function useAssessmentFlow(subject: AssessmentSubject): AssessmentFlow {
   const { haptics } = useServices();
   const { showSaveError } = useNotice();
   const router = useRouter();
+  const cacheSavedAssessment = useCacheSavedAssessment();
   const form = useAssessmentForm(subject.draft.answers);
   const [step, setStep] = useState(subject.draft.step);
   const [preferences, setPreferences] = useState(subject.preferences);
@@ -56,10 +60,10 @@ export function useAssessmentFlow(subject: AssessmentSubject): AssessmentFlow {
     isSavingRef.current = true;
     setIsSaving(true);
     try {
-      const takenAt = getTakenAt(subject, database.clock.now());
-      await database.assessments.append(
-        createAssessment(subject, answers, { workerId: worker.id, takenAt }),
+      const assessment = await database.assessments.append(
+        createAssessment(subject, answers, worker.id, database.clock.now()),
       );
+      cacheSavedAssessment(assessment);
     } catch (error) {
       isSavingRef.current = false;
       setIsSaving(false);
@@ -82,7 +86,7 @@ export function useAssessmentFlow(subject: AssessmentSubject): AssessmentFlow {
       setPreferences(nextPreferences);
       database.drafts.set(MUAC_PREFERENCES_KEY, nextPreferences).catch(ignoreWriteError);
     },
-    getTakenAt: () => getTakenAt(subject, database.clock.now()),
+    getVisitDate: () => getVisitDate(getTakenAt(subject, database.clock.now()), database.clock.getToday()),
     isSaving,
     save,
   };

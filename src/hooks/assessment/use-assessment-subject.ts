@@ -3,7 +3,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useSnapshotQuery } from '@/hooks/records/use-snapshot-query';
 import { useServices } from '@/providers/services-provider';
 import { useWorkerSession } from '@/providers/worker-session-provider';
-import { getDraftKey, isDraftCurrent } from '@/services/assessment/assessment-draft';
+import { getDraftKey, resumeDraft } from '@/services/assessment/assessment-draft';
 import { EMPTY_ANSWERS, toAnswers } from '@/services/assessment/assessment-form';
 import type { AssessmentSubject } from '@/services/assessment/assessment-subject';
 import {
@@ -32,17 +32,15 @@ export function useAssessmentSubject(
       getEffectiveAssessments(assessments).find(({ id }) => id === replacesId) ?? null;
     if (!child || child.deleted || (replacesId !== null && !replaced)) return null;
 
-    const isResumable =
-      storedDraft !== null &&
-      isDraftCurrent(storedDraft, database.clock.now()) &&
-      !assessments.some(({ id }) => id === storedDraft.id);
+    const isUnsaved = storedDraft !== null && !assessments.some(({ id }) => id === storedDraft.id);
+    const resumedDraft = isUnsaved ? resumeDraft(storedDraft, database.clock.now()) : null;
     const answers = replaced ? toAnswers(replaced) : EMPTY_ANSWERS;
     return {
       child,
       assessments,
       replaced,
       growthStandards,
-      draft: isResumable ? storedDraft : { id: crypto.createUuid(), step: 'oedema', answers },
+      draft: resumedDraft ?? { id: crypto.createUuid(), step: 'oedema', answers },
       preferences: preferences ?? DEFAULT_MUAC_PREFERENCES,
     };
   }

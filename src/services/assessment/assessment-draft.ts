@@ -1,4 +1,5 @@
 import { millisecondsInHour } from 'date-fns/constants';
+import { isSameDay } from 'date-fns/isSameDay';
 
 import { defineValueKey, type ValueKey } from '@/services/database/value-store';
 
@@ -14,13 +15,17 @@ export interface AssessmentDraft {
   answers: AssessmentAnswers;
 }
 
-/** Older answers describe an earlier visit and must not be saved as today's. */
-const DRAFT_LIFETIME_MS = 12 * millisecondsInHour;
+const MAX_PAUSE_MS = millisecondsInHour;
 
 export function getDraftKey(childId: string, replacesId: string | null): ValueKey<AssessmentDraft> {
   return defineValueKey(`assessmentDraft:${replacesId ?? childId}`);
 }
 
-export function isDraftCurrent(draft: AssessmentDraft, now: Date): boolean {
-  return now.getTime() - Date.parse(draft.editedAt) < DRAFT_LIFETIME_MS;
+/**
+ * After a long pause the child may have changed, so each question is shown again with its answer.
+ * Returns null for an earlier day's answers, which must not be saved as today's.
+ */
+export function resumeDraft(draft: AssessmentDraft, now: Date): AssessmentDraft | null {
+  if (Math.abs(now.getTime() - Date.parse(draft.editedAt)) < MAX_PAUSE_MS) return draft;
+  return isSameDay(draft.editedAt, now) ? { ...draft, step: 'oedema' } : null;
 }

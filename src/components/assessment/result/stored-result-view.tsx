@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getDisplayStatus } from '@domain/assessment-result';
 import { type CalendarDate, toCalendarDate } from '@domain/calendar-date';
+import { listUncheckedReasons } from '@domain/weight-reasons';
 import { ChildHeader } from '@/components/common/child-header';
 import { ConfirmSheet } from '@/components/common/confirm-sheet';
 import { Button, Callout, ListGroup, ListRow, Picture, useTheme } from '@/design-system';
@@ -21,11 +22,16 @@ function isReferralDue({ assessment, standing, referralId }: StoredResult): bool
   return standing === 'latest' && assessment.referralReasons.length > 0 && referralId === null;
 }
 
+function hasCarriedReason({ assessment }: StoredResult): boolean {
+  return listUncheckedReasons(assessment.referralReasons, assessment).length > 0;
+}
+
 function buildResultPrompt(result: StoredResult, today: CalendarDate): PromptSegment[] {
   const { assessment, standing } = result;
   if (standing !== 'latest') return [`result.voice.${standing}`, ...buildOutcomePrompt(assessment)];
 
   const prompt = buildOutcomePrompt(assessment);
+  if (hasCarriedReason(result)) prompt.push('result.voice.weighAgain');
   if (result.muacDeclineMm)
     prompt.push('result.voice.decline', getFeedingAdviceKey(assessment.ageMonths));
   if (result.closesReferral) prompt.push('referral.voice.state.closed');
@@ -51,6 +57,12 @@ function ResultNotices({ result }: { result: StoredResult }): ReactElement {
   }
   return (
     <>
+      {hasCarriedReason(result) && (
+        <Callout
+          picture={<Picture name="weighChild" size={56} />}
+          message={t('result.voice.weighAgain')}
+        />
+      )}
       {muacDeclineMm !== null && (
         <Callout
           variant="alert"
