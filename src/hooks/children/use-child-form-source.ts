@@ -45,6 +45,13 @@ export function useChildFormSource(
   const { country } = content.team;
   const villages = listWorkerVillages(content.villages, worker);
 
+  /** A draft can outlive its save, and the next child's answers would then overwrite that child. */
+  async function readUnsavedDraft(): Promise<ChildDraft | null> {
+    const draft = await database.drafts.get(draftKey);
+    const isSaved = mode === 'add' && draft && (await database.children.get(draft.childId));
+    return isSaved ? null : draft;
+  }
+
   async function createInitialDraft(): Promise<ChildDraft | null> {
     const id = crypto.createUuid();
     if (subjectId === undefined) {
@@ -65,7 +72,7 @@ export function useChildFormSource(
   }
 
   return useSnapshotQuery([draftKey.name], async () => {
-    const storedDraft = await database.drafts.get(draftKey);
+    const storedDraft = await readUnsavedDraft();
     const draft = storedDraft ?? (await createInitialDraft());
     return draft && { mode, draftKey, draft, isResumed: storedDraft !== null, villages, country };
   });

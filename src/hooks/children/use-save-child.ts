@@ -3,8 +3,9 @@ import { useRef } from 'react';
 import { useServices } from '@/providers/services-provider';
 import { useWorkerSession } from '@/providers/worker-session-provider';
 import { type ComparedChild, findLikelyDuplicates } from '@/services/children/find-duplicates';
-import { saveChild, toEditedChild, toNewChild } from '@/services/children/save-child';
+import { correctLatestAssessment, saveChild, toEditedChild, toNewChild } from '@/services/children/save-child';
 import type { WorkerDatabase } from '@/services/database/worker-database';
+import type { Assessment } from '@domain/records';
 
 import type { ChildForm } from './use-child-form';
 import { useLocalMutation } from '../records/use-local-mutation';
@@ -23,10 +24,10 @@ interface ChildSaver {
   dismissDuplicates(): void;
 }
 
-/** Saves a form that has been validated. */
-export function useSaveChild(form: ChildForm, onSaved: () => void): ChildSaver {
+/** Saves a form that has been validated. `onSaved` gets the correction that an edit caused. */
+export function useSaveChild(form: ChildForm, onSaved: (correction: Assessment | null) => void): ChildSaver {
   const { worker } = useWorkerSession();
-  const { haptics } = useServices();
+  const { crypto, haptics } = useServices();
   const { showNotice } = useNotice();
   const { draft, source } = form;
   // State would not change until the next render, which a second tap can precede.
@@ -52,13 +53,16 @@ export function useSaveChild(form: ChildForm, onSaved: () => void): ChildSaver {
       if (duplicates.length > 0) return duplicates;
     }
     const { updatedSiblingCount } = await saveChild(database, child, draft);
+    const affectsResult = form.changedFields.some((field) => field === 'birth' || field === 'sex');
+    const identity = { id: crypto.createUuid(), workerId: worker.id };
+    const correction = affectsResult ? await correctLatestAssessment(database, child, identity) : null;
     await form.discardDraft();
     haptics.play('success');
     showNotice(
       updatedSiblingCount > 0 ? 'children.voice.savedForHousehold' : 'children.voice.saved',
       'success',
     );
-    onSaved();
+    onSaved(correction);
     return [];
   }
 

@@ -1,5 +1,6 @@
 import { normalizePhoneNumber } from '@domain/phone-number';
-import type { Child } from '@domain/records';
+import type { Assessment, Child } from '@domain/records';
+import { findRaisedAssessment } from '@domain/visit-result';
 
 import type { ChildDraft } from './child-draft';
 import { type ChildFormValues, listChangedFields, toFormValues } from './child-form';
@@ -93,4 +94,20 @@ export async function saveChild(
     listNewAttachments(draft),
   );
   return { updatedSiblingCount: updatedSiblings.length };
+}
+
+/**
+ * Corrects the latest assessment if the saved birth date or sex of `child` makes it more urgent.
+ * Returns the correction, or null when there is none.
+ */
+export async function correctLatestAssessment(
+  database: WorkerDatabase,
+  child: Unstamped<Child>,
+  identity: Pick<Assessment, 'id' | 'workerId'>,
+): Promise<Assessment | null> {
+  const assessments = await database.assessments.listByChild(child.id);
+  const growthStandards = await database.growthStandards.get();
+  const today = database.clock.getToday();
+  const raised = findRaisedAssessment({ child, assessments, growthStandards }, today);
+  return raised && database.assessments.append({ ...raised, ...identity, replacesId: raised.id });
 }

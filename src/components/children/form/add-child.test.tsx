@@ -1,6 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { createDraft, getChildDraftKey } from '@/services/children/child-draft';
+import { toFormValues } from '@/services/children/child-form';
+
 import { FAKE_RECORDING_BASE64 } from '../../../../dev/fakes/fake-name-recorder';
 import { FAKE_PHOTO_BASE64 } from '../../../../dev/fakes/fake-photo-camera';
 import { TEST_VILLAGE } from '../../../../test/factories/programme';
@@ -272,4 +275,15 @@ describe('an unfinished form', () => {
     await pressControl('Add child');
     expect(await screen.findByDisplayValue('Akel')).toBeVisible();
   });
+});
+
+test('a draft that outlived its save is not resumed for the next child', async () => {
+  const app = await startChildrenApp();
+  const child = await app.addChild();
+  const draft = createDraft(child, toFormValues(child, 'UG'), 'consentAt');
+  await app.database.drafts.set(getChildDraftKey('add'), draft);
+
+  app.render('/children/new');
+
+  expect(await screen.findByLabelText(/^Step 1 of/)).toBeVisible();
 });

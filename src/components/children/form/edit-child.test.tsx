@@ -133,3 +133,15 @@ describe('add sibling', () => {
     expect(await app.database.attachments.getBase64(sibling.caregiverNameAudioPath)).toBe('AAAA');
   });
 });
+
+test('an age corrected from 4 to 16 months shows the last 110 mm as red', async () => {
+  const { app, child } = await renderEditForm({ birthDate: '2026-02-15', ageEstimated: true });
+  await act(() => app.addAssessment(child, { ageMonths: 4, muacMm: 110 }));
+
+  for (const label of [/^Age,/, 'One year more', 'Done', 'Save']) await pressControl(label);
+
+  expect(await screen.findByText('Go to the health centre today')).toBeVisible();
+  expect(await app.database.children.listOverviews()).toMatchObject([
+    { latestResult: { status: 'red' } },
+  ]);
+});
