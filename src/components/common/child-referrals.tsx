@@ -30,7 +30,7 @@ export function ChildReferrals({ child }: { child: Child }): ReactElement | null
         />
       )}
       {entries.map((entry, index) => (
-        <ReferralSummary key={entry.referral.id} entry={entry} isLatest={index === 0} />
+        <ReferralSummary key={entry.referral.id} entry={entry} isCurrent={index === 0 && isInCare(child)} />
       ))}
     </>
   );
@@ -38,18 +38,19 @@ export function ChildReferrals({ child }: { child: Child }): ReactElement | null
 
 interface ReferralSummaryProps {
   entry: ReferralEntry;
-  isLatest: boolean;
+  /** The latest referral of a child in care. */
+  isCurrent: boolean;
 }
 
-function ReferralSummary({ entry, isLatest }: ReferralSummaryProps): ReactElement {
+function ReferralSummary({ entry, isCurrent }: ReferralSummaryProps): ReactElement {
   const { referral, state, centre } = entry;
   const { t } = useTranslation();
   const router = useRouter();
   const { formatDate } = useDateFormat();
   useSmsAnnouncement(referral);
 
-  const isPending = isLatest && (state === 'open' || state === 'missed');
-  const smsStatus = getSmsStatus(referral.smsState, referral, state);
+  const isPending = isCurrent && (state === 'open' || state === 'missed');
+  const smsStatus = getSmsStatus(referral.smsState, isPending);
   const centreName = centre?.name ?? t('referral.anyCentre');
   const stateLabel = t(`referral.state.${state}`);
   const smsLabel = t(`referral.sms.${smsStatus}`);

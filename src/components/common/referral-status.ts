@@ -1,5 +1,5 @@
 import type { IconName } from '@/design-system';
-import type { Referral, SmsState } from '@domain/records';
+import type { SmsState } from '@domain/records';
 import type { ReferralState } from '@domain/referral-state';
 
 export type SmsStatus = SmsState | 'cancelled';
@@ -20,14 +20,8 @@ export const SMS_STATUS_ICONS: Record<SmsStatus, IconName> = {
   cancelled: 'blocked',
 };
 
-/** An unsent message asks nothing of the worker once the child has attended or recovered. */
-export function getSmsStatus(
-  smsState: SmsState,
-  { smsDropReason }: Referral,
-  referralState: ReferralState,
-): SmsStatus {
+/** An unsent message asks nothing of the worker unless the referral still awaits the child. */
+export function getSmsStatus(smsState: SmsState, isPending: boolean): SmsStatus {
   const isUnsent = smsState === 'queued' || smsState === 'failed';
-  const isNeedless =
-    referralState === 'attended' || referralState === 'closed' || smsDropReason === 'cancelled';
-  return isUnsent && isNeedless ? 'cancelled' : smsState;
+  return isUnsent && !isPending ? 'cancelled' : smsState;
 }

@@ -90,6 +90,23 @@ it('adds no referral when the same one is saved again', async () => {
   expect(await saveReferral(app, child)).toHaveLength(1);
 });
 
+it.each([
+  ['had no phone', { smsState: 'noPhone' }],
+  ['was not delivered', { smsState: 'failed', smsDropReason: 'undelivered' }],
+])('queues a new SMS when the same referral is saved after one that %s', async (_cause, referral) => {
+  const app = await startReferralApp();
+  app.services.network.setConnected(false);
+  const child = await openForm(app, { referral });
+  expect((await saveReferral(app, child)).at(-1).smsState).toBe('queued');
+});
+
+it('supersedes a referral that a fast clock dated in the future', async () => {
+  const app = await startReferralApp();
+  const referral = { createdAt: '2026-09-01T09:00:00.000Z', dueBy: '2026-09-02' };
+  const child = await openForm(app, { referral });
+  expect((await saveReferral(app, child)).at(-1).dueBy).toBe('2026-06-16');
+});
+
 it('stays on the form and says why when the storage is full', async () => {
   const app = await startReferralApp();
   await openForm(app);

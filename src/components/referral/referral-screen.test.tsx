@@ -102,3 +102,8 @@ describe('on the child profile', () => {
     expect(screen).toHavePathname(`/refer/${assessment.id}`);
   });
 });
+
+it('shows a cancelled SMS as not sent once its referral is open again', async () => {
+  await openReferral({ referral: { smsState: 'failed', smsDropReason: 'cancelled' } });
+  expect(screen.getByText('SMS not sent')).toBeOnTheScreen();
+});

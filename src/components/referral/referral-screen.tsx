@@ -36,9 +36,9 @@ function ReferralContent({ details }: { details: ReferralDetails }): ReactElemen
   const saveOutcome = useSaveOutcome(referral.id);
 
   const isPending = details.isLatest && isInCare(child) && (state === 'open' || state === 'missed');
-  const smsStatus = getSmsStatus(referral.smsState, referral, state);
+  const smsStatus = getSmsStatus(referral.smsState, isPending);
   const reminderStatus =
-    referral.reminderSmsState && getSmsStatus(referral.reminderSmsState, referral, state);
+    referral.reminderSmsState && getSmsStatus(referral.reminderSmsState, isPending);
   const caregiverName = child.caregiverName || t('referral.caregiver');
 
   const prompt: PromptSegment[] = ['referral.voice.showCard', `referral.voice.state.${state}`];

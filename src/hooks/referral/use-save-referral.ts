@@ -4,13 +4,19 @@ import { useState } from 'react';
 import { useLocalMutation } from '@/hooks/records/use-local-mutation';
 import { useServices } from '@/providers/services-provider';
 import { useWorkerSession } from '@/providers/worker-session-provider';
-import type { Referral } from '@domain/records';
+import { createLatestTimestamp } from '@domain/calendar-date';
+import type { Child, Referral } from '@domain/records';
 import { calculateDueBy } from '@domain/referral-state';
 import { findLatestReferral } from '@domain/visits';
 
 import type { ReferralSubject } from './use-referral-subject';
 
 type ReferralFields = Pick<Referral, 'centreId' | 'urgency'>;
+
+/** True when the referral's SMS will never go, but the caregiver has a number now. */
+function needsNewSms({ smsState, smsDropReason }: Referral, { caregiverPhone }: Child): boolean {
+  return caregiverPhone !== null && (smsState === 'noPhone' || smsDropReason !== null);
+}
 
 export function useSaveReferral({
   assessment,
@@ -29,9 +35,11 @@ export function useSaveReferral({
       dueBy: calculateDueBy(choice.urgency, database.clock.getToday()),
     };
     // Saving the same referral again from the result must not send a second SMS.
-    const latest = findLatestReferral(await database.referrals.listByChild(child.id));
+    const referrals = await database.referrals.listByChild(child.id);
+    const latest = findLatestReferral(referrals);
     const fieldNames = Object.keys(fields) as (keyof typeof fields)[];
-    if (latest && fieldNames.every((name) => latest[name] === fields[name])) return latest;
+    const isRepeated = latest && fieldNames.every((name) => latest[name] === fields[name]);
+    if (isRepeated && !needsNewSms(latest, child)) return latest;
 
     return database.referrals.create({
       ...fields,
@@ -41,7 +49,7 @@ export function useSaveReferral({
       smsState: child.caregiverPhone === null ? 'noPhone' : 'queued',
       reminderSmsState: null,
       smsDropReason: null,
-      createdAt: database.clock.now().toISOString(),
+      createdAt: createLatestTimestamp(database.clock.now(), referrals.map(({ createdAt }) => createdAt)),
     });
   });
 }
