@@ -41,7 +41,7 @@ export function findClosingAssessment<Evidence extends ReferralEvidence>(
       candidate.takenAt >= origin.takenAt &&
       getDisplayStatus(candidate) === 'green' &&
       (candidate.takenAt === origin.takenAt ||
- listUncheckedReasons(origin.referralReasons, candidate).length === 0),
+        listUncheckedReasons(origin.referralReasons, candidate).length === 0),
   );
 }
 

@@ -63,7 +63,10 @@ function rankUrgency({ referralReasons }: AssessmentResult): number {
  * Returns the latest assessment as evaluated for the child's current birth date and sex, if that
  * makes it more urgent, and null otherwise. Only the worker's own correction lowers a result.
  */
-export function findRaisedAssessment(context: VisitContext, today: CalendarDate): Assessment | null {
+export function findRaisedAssessment(
+  context: VisitContext,
+  today: CalendarDate,
+): Assessment | null {
   const latest = getEffectiveAssessments(context.assessments).pop();
   if (!latest) return null;
   const result = evaluateVisit(context, latest, today);

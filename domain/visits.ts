@@ -60,7 +60,11 @@ interface CurrentReferral extends VisitReferral {
 }
 
 const VISIT_HORIZON_DAYS = 7;
-const NON_NUTRITIONAL_REASONS: ReferralReason[] = ['dangerSign', 'outsideAgeRange', 'cannotMeasure'];
+const NON_NUTRITIONAL_REASONS: ReferralReason[] = [
+  'dangerSign',
+  'outsideAgeRange',
+  'cannotMeasure',
+];
 
 /** A child who is not in care has no visits and gets no SMS. */
 export function isInCare(child: Pick<Child, 'deleted' | 'careExitReason'>): boolean {

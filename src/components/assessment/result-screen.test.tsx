@@ -3,7 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildReferral } from '../../../test/factories/records';
-import { answerByPad, saveAssessment, startAppWithChild, TODAY } from '../../../test/jest/assessment-actions';
+import {
+  answerByPad,
+  saveAssessment,
+  startAppWithChild,
+  TODAY,
+} from '../../../test/jest/assessment-actions';
 import { pressControl } from '../../../test/jest/user-actions';
 
 async function openResult(app, assessment) {

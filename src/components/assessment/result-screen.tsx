@@ -14,7 +14,8 @@ export function ResultScreen(): ReactElement {
   const { assessmentId } = useLocalSearchParams<{ assessmentId: string }>();
   const query = useResult(assessmentId);
   const savedAssessment = useSavedAssessment(assessmentId);
-  if (query.data === null && savedAssessment) return <UnlistedChildResult outcome={savedAssessment} />;
+  if (query.data === null && savedAssessment)
+    return <UnlistedChildResult outcome={savedAssessment} />;
 
   return (
     <QueryScreen title={t('result.title')} query={query}>

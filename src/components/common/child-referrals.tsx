@@ -30,7 +30,11 @@ export function ChildReferrals({ child }: { child: Child }): ReactElement | null
         />
       )}
       {entries.map((entry, index) => (
-        <ReferralSummary key={entry.referral.id} entry={entry} isCurrent={index === 0 && isInCare(child)} />
+        <ReferralSummary
+          key={entry.referral.id}
+          entry={entry}
+          isCurrent={index === 0 && isInCare(child)}
+        />
       ))}
     </>
   );

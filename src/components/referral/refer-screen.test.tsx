@@ -93,12 +93,15 @@ it('adds no referral when the same one is saved again', async () => {
 it.each([
   ['had no phone', { smsState: 'noPhone' }],
   ['was not delivered', { smsState: 'failed', smsDropReason: 'undelivered' }],
-])('queues a new SMS when the same referral is saved after one that %s', async (_cause, referral) => {
-  const app = await startReferralApp();
-  app.services.network.setConnected(false);
-  const child = await openForm(app, { referral });
-  expect((await saveReferral(app, child)).at(-1).smsState).toBe('queued');
-});
+])(
+  'queues a new SMS when the same referral is saved after one that %s',
+  async (_cause, referral) => {
+    const app = await startReferralApp();
+    app.services.network.setConnected(false);
+    const child = await openForm(app, { referral });
+    expect((await saveReferral(app, child)).at(-1).smsState).toBe('queued');
+  },
+);
 
 it('supersedes a referral that a fast clock dated in the future', async () => {
   const app = await startReferralApp();

@@ -86,7 +86,8 @@ export function useAssessmentFlow(subject: AssessmentSubject): AssessmentFlow {
       setPreferences(nextPreferences);
       database.drafts.set(MUAC_PREFERENCES_KEY, nextPreferences).catch(ignoreWriteError);
     },
-    getVisitDate: () => getVisitDate(getTakenAt(subject, database.clock.now()), database.clock.getToday()),
+    getVisitDate: () =>
+      getVisitDate(getTakenAt(subject, database.clock.now()), database.clock.getToday()),
     isSaving,
     save,
   };

@@ -3,7 +3,12 @@ import { useRef } from 'react';
 import { useServices } from '@/providers/services-provider';
 import { useWorkerSession } from '@/providers/worker-session-provider';
 import { type ComparedChild, findLikelyDuplicates } from '@/services/children/find-duplicates';
-import { correctLatestAssessment, saveChild, toEditedChild, toNewChild } from '@/services/children/save-child';
+import {
+  correctLatestAssessment,
+  saveChild,
+  toEditedChild,
+  toNewChild,
+} from '@/services/children/save-child';
 import type { WorkerDatabase } from '@/services/database/worker-database';
 import type { Assessment } from '@domain/records';
 
@@ -25,7 +30,10 @@ interface ChildSaver {
 }
 
 /** Saves a form that has been validated. `onSaved` gets the correction that an edit caused. */
-export function useSaveChild(form: ChildForm, onSaved: (correction: Assessment | null) => void): ChildSaver {
+export function useSaveChild(
+  form: ChildForm,
+  onSaved: (correction: Assessment | null) => void,
+): ChildSaver {
   const { worker } = useWorkerSession();
   const { crypto, haptics } = useServices();
   const { showNotice } = useNotice();
@@ -55,7 +63,9 @@ export function useSaveChild(form: ChildForm, onSaved: (correction: Assessment |
     const { updatedSiblingCount } = await saveChild(database, child, draft);
     const affectsResult = form.changedFields.some((field) => field === 'birth' || field === 'sex');
     const identity = { id: crypto.createUuid(), workerId: worker.id };
-    const correction = affectsResult ? await correctLatestAssessment(database, child, identity) : null;
+    const correction = affectsResult
+      ? await correctLatestAssessment(database, child, identity)
+      : null;
     await form.discardDraft();
     haptics.play('success');
     showNotice(

@@ -29,6 +29,7 @@ export function useLocalQuery<Data>(
     queryKey: ['local', worker.id, ...key],
     queryFn: ({ signal }) => readUntilCurrent(database, readData, signal),
     staleTime: Infinity,
-    ...options,
+    // A screen that opens on a cached result would show and speak a colour that has since changed.
+    ...(options ?? { gcTime: 0 }),
   });
 }

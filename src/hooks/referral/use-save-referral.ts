@@ -49,7 +49,10 @@ export function useSaveReferral({
       smsState: child.caregiverPhone === null ? 'noPhone' : 'queued',
       reminderSmsState: null,
       smsDropReason: null,
-      createdAt: createLatestTimestamp(database.clock.now(), referrals.map(({ createdAt }) => createdAt)),
+      createdAt: createLatestTimestamp(
+        database.clock.now(),
+        referrals.map(({ createdAt }) => createdAt),
+      ),
     });
   });
 }

@@ -15,6 +15,6 @@ export function useSmsAnnouncement({ smsState, smsDropReason }: Referral): void 
     previousState.current = smsState;
     if (!hasLeftQueue || !isFocused || smsDropReason === 'cancelled') return;
     // Waits for the notice that the referral was saved.
-    voice.speakOnArrival(`referral.voice.sms.${smsState}`);
+    voice.speakOnArrival(() => `referral.voice.sms.${smsState}`);
   }, [isFocused, smsDropReason, smsState, voice]);
 }

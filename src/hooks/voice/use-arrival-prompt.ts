@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { useLanguageStore } from '@/providers/language-provider';
 import { useVoice } from '@/providers/voice-provider';
@@ -15,10 +15,12 @@ export function useArrivalPrompt(prompt: Prompt): void {
   const isFocused = useIsFocused();
   const firstSegmentJson = JSON.stringify(listSegments(prompt)[0]);
 
-  const speakPrompt = useEffectEvent(() => {
-    if (languageStore.getState().isAutoplayEnabled) voice.speakOnArrival(prompt);
+  const latestPrompt = useRef(prompt);
+  useEffect(() => {
+    latestPrompt.current = prompt;
   });
   useEffect(() => {
-    if (isFocused && firstSegmentJson) speakPrompt();
-  }, [isFocused, firstSegmentJson]);
+    if (!isFocused || !firstSegmentJson || !languageStore.getState().isAutoplayEnabled) return;
+    voice.speakOnArrival(() => latestPrompt.current);
+  }, [isFocused, firstSegmentJson, languageStore, voice]);
 }

@@ -2,6 +2,7 @@ import { buildMuacPrompt } from '@/services/voice/muac-prompt';
 import { findMuacDecline } from '@domain/assessment-history';
 import type { CalendarDate } from '@domain/calendar-date';
 import type { Assessment, Child } from '@domain/records';
+import type { ReferralState } from '@domain/referral-state';
 
 import { getChildStatus } from './child-list';
 import type { PromptSegment } from '../voice/prompt';
@@ -22,20 +23,24 @@ interface ProfileFacts {
   /** Newest first. */
   history: Assessment[];
   needsReferral: boolean;
+  /** The state of the latest referral. */
+  referralState: ReferralState | undefined;
 }
 
 export function buildProfilePrompt(
-  { child, history, needsReferral }: ProfileFacts,
+  { child, history, needsReferral, referralState }: ProfileFacts,
   today: CalendarDate,
 ): PromptSegment[] {
   if (child.careExitReason) return ['children.voice.leftCare'];
   const [latest] = history;
   if (!latest) return [...buildAssessmentPrompt(latest), 'children.voice.assess'];
+  const isReferralPending = referralState === 'open' || referralState === 'missed';
   const hasDeclined = findMuacDecline(latest, history) !== null;
   return [
     'children.voice.lastResult',
     ...buildAssessmentPrompt(latest),
     ...(hasDeclined ? (['children.voice.decline'] as const) : []),
+    ...(isReferralPending ? [`referral.voice.state.${referralState}` as const] : []),
     ...buildNextVisitPrompt(latest.nextVisit, today),
     needsReferral ? 'children.voice.refer' : 'children.voice.assess',
   ];

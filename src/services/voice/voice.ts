@@ -9,7 +9,8 @@ export interface Voice {
   speak(prompt: Prompt): void;
   /** Like `speak`, but the prompt of a screen that opens meanwhile waits until it ends. */
   speakNotice(prompt: Prompt): void;
-  speakOnArrival(prompt: Prompt): void;
+  /** Calls `getPrompt` once any notice has ended, so that it speaks what the screen shows by then. */
+  speakOnArrival(getPrompt: () => Prompt): void;
   stop(): void;
   /** Stops speaking, for a lesson's audio. The signal aborts when anything else is spoken. */
   yieldAudio(): AbortSignal;
@@ -36,10 +37,10 @@ export function createVoice(sources: VoiceSources, i18n: I18n): Voice {
       const notice = play(prompt);
       playback.pendingNotice = notice;
     },
-    speakOnArrival(prompt) {
+    speakOnArrival(getPrompt) {
       const requestNumber = ++requestCount;
       void playback.pendingNotice.then(() =>
-        requestNumber === requestCount ? play(prompt) : undefined,
+        requestNumber === requestCount ? play(getPrompt()) : undefined,
       );
     },
     stop: () => void play([]),

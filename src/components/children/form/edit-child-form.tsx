@@ -25,7 +25,9 @@ export function EditChildForm({ source }: { source: ChildFormSource }): ReactEle
   const form = useChildForm(source);
   const { childId, step } = form.draft;
   const exit = useFormExit(form, `/children/${childId}`);
-  const saver = useSaveChild(form, (correction) => correction ? router.replace(`/results/${correction.id}`) : exit.exit());
+  const saver = useSaveChild(form, (correction) =>
+    correction ? router.replace(`/results/${correction.id}`) : exit.exit(),
+  );
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const deleteChild = useDeleteChild(form, () => router.dismissTo('/children'));
 

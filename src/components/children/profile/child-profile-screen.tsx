@@ -49,8 +49,9 @@ function ProfileContent({ profile }: { profile: ChildProfile }): ReactElement {
   const ageMonths = useChildAgeMonths(child);
   const referralHistory = useReferralHistory(child.id);
   const needsReferral = Boolean(referralHistory.data?.unreferredAssessmentId);
+  const referralState = referralHistory.data?.entries[0]?.state;
   const namePrompt = useNamePrompt(child);
-  const prompt = buildProfilePrompt({ child, history, needsReferral }, useToday());
+  const prompt = buildProfilePrompt({ child, history, needsReferral, referralState }, useToday());
   const [latest] = history;
   const declineMm = latest && !careExitReason ? findMuacDecline(latest, history) : null;
 

@@ -1,6 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { startChildrenApp } from '../../../../test/jest/children-app';
+import { startReferralApp } from '../../../../test/jest/referral-scenario';
 import { pressControl } from '../../../../test/jest/user-actions';
 
 const ORIGINAL_ID = '00000000-0000-4000-8000-0000000000b1';
@@ -75,4 +77,23 @@ test('a child who left care has no next visit and no assessment button', async (
 test('an unknown child is not found', async () => {
   (await startChildrenApp()).render(`/children/${ORIGINAL_ID}`);
   expect(await screen.findByText('Nothing here')).toBeVisible();
+});
+
+test('does not speak the earlier green when it reopens after a red result', async () => {
+  const { app, child } = await renderProfile([{ takenAt: LAST_MONTH }]);
+  act(() => router.replace('/children'));
+  await screen.findByLabelText(/^Akello Mercy,/);
+  await act(() => app.addAssessment(child, { takenAt: TODAY, muacMm: 112 }));
+  await screen.findByLabelText(/^Akello Mercy,.*Red/);
+
+  await pressControl(/^Akello Mercy,/);
+
+  await waitFor(() => expect(app.getSpokenText()).toContain('Red. Arm size 112'));
+});
+
+test('speaks a missed referral', async () => {
+  const app = await startReferralApp();
+  const { child } = await app.seedCase({ referral: { outcome: 'missed' } });
+  app.render(`/children/${child.id}`);
+  await waitFor(() => expect(app.getSpokenText()).toContain('help the family to go now'));
 });
