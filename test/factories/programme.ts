@@ -19,6 +19,12 @@ export const TEST_VILLAGE: Village = {
   lng: 32.9,
 };
 
+export const OTHER_VILLAGE: Village = {
+  ...TEST_VILLAGE,
+  id: '00000000-0000-4000-8000-0000000000aa',
+  name: 'Barlonyo',
+};
+
 export function buildWorker(overrides: Partial<Worker> = {}): Worker {
   return {
     id: randomUUID(),

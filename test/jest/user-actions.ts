@@ -24,3 +24,7 @@ export async function emitAppState(appState) {
   const listeners = AppState.addEventListener.mock.calls.map(([, listener]) => listener);
   await act(async () => listeners.forEach((listener) => listener(appState)));
 }
+
+export async function waitUntilSpoken(app: { getSpokenText(): string }, expected: string | RegExp) {
+  await waitFor(() => expect(app.getSpokenText()).toMatch(expected));
+}

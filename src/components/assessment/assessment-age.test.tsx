@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { estimateBirthDate } from '@domain/child-age';
 
@@ -8,7 +8,7 @@ import {
   startAppWithChild,
   TODAY,
 } from '../../../test/jest/assessment-actions';
-import { pressControl } from '../../../test/jest/user-actions';
+import { pressControl, waitUntilSpoken } from '../../../test/jest/user-actions';
 
 async function assessChild(app, muacText) {
   app.openAssessment();
@@ -55,7 +55,7 @@ describe('when the clock has reset to 1970', () => {
   it('asks for the date by voice before the first step', async () => {
     const app = await openWithResetClock();
 
-    await waitFor(() => expect(app.getSpokenText()).toContain("The phone's date looks wrong."));
+    await waitUntilSpoken(app, "The phone's date looks wrong.");
     expect(screen.queryByLabelText('No')).toBeNull();
   });
 

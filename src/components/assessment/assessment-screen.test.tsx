@@ -8,7 +8,7 @@ import {
   startAppWithChild,
   submitNumber,
 } from '../../../test/jest/assessment-actions';
-import { pressControl, pressDigits } from '../../../test/jest/user-actions';
+import { pressControl, pressDigits, waitUntilSpoken } from '../../../test/jest/user-actions';
 
 describe('saving', () => {
   it('stores a typed MUAC as manual, with its result', async () => {
@@ -50,7 +50,7 @@ describe('saving', () => {
 
     await pressControl('Save');
 
-    await waitFor(() => expect(app.getSpokenText()).toContain('This was not saved.'));
+    await waitUntilSpoken(app, 'This was not saved.');
     expect(screen.queryByText('Red')).toBeNull();
   });
 

@@ -1,8 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { answerNoSigns, submitNumber } from '../../../test/jest/assessment-actions';
 import { startApp } from '../../../test/jest/render-app';
-import { pressControl } from '../../../test/jest/user-actions';
+import { pressControl, waitUntilSpoken } from '../../../test/jest/user-actions';
 
 async function runQuickCheck(ageText, muacText) {
   const app = await startApp();
@@ -29,7 +29,7 @@ it.each([
 it('opens no database, and says that nothing is saved', async () => {
   const app = await runQuickCheck('20', '112');
 
-  await waitFor(() => expect(app.getSpokenText()).toMatch(/Red\..*This check is not saved\.$/));
+  await waitUntilSpoken(app, /Red\..*This check is not saved\.$/);
   expect(app.openDatabase).not.toHaveBeenCalled();
 });
 

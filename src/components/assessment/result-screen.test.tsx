@@ -25,12 +25,11 @@ async function showResult(fields, earlierFields) {
   return { ...app, assessment };
 }
 
-const expectSpoken = (app, text) => waitFor(() => expect(app.getSpokenText()).toContain(text));
 
 it('speaks the colour, the instruction, the reason, the MUAC and the next visit', async () => {
   const app = await showResult({ muacMm: 112 });
 
-  await expectSpoken(
+  await waitUntilSpoken(
     app,
     'Red. Take this child to the health centre today. The arm is very thin. Arm size 112 millimetres The next visit is in 2 days',
   );
@@ -95,7 +94,7 @@ it('warns of a decline with feeding advice, and stays green', async () => {
 
   expect(screen.getByText('Green')).toBeOnTheScreen();
   expect(screen.getByText('Falling: 12 mm thinner')).toBeOnTheScreen();
-  await expectSpoken(app, 'The arm size is falling. Keep breastfeeding.');
+  await waitUntilSpoken(app, 'The arm size is falling. Keep breastfeeding.');
 });
 
 it('says that treatment goes on when the result closes a referral', async () => {
@@ -107,7 +106,7 @@ it('says that treatment goes on when the result closes a referral', async () => 
 
   await openResult(app, await app.addAssessment(TODAY, { muacMm: 128 }));
 
-  await expectSpoken(app, 'Treatment goes on until the health centre ends it.');
+  await waitUntilSpoken(app, 'Treatment goes on until the health centre ends it.');
 });
 
 it('offers neither a referral nor a correction for a replaced result', async () => {

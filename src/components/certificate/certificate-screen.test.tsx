@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { addDays } from 'date-fns/addDays';
 
 import { CERTIFICATION_KEY } from '@/services/database/pull-store';
@@ -6,6 +6,7 @@ import { CERTIFICATION_KEY } from '@/services/database/pull-store';
 import { buildModule } from '../../../test/factories/learning-content';
 import { buildCertification } from '../../../test/factories/team';
 import { startSignedInApp } from '../../../test/jest/render-app';
+import { waitUntilSpoken } from '../../../test/jest/user-actions';
 
 const MODULES = [
   buildModule({ id: 'arm', title: 'Measuring', isCore: true }),
@@ -48,9 +49,7 @@ describe('the certificate screen', () => {
   it('speaks what remains', async () => {
     const app = await openCertificate(TRAINEE);
 
-    await waitFor(() =>
-      expect(app.getSpokenText()).toMatch(/to pass: 1.*supervisor: 2.*to take: 6/),
-    );
+    await waitUntilSpoken(app, /to pass: 1.*supervisor: 2.*to take: 6/);
   });
 
   it('leads to an assessment once the modules are passed', async () => {

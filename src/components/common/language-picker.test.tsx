@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { getRecordingUri, LUGANDA_TEXTS, publishPack } from '../../../test/factories/language-pack';
 import { createTestServices } from '../../../test/jest/create-test-services';
 import { startApp, startSignedInApp } from '../../../test/jest/render-app';
-import { pressControl } from '../../../test/jest/user-actions';
+import { pressControl, waitUntilSpoken } from '../../../test/jest/user-actions';
 
 async function openSignInWithPack() {
   const services = createTestServices();
@@ -25,7 +25,7 @@ test('a failed download is spoken and leaves the language unchanged', async () =
   const app = await openSignInWithPack();
   app.services.network.setConnected(false);
   await pressControl('Luganda');
-  await waitFor(() => expect(app.getSpokenText()).toContain('The language did not download'));
+  await waitUntilSpoken(app, 'The language did not download');
   expect(app.i18n.language).toBe('en');
 });
 

@@ -1,11 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { subDays } from 'date-fns/subDays';
 
 import { buildGrowthStandards } from '../../../test/factories/growth-standards';
 import { TEST_VILLAGE } from '../../../test/factories/programme';
 import { buildAssessment, buildChild } from '../../../test/factories/records';
 import { startSignedInApp } from '../../../test/jest/render-app';
-import { pressControl } from '../../../test/jest/user-actions';
+import { pressControl, waitUntilSpoken } from '../../../test/jest/user-actions';
 
 const TWO_VISITS = [
   [20, { muacMm: 112, weightKg: 8.1 }],
@@ -41,7 +41,7 @@ test('a touch near a point speaks its value, colour and date', async () => {
   const app = await renderChart(TWO_VISITS);
   const chart = await screen.findByLabelText(/^Growth chart/);
   fireEvent(chart, 'responderRelease', { nativeEvent: { locationX: 40, locationY: 220 } });
-  await waitFor(() => expect(app.getSpokenText()).toMatch(/112 millimetres.*Red.*20 days ago/));
+  await waitUntilSpoken(app, /112 millimetres.*Red.*20 days ago/);
 });
 
 test('the chart has a summary for screen readers', async () => {

@@ -1,9 +1,9 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildLearningContent, buildLibraryItem } from '../../../test/factories/learning-content';
 import { createTestServices } from '../../../test/jest/create-test-services';
 import { startAppWithContent } from '../../../test/jest/start-app-with-content';
-import { pressControl } from '../../../test/jest/user-actions';
+import { pressControl, waitUntilSpoken } from '../../../test/jest/user-actions';
 
 const LIBRARY = [
   buildLibraryItem({ id: 'dry', title: 'Dry guide', type: 'foodGuide', seasons: ['bimodal-dry'] }),
@@ -69,7 +69,7 @@ test('a baby under six months is offered breast milk only', async () => {
 
 test('the library says that home food does not treat a red child', async () => {
   const app = await openLibrary();
-  await waitFor(() => expect(app.getSpokenText()).toContain('does not treat a red child'));
+  await waitUntilSpoken(app, 'does not treat a red child');
 });
 
 test('an item shows its ingredients and cost', async () => {

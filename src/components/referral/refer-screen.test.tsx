@@ -7,7 +7,7 @@ import {
   HOSPITAL,
   startReferralApp,
 } from '../../../test/jest/referral-scenario';
-import { pressControl } from '../../../test/jest/user-actions';
+import { pressControl, waitUntilSpoken } from '../../../test/jest/user-actions';
 
 const YELLOW = { assessment: { muacMm: 120 } };
 
@@ -24,7 +24,6 @@ async function saveReferral(app, child) {
   return app.database.referrals.listByChild(child.id);
 }
 
-const expectSpoken = (app, text) => waitFor(() => expect(app.getSpokenText()).toContain(text));
 
 it('saves a red child as urgent, at the nearest centre that treats', async () => {
   const app = await startReferralApp();
@@ -63,14 +62,14 @@ it('saves the centre and urgency that the worker chooses', async () => {
 it('speaks the name and distance of the preselected centre', async () => {
   const app = await startReferralApp();
   await openForm(app);
-  await expectSpoken(app, 'Ogur HC III About 6 kilometres away.');
+  await waitUntilSpoken(app, 'Ogur HC III About 6 kilometres away.');
 });
 
 it('warns when the chosen centre lacks the care that the child needs', async () => {
   const app = await startReferralApp();
   await openForm(app);
   await pressControl(/^Abongo HC II/);
-  await expectSpoken(app, 'may not have the care');
+  await waitUntilSpoken(app, 'may not have the care');
 });
 
 it('saves one referral when Save is tapped three times', async () => {
@@ -117,7 +116,7 @@ it('stays on the form and says why when the storage is full', async () => {
 
   await pressControl('Save referral');
 
-  await expectSpoken(app, 'The phone is full');
+  await waitUntilSpoken(app, 'The phone is full');
   expect(screen.getByLabelText('Save referral')).toBeOnTheScreen();
 });
 
@@ -133,7 +132,7 @@ describe('the spoken account of the SMS', () => {
 
     await saveReferral(app, child);
 
-    await expectSpoken(app, expectedText);
+    await waitUntilSpoken(app, expectedText);
   });
 
   it('follows, with no tap, when the server has sent it', async () => {
@@ -145,7 +144,7 @@ describe('the spoken account of the SMS', () => {
 
     await act(() => jest.advanceTimersByTimeAsync(8_000));
 
-    await expectSpoken(app, 'The message was sent to the caregiver.');
+    await waitUntilSpoken(app, 'The message was sent to the caregiver.');
   });
 });
 
@@ -187,7 +186,7 @@ describe('location', () => {
 
     await pressControl('Use my location');
 
-    await expectSpoken(app, 'The phone cannot tell where you are.');
+    await waitUntilSpoken(app, 'The phone cannot tell where you are.');
     expect(screen.getByText('Distance from the village')).toBeOnTheScreen();
   });
 });

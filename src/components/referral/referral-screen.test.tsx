@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildAssessment } from '../../../test/factories/records';
 import { startReferralApp } from '../../../test/jest/referral-scenario';
-import { pressControl } from '../../../test/jest/user-actions';
+import { pressControl, waitUntilSpoken } from '../../../test/jest/user-actions';
 
 async function openReferral(overrides = {}) {
   const app = await startReferralApp();
@@ -68,7 +68,7 @@ it('says that treatment goes on when a green assessment closes it', async () => 
 
   app.render(`/referrals/${records.referral.id}`);
 
-  await waitFor(() => expect(app.getSpokenText()).toContain('Treatment goes on'));
+  await waitUntilSpoken(app, 'Treatment goes on');
 });
 
 it('asks for a visit when the SMS failed', async () => {
@@ -78,7 +78,7 @@ it('asks for a visit when the SMS failed', async () => {
 
   app.render(`/referrals/${referral.id}`);
 
-  await waitFor(() => expect(app.getSpokenText()).toContain('did not reach the caregiver. Visit'));
+  await waitUntilSpoken(app, 'did not reach the caregiver. Visit');
 });
 
 describe('on the child profile', () => {

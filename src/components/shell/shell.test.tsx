@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { AUTO_LOCK_DELAY_MS } from '@/hooks/session/use-auto-lock';
@@ -6,7 +6,7 @@ import { AUTO_LOCK_DELAY_MS } from '@/hooks/session/use-auto-lock';
 import { TEST_VILLAGE } from '../../../test/factories/programme';
 import { buildChild } from '../../../test/factories/records';
 import { startSignedInApp, TEST_PIN } from '../../../test/jest/render-app';
-import { emitAppState, pressControl, pressDigits } from '../../../test/jest/user-actions';
+import { emitAppState, pressControl, pressDigits, waitUntilSpoken } from '../../../test/jest/user-actions';
 
 const PIN_PROMPT = 'Enter your four secret numbers.';
 
@@ -41,7 +41,7 @@ test('with autoplay off, only the speaker button speaks', async () => {
   app.render();
   await pressControl('Settings');
   await pressControl('Listen');
-  await waitFor(() => expect(app.getSpokenText()).toMatch(/^Choose your language here\.[^.]*\.$/));
+  await waitUntilSpoken(app, /^Choose your language here\.[^.]*\.$/);
 });
 
 test('the sign-out warning lists the unsynced child', async () => {

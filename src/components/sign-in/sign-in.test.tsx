@@ -1,8 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildWorker } from '../../../test/factories/programme';
 import { startApp, startSignedInApp, TEST_PIN } from '../../../test/jest/render-app';
-import { pressControl, pressDigits } from '../../../test/jest/user-actions';
+import { pressControl, pressDigits, waitUntilSpoken } from '../../../test/jest/user-actions';
 
 async function enterCode(code) {
   await pressControl('Sign in');
@@ -41,7 +41,7 @@ test('a wrong code is spoken', async () => {
   const app = await startApp();
   app.render();
   await enterCode('000000000000');
-  await waitFor(() => expect(app.getSpokenText()).toContain('That code did not work.'));
+  await waitUntilSpoken(app, 'That code did not work.');
 });
 
 test('a code entered offline asks for network', async () => {

@@ -1,11 +1,11 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { Child } from '@domain/records';
 
 import { TEST_VILLAGE } from '../../../test/factories/programme';
 import { buildChild } from '../../../test/factories/records';
 import { startSignedInApp } from '../../../test/jest/render-app';
-import { pressControl } from '../../../test/jest/user-actions';
+import { pressControl, waitUntilSpoken } from '../../../test/jest/user-actions';
 
 type App = Awaited<ReturnType<typeof startSignedInApp>>;
 
@@ -33,7 +33,7 @@ it('lists and speaks the work that is waiting offline', async () => {
   app.render('/sync');
 
   expect(await screen.findByText('Akello Mercy')).toBeOnTheScreen();
-  await waitFor(() => expect(app.getSpokenText()).toContain('Waiting to be sent: 1'));
+  await waitUntilSpoken(app, 'Waiting to be sent: 1');
 });
 
 it('shows a refused record with its reason', async () => {

@@ -5,7 +5,7 @@ import { buildWorker } from '../../../test/factories/programme';
 import { buildAssessment, buildChild, buildReferral } from '../../../test/factories/records';
 import { buildUnresolvedReferral, buildWorkerSummary } from '../../../test/factories/team';
 import { startSupervisorApp } from '../../../test/jest/supervisor-app';
-import { pressControl } from '../../../test/jest/user-actions';
+import { pressControl, waitUntilSpoken } from '../../../test/jest/user-actions';
 
 const worker = buildWorker();
 const WORKER_PATH = `/team/workers/${worker.id}`;
@@ -79,7 +79,7 @@ describe('worker detail', () => {
     await pressControl('Deactivate worker');
     await pressControl('Deactivate');
 
-    await waitFor(() => expect(app.getSpokenText()).toContain('This needs the network.'));
+    await waitUntilSpoken(app, 'This needs the network.');
   });
 
   it("offers no control over another supervisor's access", async () => {
@@ -98,7 +98,7 @@ describe('a sign-in code', () => {
     await pressControl('Make a code');
 
     expect(await screen.findByText('0123')).toBeOnTheScreen();
-    await waitFor(() => expect(app.getSpokenText()).toMatch(/The code is:\W+0\W+1\W+2\W+3\W+4/));
+    await waitUntilSpoken(app, /The code is:\W+0\W+1\W+2\W+3\W+4/);
   });
 });
 
@@ -128,6 +128,6 @@ describe('a practical sign-off', () => {
 
     await pressControl(/^Checking for swelling/);
 
-    await waitFor(() => expect(app.getSpokenText()).toContain('already signed off'));
+    await waitUntilSpoken(app, 'already signed off');
   });
 });

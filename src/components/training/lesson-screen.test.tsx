@@ -1,7 +1,7 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { startAppWithContent } from '../../../test/jest/start-app-with-content';
-import { pressControl } from '../../../test/jest/user-actions';
+import { pressControl, waitUntilSpoken } from '../../../test/jest/user-actions';
 
 async function openLesson() {
   const app = await startAppWithContent();
@@ -71,5 +71,5 @@ test('the end of the audio marks the lesson done', async () => {
 test('audio that cannot play is reported aloud', async () => {
   const app = await openLesson();
   await act(async () => app.getNarration().fail(new Error('Decoder error')));
-  await waitFor(() => expect(app.getSpokenText()).toContain('The sound could not play.'));
+  await waitUntilSpoken(app, 'The sound could not play.');
 });

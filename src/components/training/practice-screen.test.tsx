@@ -1,7 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { startSignedInApp } from '../../../test/jest/render-app';
-import { pressControl, pressDigits } from '../../../test/jest/user-actions';
+import { pressControl, pressDigits, waitUntilSpoken } from '../../../test/jest/user-actions';
 
 /** The tapes when `Math.random` returns zero. */
 const VALUES_MM = [96, 113, 117, 123, 127];
@@ -24,13 +24,13 @@ afterEach(() => jest.restoreAllMocks());
 test('a right reading is confirmed aloud with its colour', async () => {
   const app = await openPractice();
   await enterReading(96);
-  await waitFor(() => expect(app.getSpokenText()).toMatch(/That is right\..*That is red\./));
+  await waitUntilSpoken(app, /That is right\..*That is red\./);
 });
 
 test('a reading of another colour is called out', async () => {
   const app = await openPractice();
   await enterReading(130);
-  await waitFor(() => expect(app.getSpokenText()).toContain('would give the wrong colour'));
+  await waitUntilSpoken(app, 'would give the wrong colour');
 });
 
 test('a whole session saves no record', async () => {

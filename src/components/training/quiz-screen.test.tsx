@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { startAppWithContent } from '../../../test/jest/start-app-with-content';
-import { pressControl } from '../../../test/jest/user-actions';
+import { pressControl, waitUntilSpoken } from '../../../test/jest/user-actions';
 
 async function openQuiz() {
   const app = await startAppWithContent();
@@ -82,7 +82,7 @@ test('an attempt that could not be saved is saved by the next press', async () =
   const app = await openQuiz();
   app.services.sqlite.isStorageFull = true;
   await answerQuiz(5);
-  await waitFor(() => expect(app.getSpokenText()).toContain('The phone is full.'));
+  await waitUntilSpoken(app, 'The phone is full.');
   app.services.sqlite.isStorageFull = false;
   await pressControl('Next');
   await screen.findByText('5 of 5');

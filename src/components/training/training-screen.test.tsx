@@ -1,11 +1,11 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { LOW_STORAGE_BYTE_COUNT } from '@/services/content/content-downloader';
 
 import { buildLearningContent, buildModule } from '../../../test/factories/learning-content';
 import { createTestServices } from '../../../test/jest/create-test-services';
 import { startAppWithContent } from '../../../test/jest/start-app-with-content';
-import { pressControl } from '../../../test/jest/user-actions';
+import { pressControl, waitUntilSpoken } from '../../../test/jest/user-actions';
 
 function startAppWithFreeBytes(freeByteCount) {
   const services = createTestServices();
@@ -24,7 +24,7 @@ test('before the first sync, Training asks for network', async () => {
   const app = await startAppWithContent();
   await app.database.content.set(null);
   app.render('/training');
-  await waitFor(() => expect(app.getSpokenText()).toContain('Go where there is network.'));
+  await waitUntilSpoken(app, 'Go where there is network.');
 });
 
 test('on low storage a module downloads when asked, and then opens', async () => {
@@ -47,7 +47,7 @@ test('a download on a full phone says so aloud', async () => {
   const app = await startAppWithFreeBytes(0);
   app.render('/training/arm');
   await pressControl(/^Download/);
-  await waitFor(() => expect(app.getSpokenText()).toContain('The phone is full.'));
+  await waitUntilSpoken(app, 'The phone is full.');
 });
 
 test('removing a module keeps its progress', async () => {

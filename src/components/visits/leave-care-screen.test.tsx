@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { startReferralApp } from '../../../test/jest/referral-scenario';
-import { pressControl } from '../../../test/jest/user-actions';
+import { pressControl, waitUntilSpoken } from '../../../test/jest/user-actions';
 
 async function openLeaveCare(childOverrides = {}) {
   const app = await startReferralApp();
@@ -41,7 +41,7 @@ it('refuses "five years or older" for a younger child', async () => {
 
   await pressControl('Five years or older');
 
-  await waitFor(() => expect(app.getSpokenText()).toContain('not five years old yet'));
+  await waitUntilSpoken(app, 'not five years old yet');
   expect(screen.getByLabelText('Five years or older')).not.toBeChecked();
 });
 

@@ -1,7 +1,7 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { startReferralApp } from '../../../test/jest/referral-scenario';
-import { pressControl } from '../../../test/jest/user-actions';
+import { pressControl, waitUntilSpoken } from '../../../test/jest/user-actions';
 
 const buildGreenCase = (name, nextVisit) => ({
   child: { name },
@@ -50,7 +50,7 @@ it("calls the caregiver's number", async () => {
 it('says so when the caregiver has no number', async () => {
   const { app } = await openVisits({ child: { caregiverPhone: null } });
   await pressControl('No phone number for Auma Betty');
-  await waitFor(() => expect(app.getSpokenText()).toContain('There is no phone number'));
+  await waitUntilSpoken(app, 'There is no phone number');
 });
 
 it('moves a visit to overdue at midnight', async () => {

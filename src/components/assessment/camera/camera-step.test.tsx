@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
   answerNoSigns,
@@ -6,7 +6,7 @@ import {
   startAppWithChild,
   submitNumber,
 } from '../../../../test/jest/assessment-actions';
-import { pressControl } from '../../../../test/jest/user-actions';
+import { pressControl, waitUntilSpoken } from '../../../../test/jest/user-actions';
 
 async function openCamera(camera = {}) {
   const app = await startAppWithChild();
@@ -39,7 +39,7 @@ describe('a confident reading', () => {
   it('is said aloud', async () => {
     const app = await readKulaSample('Kula 111');
 
-    await waitFor(() => expect(app.getSpokenText()).toContain('Arm size 111 millimetres'));
+    await waitUntilSpoken(app, 'Arm size 111 millimetres');
   });
 
   it('is stored with its source and confidence after one tap', async () => {
@@ -136,7 +136,7 @@ describe('a poor photo', () => {
   ])('of sample "%s" gets spoken help and no value', async (sampleName, message) => {
     const app = await photograph(sampleName);
 
-    await waitFor(() => expect(app.getSpokenText()).toContain(`${message} Move closer.`));
+    await waitUntilSpoken(app, `${message} Move closer.`);
     expect(screen.queryByText('mm')).toBeNull();
   });
 
@@ -159,7 +159,7 @@ describe('the number pad', () => {
     const app = await openCamera({ state });
 
     expect(await screen.findByLabelText('Delete digit')).toBeOnTheScreen();
-    await waitFor(() => expect(app.getSpokenText()).toContain(message));
+    await waitUntilSpoken(app, message);
   });
 
   it('opens, and the photo is deleted, when text recognition fails', async () => {

@@ -6,16 +6,12 @@ import { toFormValues } from '@/services/children/child-form';
 
 import { FAKE_RECORDING_BASE64 } from '../../../../dev/fakes/fake-name-recorder';
 import { FAKE_PHOTO_BASE64 } from '../../../../dev/fakes/fake-photo-camera';
-import { TEST_VILLAGE } from '../../../../test/factories/programme';
+import { OTHER_VILLAGE, TEST_VILLAGE } from '../../../../test/factories/programme';
 import { answerSteps, startChildrenApp, typeText } from '../../../../test/jest/children-app';
 import { TEST_PIN } from '../../../../test/jest/render-app';
-import { pressControl, pressDigits } from '../../../../test/jest/user-actions';
+import { pressControl, pressDigits, waitUntilSpoken } from '../../../../test/jest/user-actions';
 
-const OTHER_VILLAGE = {
-  ...TEST_VILLAGE,
-  id: '00000000-0000-4000-8000-0000000000aa',
-  name: 'Barlonyo',
-};
+
 
 async function renderForm(villages) {
   const app = await startChildrenApp(villages);
@@ -29,7 +25,6 @@ async function saveChild(app) {
   return (await app.database.children.list()).at(-1);
 }
 
-const waitUntilSpoken = (app, text) => waitFor(() => expect(app.getSpokenText()).toContain(text));
 
 test('saves the answers with an estimated birth date and the time of consent', async () => {
   const app = await renderForm();

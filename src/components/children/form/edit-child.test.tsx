@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { answerSteps, startChildrenApp, typeText } from '../../../../test/jest/children-app';
-import { pressControl, pressDigits } from '../../../../test/jest/user-actions';
+import { pressControl, pressDigits, waitUntilSpoken } from '../../../../test/jest/user-actions';
 
 async function renderEditForm(overrides) {
   const app = await startChildrenApp();
@@ -62,7 +62,7 @@ test('a half-changed phone number is not saved', async () => {
   await pressControl('Delete digit');
   act(() => router.back());
   await pressControl('Save');
-  await waitFor(() => expect(app.getSpokenText()).toContain('This is not a full phone number.'));
+  await waitUntilSpoken(app, 'This is not a full phone number.');
   expect((await app.database.children.get(child.id)).caregiverPhone).toBe(child.caregiverPhone);
 });
 

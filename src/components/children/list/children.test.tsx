@@ -1,16 +1,12 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { TEST_VILLAGE } from '../../../../test/factories/programme';
+import { OTHER_VILLAGE, TEST_VILLAGE } from '../../../../test/factories/programme';
 import { buildChild } from '../../../../test/factories/records';
 import { startChildrenApp, typeText } from '../../../../test/jest/children-app';
-import { pressControl } from '../../../../test/jest/user-actions';
+import { pressControl, waitUntilSpoken } from '../../../../test/jest/user-actions';
 
-const OTHER_VILLAGE = {
-  ...TEST_VILLAGE,
-  id: '00000000-0000-4000-8000-0000000000aa',
-  name: 'Barlonyo',
-};
+
 
 async function renderList(url = '/children') {
   const app = await startChildrenApp([TEST_VILLAGE, OTHER_VILLAGE]);
@@ -34,7 +30,7 @@ test('with no children, the empty state is shown and spoken', async () => {
   const app = await startChildrenApp();
   app.render('/children');
   expect(await screen.findByText('No children yet')).toBeVisible();
-  await waitFor(() => expect(app.getSpokenText()).toContain('Press the plus'));
+  await waitUntilSpoken(app, 'Press the plus');
 });
 
 test('children are in name order, with those who left care last', async () => {
@@ -45,7 +41,7 @@ test('children are in name order, with those who left care last', async () => {
 test('a row speaks the name, age and status', async () => {
   const { app } = await renderList();
   await pressControl('Say the name: Ámélie Akello');
-  await waitFor(() => expect(app.getSpokenText()).toContain('Ámélie Akello 20 months Red.'));
+  await waitUntilSpoken(app, 'Ámélie Akello 20 months Red.');
 });
 
 test('a row plays a recorded name', async () => {

@@ -21,16 +21,12 @@ async function renderProfile(assessments, childOverrides) {
 
 test('speaks the last result and the next visit', async () => {
   const { app } = await renderProfile([{ muacMm: 112 }]);
-  await waitFor(() =>
-    expect(app.getSpokenText()).toContain(
-      'Red. Arm size 112 millimetres The next visit is in 2 days',
-    ),
-  );
+  await waitUntilSpoken(app, 'Red. Arm size 112 millimetres The next visit is in 2 days');
 });
 
 test('says that a red child with no referral needs one', async () => {
   const { app } = await renderProfile([{ muacMm: 112 }]);
-  await waitFor(() => expect(app.getSpokenText()).toContain('This child needs a referral.'));
+  await waitUntilSpoken(app, 'This child needs a referral.');
 });
 
 test('a green arm with a danger sign is shown as a referral', async () => {
