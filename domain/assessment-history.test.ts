@@ -5,25 +5,25 @@ import {
 } from './assessment-history';
 import { buildAssessment } from '../test/factories/records';
 
-const buildOn = (date, muacMm, overrides = {}) =>
+const buildAssessmentOn = (date, muacMm, overrides = {}) =>
   buildAssessment({ takenAt: new Date(`${date}T12:00`).toISOString(), muacMm, ...overrides });
 
 describe('getEffectiveAssessments', () => {
   test('orders assessments oldest first', () => {
-    const [first, second] = [buildOn('2026-05-01', 130), buildOn('2026-06-01', 131)];
+    const [first, second] = [buildAssessmentOn('2026-05-01', 130), buildAssessmentOn('2026-06-01', 131)];
     expect(getEffectiveAssessments([second, first])).toEqual([first, second]);
   });
 
   test('keeps only the last of a chain of corrections', () => {
-    const original = buildOn('2026-06-01', 112);
-    const first = buildOn('2026-06-01', 121, { replacesId: original.id });
-    const second = buildOn('2026-06-01', 132, { replacesId: first.id });
+    const original = buildAssessmentOn('2026-06-01', 112);
+    const first = buildAssessmentOn('2026-06-01', 121, { replacesId: original.id });
+    const second = buildAssessmentOn('2026-06-01', 132, { replacesId: first.id });
     expect(getEffectiveAssessments([original, first, second])).toEqual([second]);
   });
 });
 
 describe('findConflictingMuac', () => {
-  const previous = buildOn('2026-06-01', 140);
+  const previous = buildAssessmentOn('2026-06-01', 140);
 
   test.each([
     [119, '2026-06-15', 140],
@@ -40,7 +40,7 @@ describe('findConflictingMuac', () => {
 });
 
 describe('findMuacDecline', () => {
-  const previous = buildOn('2026-03-01', 145);
+  const previous = buildAssessmentOn('2026-03-01', 145);
 
   test.each([
     [135, '2026-05-30', 10],
@@ -48,18 +48,18 @@ describe('findMuacDecline', () => {
     [135, '2026-05-31', null],
     [120, '2026-04-01', null],
   ])('%i mm on %s after 145 mm on 2026-03-01 returns %s', (muacMm, date, expectedMm) => {
-    const current = buildOn(date, muacMm);
+    const current = buildAssessmentOn(date, muacMm);
     expect(findMuacDecline(current, [previous, current])).toBe(expectedMm);
   });
 
   test('adds up a decline over several visits', () => {
-    const current = buildOn('2026-05-01', 134);
-    expect(findMuacDecline(current, [previous, buildOn('2026-04-01', 139), current])).toBe(11);
+    const current = buildAssessmentOn('2026-05-01', 134);
+    expect(findMuacDecline(current, [previous, buildAssessmentOn('2026-04-01', 139), current])).toBe(11);
   });
 
   test('ignores a replaced assessment', () => {
-    const correction = buildOn('2026-03-01', 135, { replacesId: previous.id });
-    const current = buildOn('2026-04-01', 134);
+    const correction = buildAssessmentOn('2026-03-01', 135, { replacesId: previous.id });
+    const current = buildAssessmentOn('2026-04-01', 134);
     expect(findMuacDecline(current, [previous, correction, current])).toBeNull();
   });
 });

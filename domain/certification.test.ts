@@ -10,7 +10,7 @@ const MODULES = [
   { id: 'hygiene', isCore: false },
 ];
 
-const evaluate = (evidence, now = '2026-06-15T12:00:00.000Z') =>
+const evaluateEvidence = (evidence, now = '2026-06-15T12:00:00.000Z') =>
   evaluateCertification({ ...EMPTY_CERTIFICATION_EVIDENCE, ...evidence }, MODULES, new Date(now));
 
 test.each([
@@ -23,7 +23,7 @@ test.each([
 test('lists what a trainee still needs, without optional modules', () => {
   const evidence = { passedModuleIds: ['arm'], signedOffSkills: ['referral'], assessmentCount: 9 };
 
-  expect(evaluate(evidence)).toEqual({
+  expect(evaluateEvidence(evidence)).toEqual({
     level: 'trainee',
     awardState: 'none',
     remainingModuleIds: ['oedema'],
@@ -39,7 +39,7 @@ test.each([
   ['2027-06-15T11:59:59.999Z', 'certified', 'expiring'],
   ['2027-06-15T12:00:00.000Z', 'trainee', 'expired'],
 ])('at %s, an award until 15 June 2027 gives level %s and state %s', (now, level, awardState) => {
-  expect(evaluate({ expiresAt: '2027-06-15T12:00:00.000Z' }, now)).toMatchObject({
+  expect(evaluateEvidence({ expiresAt: '2027-06-15T12:00:00.000Z' }, now)).toMatchObject({
     level,
     awardState,
   });

@@ -1,17 +1,17 @@
 import { buildAssessment, buildChild, buildReferral } from '../test/factories/records';
 import { compareVisits, countVisits, createVisitPlanner, isInCare } from './visits';
 
-const assess = (date, findings = {}) =>
+const buildAssessmentOn = (date, findings = {}) =>
   buildAssessment({ takenAt: `${date}T12:00:00.000Z`, ...findings });
-const refer = (assessment, overrides = {}) =>
+const buildReferralFor = (assessment, overrides = {}) =>
   buildReferral({ assessmentId: assessment.id, createdAt: assessment.takenAt, ...overrides });
 const planVisit = (today, assessments, referrals = []) =>
   createVisitPlanner(today)({ assessments, referrals });
 
-const green = assess('2026-06-15');
-const red = assess('2026-06-15', { muacMm: 112 });
-const yellow = assess('2026-06-15', { muacMm: 120 });
-const routineReferral = refer(yellow, { urgency: 'routine', dueBy: '2026-06-22' });
+const green = buildAssessmentOn('2026-06-15');
+const red = buildAssessmentOn('2026-06-15', { muacMm: 112 });
+const yellow = buildAssessmentOn('2026-06-15', { muacMm: 120 });
+const routineReferral = buildReferralFor(yellow, { urgency: 'routine', dueBy: '2026-06-22' });
 
 describe('a follow-up due on 15 July', () => {
   it.each([
@@ -35,8 +35,8 @@ describe('a child with a reason to refer', () => {
   it.each([
     ['red', red],
     ['yellow', yellow],
-    ['green with a danger sign', assess('2026-06-15', { dangerSigns: ['convulsions'] })],
-    ['older than 59 months', assess('2026-06-15', { ageMonths: 60 })],
+    ['green with a danger sign', buildAssessmentOn('2026-06-15', { dangerSigns: ['convulsions'] })],
+    ['older than 59 months', buildAssessmentOn('2026-06-15', { ageMonths: 60 })],
   ])('needs a referral when %s and not referred', (_description, assessment) => {
     expect(planVisit('2026-09-01', [assessment])).toMatchObject({
       group: 'needsReferral',
@@ -45,19 +45,19 @@ describe('a child with a reason to refer', () => {
   });
 
   it('needs none once the assessment is corrected to green', () => {
-    expect(planVisit('2026-06-15', [red, assess('2026-06-15', { replacesId: red.id })])).toBeNull();
+    expect(planVisit('2026-06-15', [red, buildAssessmentOn('2026-06-15', { replacesId: red.id })])).toBeNull();
   });
 
   it('needs a new referral when a referred yellow is corrected to red', () => {
-    const correction = assess('2026-06-15', { muacMm: 110, replacesId: yellow.id });
+    const correction = buildAssessmentOn('2026-06-15', { muacMm: 110, replacesId: yellow.id });
     expect(planVisit('2026-06-15', [yellow, correction], [routineReferral]).group).toBe(
       'needsReferral',
     );
   });
 
   it('needs no new referral while in treatment for the same reason', () => {
-    const assessments = [red, assess('2026-06-17', { muacMm: 113 })];
-    const referral = refer(red, { outcome: 'attended' });
+    const assessments = [red, buildAssessmentOn('2026-06-17', { muacMm: 113 })];
+    const referral = buildReferralFor(red, { outcome: 'attended' });
     expect(planVisit('2026-06-19', assessments, [referral]).group).toBe('today');
   });
 
@@ -65,14 +65,14 @@ describe('a child with a reason to refer', () => {
     ['oedema', { oedema: true }],
     ['a danger sign', { dangerSigns: ['cannotFeed'] }],
   ])('needs a new referral when %s appears during treatment', (_description, findings) => {
-    const assessments = [red, assess('2026-06-17', { muacMm: 113, ...findings })];
-    const referral = refer(red, { outcome: 'attended' });
+    const assessments = [red, buildAssessmentOn('2026-06-17', { muacMm: 113, ...findings })];
+    const referral = buildReferralFor(red, { outcome: 'attended' });
     expect(planVisit('2026-06-17', assessments, [referral]).group).toBe('needsReferral');
   });
 
   it('needs a new referral when still red after a missed one', () => {
-    const assessments = [red, assess('2026-06-18', { muacMm: 112 })];
-    expect(planVisit('2026-06-18', assessments, [refer(red)]).group).toBe('needsReferral');
+    const assessments = [red, buildAssessmentOn('2026-06-18', { muacMm: 112 })];
+    expect(planVisit('2026-06-18', assessments, [buildReferralFor(red)]).group).toBe('needsReferral');
   });
 
   it('needs a new referral when red again after improving to yellow', () => {
@@ -95,8 +95,8 @@ describe('a child with a reason to refer', () => {
   });
 
   it('needs a new referral after a relapse', () => {
-    const assessments = [red, assess('2026-07-15'), assess('2026-08-15', { muacMm: 112 })];
-    const referral = refer(red, { outcome: 'attended' });
+    const assessments = [red, buildAssessmentOn('2026-07-15'), buildAssessmentOn('2026-08-15', { muacMm: 112 })];
+    const referral = buildReferralFor(red, { outcome: 'attended' });
     expect(planVisit('2026-08-15', assessments, [referral]).group).toBe('needsReferral');
   });
 });
@@ -106,12 +106,12 @@ describe('an urgent referral', () => {
     ['2026-06-15', 'referralOpen'],
     ['2026-08-01', 'referralMissed'],
   ])('is urgent on %s with the reason %s', (today, reason) => {
-    expect(planVisit(today, [red], [refer(red)])).toMatchObject({ group: 'urgent', reason });
+    expect(planVisit(today, [red], [buildReferralFor(red)])).toMatchObject({ group: 'urgent', reason });
   });
 
   it('is superseded by a newer referral', () => {
-    const newer = refer(red, { createdAt: '2026-06-16T12:00:00.000Z', outcome: 'attended' });
-    expect(planVisit('2026-06-17', [red], [newer, refer(red)]).reason).toBe('followUp');
+    const newer = buildReferralFor(red, { createdAt: '2026-06-16T12:00:00.000Z', outcome: 'attended' });
+    expect(planVisit('2026-06-17', [red], [newer, buildReferralFor(red)]).reason).toBe('followUp');
   });
 });
 
@@ -145,11 +145,11 @@ describe('a list of visits', () => {
   const today = '2026-07-15';
   const visits = [
     planVisit(today, []),
-    planVisit(today, [assess('2026-06-17')]),
+    planVisit(today, [buildAssessmentOn('2026-06-17')]),
     planVisit(today, [green]),
-    planVisit(today, [assess('2026-06-01')]),
-    planVisit(today, [red], [refer(red)]),
-    planVisit(today, [assess(today, { muacMm: 112 })]),
+    planVisit(today, [buildAssessmentOn('2026-06-01')]),
+    planVisit(today, [red], [buildReferralFor(red)]),
+    planVisit(today, [buildAssessmentOn(today, { muacMm: 112 })]),
   ];
 
   it('is ordered by group and then by date', () => {

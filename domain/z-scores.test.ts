@@ -17,11 +17,11 @@ const STANDARDS = {
 
 const BODY = { sex: 'F', ageDays: 730, weightKg: 10, heightCm: 80, oedema: false };
 
-const calculate = (overrides, standards = STANDARDS) =>
+const calculateScores = (overrides, standards = STANDARDS) =>
   calculateZScores({ ...BODY, ...overrides }, standards);
 
 test('the tables of the child’s sex apply', () => {
-  expect(calculate({ sex: 'M', weightKg: 22 }).weightForAge.value).toBe(1);
+  expect(calculateScores({ sex: 'M', weightKg: 22 }).weightForAge.value).toBe(1);
 });
 
 test.each([
@@ -30,7 +30,7 @@ test.each([
 ])(
   'on day %i weight-for-height is %d, as the table changes on day 731',
   (ageDays, expectedValue) => {
-    expect(calculate({ ageDays }).weightForHeight.value).toBe(expectedValue);
+    expect(calculateScores({ ageDays }).weightForHeight.value).toBe(expectedValue);
   },
 );
 
@@ -43,11 +43,11 @@ test.each([
   ['standing', 273, 0],
   [undefined, 731, 0],
 ])('position %s on day %i adjusts the height by %d cm', (position, ageDays, expectedCm) => {
-  expect(calculate({ position, ageDays }).heightForAge.value).toBe(expectedCm);
+  expect(calculateScores({ position, ageDays }).heightForAge.value).toBe(expectedCm);
 });
 
 test('parameters are interpolated between height rows', () => {
-  expect(calculate({ heightCm: 80.05, weightKg: 11 }).weightForHeight.value).toBe(0);
+  expect(calculateScores({ heightCm: 80.05, weightKg: 11 }).weightForHeight.value).toBe(0);
 });
 
 test.each([
@@ -56,7 +56,7 @@ test.each([
   [80.1, true],
   [80.11, false],
 ])('at %d cm, in a table of 79.9 to 80.1 cm, a score exists: %s', (heightCm, isExpected) => {
-  expect(calculate({ heightCm }).weightForHeight !== null).toBe(isExpected);
+  expect(calculateScores({ heightCm }).weightForHeight !== null).toBe(isExpected);
 });
 
 test.each([
@@ -64,7 +64,7 @@ test.each([
   [1827, false],
   [-1, false],
 ])('on day %i scores exist: %s', (ageDays, isExpected) => {
-  expect(Object.values(calculate({ ageDays })).map(Boolean)).toEqual(Array(3).fill(isExpected));
+  expect(Object.values(calculateScores({ ageDays })).map(Boolean)).toEqual(Array(3).fill(isExpected));
 });
 
 describe('with a skewed distribution', () => {
@@ -73,21 +73,21 @@ describe('with a skewed distribution', () => {
   const standards = { ...STANDARDS, weightForAge: skewedTables, heightForAge: skewedTables };
 
   test('weight above +3 is measured in units of the distance from +2 to +3', () => {
-    expect(calculate({ weightKg: 90 }, standards).weightForAge.value).toBe(4);
+    expect(calculateScores({ weightKg: 90 }, standards).weightForAge.value).toBe(4);
   });
 
   test('weight below −3 is measured in units of the distance from −3 to −2', () => {
     const weightKg = 2 * (56 / 1.3) - 56 / 1.2;
-    expect(calculate({ weightKg }, standards).weightForAge.value).toBe(-4);
+    expect(calculateScores({ weightKg }, standards).weightForAge.value).toBe(-4);
   });
 
   test('height-for-age has no restricted tail', () => {
-    expect(calculate({ heightCm: 112 }, standards).heightForAge.value).toBe(5);
+    expect(calculateScores({ heightCm: 112 }, standards).heightForAge.value).toBe(5);
   });
 });
 
 test('oedema leaves only height-for-age', () => {
-  expect(calculate({ oedema: true })).toEqual({
+  expect(calculateScores({ oedema: true })).toEqual({
     weightForAge: null,
     heightForAge: { value: 0, isFlagged: false },
     weightForHeight: null,
@@ -102,5 +102,5 @@ test.each([
   [{ weightKg: 4.9 }, true],
   [{ weightKg: null, heightCm: 86.1 }, true],
 ])('measurements %j are flagged: %s', (measurements, isExpected) => {
-  expect(hasFlaggedScore(calculate(measurements))).toBe(isExpected);
+  expect(hasFlaggedScore(calculateScores(measurements))).toBe(isExpected);
 });

@@ -56,7 +56,7 @@ test('keeps every acknowledged record when one of two processes is killed under 
   server,
   worker,
 }) => {
-  const [killed, survivor] = await Promise.all([startProcess(server), startProcess(server)]);
+  const [killed, remaining] = await Promise.all([startProcess(server), startProcess(server)]);
   const acknowledgedIds = [];
   let interruptedCount = 0;
 
@@ -70,14 +70,14 @@ test('keeps every acknowledged record when one of two processes is killed under 
     const push = (target) => new TestClient(target, worker.client.token).pushItems(items);
     const results = await push(url).catch((error) => {
       interruptedCount += error.cause.code === 'ECONNREFUSED' ? 0 : 1;
-      return push(survivor.url);
+      return push(remaining.url);
     });
     expect(results.map(({ status }) => status)).toEqual(Array(10).fill('applied'));
     acknowledgedIds.push(...records.map(({ id }) => id));
   }
 
   await Promise.all(
-    [killed, survivor, killed, survivor, killed, killed].map(async ({ url }) => {
+    [killed, remaining, killed, remaining, killed, killed].map(async ({ url }) => {
       for (let index = 0; index < 15; index += 1) {
         await pushBatch(url);
         if (acknowledgedIds.length === 9 * 30) await killed.stop('SIGKILL');

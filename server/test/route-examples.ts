@@ -39,7 +39,7 @@ export function sendExample(
   });
 }
 
-interface Scene {
+interface RouteFixtures {
   server: TestServer;
   worker: Actor;
   teammate: Actor;
@@ -49,7 +49,7 @@ interface Scene {
 /** Stores a child of `worker` with a photo, and returns a valid request about them for a route. */
 export async function prepareRouteExample(
   routeName: string,
-  { server, worker, teammate, supervisor }: Scene,
+  { server, worker, teammate, supervisor }: RouteFixtures,
 ): Promise<RouteExample> {
   const [method, route] = routeName.split(' ') as [string, string];
   const workerId = worker.id;

@@ -20,10 +20,10 @@ const childTest = test.extend({
   },
 });
 
-const download = ({ client }, child, path = child.photoPath) =>
+const downloadAttachment = ({ client }, child, path = child.photoPath) =>
   client.fetch(`/children/${child.id}/attachments/${path}`);
 
-async function upload({ client }, child, path = child.photoPath, body = JPEG_BYTES) {
+async function uploadAttachment({ client }, child, path = child.photoPath, body = JPEG_BYTES) {
   const url = `/children/${child.id}/attachments/${path}`;
   return (await client.fetch(url, { method: 'PUT', body })).status;
 }
@@ -34,41 +34,41 @@ childTest.for([
 ])('stores a %s up to its size limit', async ([field, type, start, limit], { worker, child }) => {
   const content = Buffer.concat([start], limit);
 
-  expect(await upload(worker, child, child[field], Buffer.concat([start], limit + 1))).toBe(413);
-  expect(await upload(worker, child, child[field], content)).toBe(204);
+  expect(await uploadAttachment(worker, child, child[field], Buffer.concat([start], limit + 1))).toBe(413);
+  expect(await uploadAttachment(worker, child, child[field], content)).toBe(204);
 
-  const response = await download(worker, child, child[field]);
+  const response = await downloadAttachment(worker, child, child[field]);
   expect(response.headers.get('Content-Type')).toBe(type);
   expect(Buffer.from(await response.arrayBuffer())).toEqual(content);
 });
 
 childTest('refuses bytes of another format', async ({ worker, child }) => {
-  expect(await upload(worker, child, child.photoPath, Buffer.from('<html>'))).toBe(415);
+  expect(await uploadAttachment(worker, child, child.photoPath, Buffer.from('<html>'))).toBe(415);
 });
 
 childTest('refuses a path that the child does not refer to', async ({ worker, child }) => {
-  expect(await upload(worker, child, `${randomUUID()}.jpg`)).toBe(409);
+  expect(await uploadAttachment(worker, child, `${randomUUID()}.jpg`)).toBe(409);
 });
 
 childTest('answers 404 for a child that has not been pushed', async ({ worker, child }) => {
-  expect(await upload(worker, { ...child, id: randomUUID() })).toBe(404);
+  expect(await uploadAttachment(worker, { ...child, id: randomUUID() })).toBe(404);
 });
 
 childTest('deletes a replaced photo and keeps the recorded name', async ({ worker, child }) => {
-  await upload(worker, child);
-  await upload(worker, child, child.nameAudioPath, AAC_BYTES);
+  await uploadAttachment(worker, child);
+  await uploadAttachment(worker, child, child.nameAudioPath, AAC_BYTES);
   const edit = { ...child, photoPath: `${randomUUID()}.jpg`, updatedAt: LATER };
   await worker.client.push({ child: [edit] });
 
-  expect((await download(worker, child)).status).toBe(404);
-  expect((await download(worker, child, child.nameAudioPath)).status).toBe(200);
+  expect((await downloadAttachment(worker, child)).status).toBe(404);
+  expect((await downloadAttachment(worker, child, child.nameAudioPath)).status).toBe(200);
 });
 
 childTest('deletes the attachments of a deleted child', async ({ worker, child }) => {
-  await upload(worker, child);
+  await uploadAttachment(worker, child);
   await worker.client.push({ child: [{ ...child, deleted: true, updatedAt: LATER }] });
 
-  expect((await download(worker, child)).status).toBe(404);
+  expect((await downloadAttachment(worker, child)).status).toBe(404);
 });
 
 childTest(
@@ -76,8 +76,8 @@ childTest(
   async ({ server, worker, teammate, child }) => {
     await moveChildren(server.database, { fromWorkerId: worker.id, toWorkerId: teammate.id });
 
-    expect(await upload(worker, child)).toBe(204);
-    expect((await download(worker, child)).status).toBe(403);
-    expect((await download(teammate, child)).status).toBe(200);
+    expect(await uploadAttachment(worker, child)).toBe(204);
+    expect((await downloadAttachment(worker, child)).status).toBe(403);
+    expect((await downloadAttachment(teammate, child)).status).toBe(200);
   },
 );

@@ -5,7 +5,7 @@ import { setUpImportContext } from '../../test/import-context';
 import { seedTeam, seedVillage } from '../../test/seeds';
 import { teams, villages } from '../database/schema/teams';
 
-const { getDatabase, getTeamId, run, importCsv, list } = setUpImportContext();
+const { getDatabase, getTeamId, runCommand, importCsv, listRecords } = setUpImportContext();
 
 const NAMESAKES_CSV =
   'name,district,lat,lng\nSt Mary,Gulu,2.7,32.2\nSt Mary,Lira,,\nSt Mary,Oyam,,\n';
@@ -22,7 +22,7 @@ describe('import centres', () => {
       '"Country","Facility name","Lat","Long"\n"Uganda","A HC II",2.7,32.2',
     );
 
-    expect(await list('centres')).toMatchObject([
+    expect(await listRecords('centres')).toMatchObject([
       { name: 'A HC II', latitude: '2.7', longitude: '32.2', services: '' },
     ]);
   });
@@ -36,13 +36,13 @@ describe('import centres', () => {
   it('reads 0, 0 as an unknown position', async () => {
     await importCsv('centres', 'name,lat,lng\nLacor,0,0\n');
 
-    expect(await list('centres')).toMatchObject([{ latitude: '', longitude: '' }]);
+    expect(await listRecords('centres')).toMatchObject([{ latitude: '', longitude: '' }]);
   });
 
   it('reads services by name or abbreviation', async () => {
     await importCsv('centres', 'name,services\nLacor,"sfp, Inpatient care"\n');
 
-    expect(await list('centres')).toMatchObject([
+    expect(await listRecords('centres')).toMatchObject([
       { services: 'inpatientCare; supplementaryFeeding' },
     ]);
   });
@@ -87,7 +87,7 @@ describe('import centres', () => {
     await importCsv('centres', 'name,lat,lng,services\nLacor,2.7,32.2,OTC\n');
     await importCsv('centres', 'name,lat,lng,phone\nLacor,,,0700000001\n');
 
-    expect(await list('centres')).toMatchObject([{ latitude: '2.7', services: 'outpatientCare' }]);
+    expect(await listRecords('centres')).toMatchObject([{ latitude: '2.7', services: 'outpatientCare' }]);
   });
 
   it('refuses a row that could update either of two centres', async () => {
@@ -100,7 +100,7 @@ describe('import centres', () => {
 
   it('renames a centre through the edited output of list', async () => {
     await importCsv('centres', 'name,services,phone\nLacr,none,0700000001\n');
-    const editedCsv = (await run('list', 'centres')).replace('Lacr', 'Lacor');
+    const editedCsv = (await runCommand('list', 'centres')).replace('Lacr', 'Lacor');
 
     expect(await importCsv('centres', editedCsv)).toContain('changed Lacor (name Lacr -> Lacor)');
   });
@@ -110,12 +110,12 @@ describe('import villages', () => {
   it('saves nothing when one row is invalid', async () => {
     await expect(importCsv('villages', 'name,lat,lng\nKoro,2,32\nBobi,x,32\n')).rejects.toThrow();
 
-    expect(await list('villages')).toEqual([]);
+    expect(await listRecords('villages')).toEqual([]);
   });
 
   it('saves nothing in a dry run', async () => {
     expect(await importCsv('villages', 'name\nKoro\n', '--dry-run')).toContain('1 added');
-    expect(await list('villages')).toEqual([]);
+    expect(await listRecords('villages')).toEqual([]);
   });
 
   it("refuses the id of another team's village", async () => {
@@ -135,26 +135,26 @@ describe('import villages', () => {
 
   it('gives a village the same id when it is imported again after a restore', async () => {
     await importCsv('villages', 'name\nKoro\n');
-    const originalRows = await list('villages');
+    const originalRows = await listRecords('villages');
     await getDatabase().delete(villages);
 
     await importCsv('villages', 'name\nKoro\n');
 
-    expect(await list('villages')).toEqual(originalRows);
+    expect(await listRecords('villages')).toEqual(originalRows);
   });
 
   it('adds a village that has the former name of a renamed one', async () => {
     await importCsv('villages', 'name\nKoro\n');
-    await importCsv('villages', (await run('list', 'villages')).replace('Koro', 'Bobi'));
+    await importCsv('villages', (await runCommand('list', 'villages')).replace('Koro', 'Bobi'));
 
     await importCsv('villages', 'name\nKoro\n');
 
-    expect(await list('villages')).toMatchObject([{ name: 'Bobi' }, { name: 'Koro' }]);
+    expect(await listRecords('villages')).toMatchObject([{ name: 'Bobi' }, { name: 'Koro' }]);
   });
 
   it('adds a village once when two imports run at the same time', async () => {
     await Promise.all([1, 2].map(() => importCsv('villages', 'name\nKoro\n')));
 
-    expect(await list('villages')).toHaveLength(1);
+    expect(await listRecords('villages')).toHaveLength(1);
   });
 });

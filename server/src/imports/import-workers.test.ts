@@ -3,7 +3,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { setUpImportContext } from '../../test/import-context';
 import { seedWorker } from '../../test/seeds';
 
-const { getDatabase, getTeamId, run, importCsv, list } = setUpImportContext();
+const { getDatabase, getTeamId, runCommand, importCsv, listRecords } = setUpImportContext();
 
 const WORKERS_CSV = 'Name,Phone,Village\nAuma Grace,700000001,koro; Bobi\n';
 
@@ -60,12 +60,12 @@ describe('import workers', () => {
     await seedWorker(getDatabase(), { teamId: getTeamId(), name: 'Okello', role: 'supervisor' });
     await importCsv('workers', 'name,role,language\nOkello,,Swahili\n');
 
-    expect(await list('workers')).toMatchObject([{ role: 'supervisor', language: 'sw' }]);
+    expect(await listRecords('workers')).toMatchObject([{ role: 'supervisor', language: 'sw' }]);
   });
 
   it('finds no change in the output of list', async () => {
     await importCsv('workers', WORKERS_CSV);
 
-    expect(await importCsv('workers', await run('list', 'workers'))).toContain('1 skipped');
+    expect(await importCsv('workers', await runCommand('list', 'workers'))).toContain('1 skipped');
   });
 });

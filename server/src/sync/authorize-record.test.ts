@@ -4,7 +4,7 @@ import { seedCentre } from '../../test/seeds';
 import { test } from '../../test/server-fixtures';
 import { buildSignOff } from '../../test/training-records';
 
-const forbid = (detail) => [{ status: 'rejected', reason: 'forbidden', detail }];
+const buildForbiddenResults = (detail) => [{ status: 'rejected', reason: 'forbidden', detail }];
 
 async function pushScreenedChild(actor) {
   const child = actor.buildChild();
@@ -16,34 +16,34 @@ async function pushScreenedChild(actor) {
 test("rejects a new child in another worker's name", async ({ worker, teammate }) => {
   const results = await worker.client.push({ child: [teammate.buildChild()] });
 
-  expect(results).toMatchObject(forbid('workerId'));
+  expect(results).toMatchObject(buildForbiddenResults('workerId'));
 });
 
 test("rejects an edit that claims another worker's child", async ({ worker, teammate }) => {
   const { child } = await pushScreenedChild(teammate);
   const results = await worker.client.push({ child: [worker.buildChild({ id: child.id })] });
 
-  expect(results).toMatchObject(forbid('id'));
+  expect(results).toMatchObject(buildForbiddenResults('id'));
 });
 
 test("rejects a child in another team's village", async ({ worker, otherSupervisor }) => {
   const child = otherSupervisor.buildChild({ workerId: worker.id });
 
-  expect(await worker.client.push({ child: [child] })).toMatchObject(forbid('villageId'));
+  expect(await worker.client.push({ child: [child] })).toMatchObject(buildForbiddenResults('villageId'));
 });
 
 test("rejects an assessment of another worker's child", async ({ worker, teammate }) => {
   const { child } = await pushScreenedChild(teammate);
   const results = await worker.client.push({ assessment: [worker.buildAssessment(child)] });
 
-  expect(results).toMatchObject(forbid('childId'));
+  expect(results).toMatchObject(buildForbiddenResults('childId'));
 });
 
 test("rejects an assessment in another worker's name", async ({ worker, teammate }) => {
   const { child } = await pushScreenedChild(worker);
   const results = await worker.client.push({ assessment: [teammate.buildAssessment(child)] });
 
-  expect(results).toMatchObject(forbid('workerId'));
+  expect(results).toMatchObject(buildForbiddenResults('workerId'));
 });
 
 test("rejects an assessment that reuses the id of another child's", async ({
@@ -54,7 +54,7 @@ test("rejects an assessment that reuses the id of another child's", async ({
   const { child } = await pushScreenedChild(worker);
   const results = await worker.client.push({ assessment: [worker.buildAssessment(child, { id })] });
 
-  expect(results).toMatchObject(forbid('id'));
+  expect(results).toMatchObject(buildForbiddenResults('id'));
 });
 
 test("rejects a correction of another child's assessment", async ({ worker, teammate }) => {
@@ -63,7 +63,7 @@ test("rejects a correction of another child's assessment", async ({ worker, team
   const correction = worker.buildAssessment(child, { replacesId });
 
   expect(await worker.client.push({ assessment: [correction] })).toMatchObject(
-    forbid('replacesId'),
+    buildForbiddenResults('replacesId'),
   );
 });
 
@@ -72,7 +72,7 @@ test("rejects a referral to another team's centre", async ({ server, worker, oth
   const { assessment } = await pushScreenedChild(worker);
   const referral = worker.buildReferral(assessment, { centreId: centre.id });
 
-  expect(await worker.client.push({ referral: [referral] })).toMatchObject(forbid('centreId'));
+  expect(await worker.client.push({ referral: [referral] })).toMatchObject(buildForbiddenResults('centreId'));
 });
 
 test("rejects progress under another worker's record id", async ({ worker, teammate, clock }) => {
@@ -84,7 +84,7 @@ test("rejects progress under another worker's record id", async ({ worker, teamm
     updatedAt: clock.now().toISOString(),
   };
 
-  expect(await worker.client.push({ moduleProgress: [progress] })).toMatchObject(forbid('id'));
+  expect(await worker.client.push({ moduleProgress: [progress] })).toMatchObject(buildForbiddenResults('id'));
 });
 
 test("rejects a sign-off that a worker writes in the supervisor's name", async ({
@@ -93,18 +93,18 @@ test("rejects a sign-off that a worker writes in the supervisor's name", async (
 }) => {
   const signOff = buildSignOff({ workerId: worker.id, supervisorId: supervisor.id });
 
-  expect(await worker.client.push({ signOff: [signOff] })).toMatchObject(forbid('supervisorId'));
+  expect(await worker.client.push({ signOff: [signOff] })).toMatchObject(buildForbiddenResults('supervisorId'));
 });
 
 test("rejects a supervisor's sign-off of their own skill", async ({ supervisor }) => {
   const signOff = buildSignOff({ workerId: supervisor.id, supervisorId: supervisor.id });
 
-  expect(await supervisor.client.push({ signOff: [signOff] })).toMatchObject(forbid('workerId'));
+  expect(await supervisor.client.push({ signOff: [signOff] })).toMatchObject(buildForbiddenResults('workerId'));
 });
 
 test("rejects a sign-off by another team's supervisor", async ({ worker, otherSupervisor }) => {
   const signOff = buildSignOff({ workerId: worker.id, supervisorId: otherSupervisor.id });
   const results = await otherSupervisor.client.push({ signOff: [signOff] });
 
-  expect(results).toMatchObject(forbid('workerId'));
+  expect(results).toMatchObject(buildForbiddenResults('workerId'));
 });

@@ -68,8 +68,8 @@ restoreTest("refuses a teammate's upload after 30 days", async ({ teammate, chil
   expect(results).toMatchObject([{ reason: 'forbidden' }]);
 });
 
-restoreTest("refuses another team's upload", async ({ otherSupervisor: outsider, child }) => {
-  const results = await outsider.client.push({ assessment: [outsider.buildAssessment(child)] });
+restoreTest("refuses another team's upload", async ({ otherSupervisor, child }) => {
+  const results = await otherSupervisor.client.push({ assessment: [otherSupervisor.buildAssessment(child)] });
 
   expect(results).toMatchObject([{ reason: 'forbidden' }]);
 });

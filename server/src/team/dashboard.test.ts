@@ -5,32 +5,32 @@ import { teamDashboardSchema } from '@domain/team-dashboard';
 import { test } from '../../test/server-fixtures';
 import { buildQuizAttempt, buildSignOff } from '../../test/training-records';
 
-const onJune = (day) => ({ takenAt: `2026-06-${String(day).padStart(2, '0')}T09:00:00.000Z` });
+const buildJuneTimestamp = (day) => ({ takenAt: `2026-06-${String(day).padStart(2, '0')}T09:00:00.000Z` });
 
 const dashboardTest = test.extend({
   /** Pushes `records` as the worker, and returns the worker's row of the dashboard. */
-  summarize: ({ worker, supervisor }, provide) =>
+  pushAndSummarize: ({ worker, supervisor }, provide) =>
     provide(async (records) => {
       await worker.client.push(records);
       return teamDashboardSchema.parse(await supervisor.client.request('GET', '/team')).workers[0];
     }),
 });
 
-dashboardTest('counts a corrected assessment once', async ({ worker, summarize }) => {
+dashboardTest('counts a corrected assessment once', async ({ worker, pushAndSummarize }) => {
   const child = worker.buildChild();
   const original = worker.buildAssessment(child);
   const correction = worker.buildAssessment(child, { replacesId: original.id });
 
-  const summary = await summarize({ child: [child], assessment: [original, correction] });
+  const summary = await pushAndSummarize({ child: [child], assessment: [original, correction] });
 
   expect(summary).toMatchObject({ childCount: 1, monthAssessmentCount: 1, sessionCount: 1 });
 });
 
-dashboardTest('counts nothing of a deleted child', async ({ worker, summarize }) => {
+dashboardTest('counts nothing of a deleted child', async ({ worker, pushAndSummarize }) => {
   const child = worker.buildChild({ deleted: true });
   const assessment = worker.buildAssessment(child, { muacMm: 110 });
 
-  expect(await summarize({ child: [child], assessment: [assessment] })).toMatchObject({
+  expect(await pushAndSummarize({ child: [child], assessment: [assessment] })).toMatchObject({
     childCount: 0,
     monthAssessmentCount: 0,
     unreferredChildren: [],
@@ -38,7 +38,7 @@ dashboardTest('counts nothing of a deleted child', async ({ worker, summarize })
   });
 });
 
-dashboardTest('counts final digits and camera readings', async ({ worker, summarize }) => {
+dashboardTest('counts final digits and camera readings', async ({ worker, pushAndSummarize }) => {
   const child = worker.buildChild();
   const assessment = [
     { muacMm: 130, muacSource: 'camera' },
@@ -47,37 +47,37 @@ dashboardTest('counts final digits and camera readings', async ({ worker, summar
     { muacMm: null, missingMuacReason: 'cannotMeasure' },
   ].map((overrides) => worker.buildAssessment(child, overrides));
 
-  expect(await summarize({ child: [child], assessment })).toMatchObject({
+  expect(await pushAndSummarize({ child: [child], assessment })).toMatchObject({
     finalDigitCounts: [2, 0, 0, 0, 0, 0, 0, 1, 0, 0],
     cameraReadingCount: 1,
   });
 });
 
-dashboardTest('shows the time of the last sync', async ({ summarize, clock }) => {
-  expect((await summarize({})).lastSyncAt).toBe(clock.now().toISOString());
+dashboardTest('shows the time of the last sync', async ({ pushAndSummarize, clock }) => {
+  expect((await pushAndSummarize({})).lastSyncAt).toBe(clock.now().toISOString());
 });
 
-dashboardTest('shows the best score of a module', async ({ server, worker, summarize }) => {
+dashboardTest('shows the best score of a module', async ({ server, worker, pushAndSummarize }) => {
   const [module] = server.content.modules;
   const workerId = worker.id;
   const quizAttempt = [{}, { answers: [] }].map((overrides) =>
     buildQuizAttempt(module, { workerId, ...overrides }),
   );
   const progress = { id: `${workerId}:${module.id}`, workerId, moduleId: module.id };
-  const moduleProgress = [{ ...progress, lessonsDone: ['a', 'b'], updatedAt: onJune(1).takenAt }];
+  const moduleProgress = [{ ...progress, lessonsDone: ['a', 'b'], updatedAt: buildJuneTimestamp(1).takenAt }];
 
-  expect((await summarize({ moduleProgress, quizAttempt })).modules).toEqual([
+  expect((await pushAndSummarize({ moduleProgress, quizAttempt })).modules).toEqual([
     { moduleId: module.id, lessonsDoneCount: 2, bestScore: 100 },
   ]);
 });
 
-dashboardTest('shows the latest sign-off of a skill', async ({ worker, supervisor, summarize }) => {
+dashboardTest('shows the latest sign-off of a skill', async ({ worker, supervisor, pushAndSummarize }) => {
   const signOff = ['2026-06-10', '2026-06-01'].map((date) =>
     buildSignOff({ workerId: worker.id, supervisorId: supervisor.id, date }),
   );
   await supervisor.client.push({ signOff });
 
-  expect((await summarize({})).signOffs).toEqual([signOff[0]]);
+  expect((await pushAndSummarize({})).signOffs).toEqual([signOff[0]]);
 });
 
 describe('a referral made on 10 June', () => {
@@ -91,7 +91,7 @@ describe('a referral made on 10 June', () => {
     ['stays after a yellow result', { later: { muacMm: 120 } }, ['missed']],
     ['stays, if made on weight, after a MUAC alone', { origin: WASTED, later: {} }, ['missed']],
     ['is not listed for a child who left care', { child: { careExitReason: 'moved' } }, []],
-  ])('%s', async ([, overrides, expectedStates], { worker, summarize }) => {
+  ])('%s', async ([, overrides, expectedStates], { worker, pushAndSummarize }) => {
     const child = worker.buildChild(overrides.child);
     const origin = worker.buildAssessment(child, {
       muacMm: 110,
@@ -101,7 +101,7 @@ describe('a referral made on 10 June', () => {
     const later = overrides.later && worker.buildAssessment(child, overrides.later);
     const referral = worker.buildReferral(origin, { dueBy: '2026-06-11', ...overrides.referral });
 
-    const { unresolvedReferrals } = await summarize({
+    const { unresolvedReferrals } = await pushAndSummarize({
       child: [child],
       assessment: later ? [origin, later] : [origin],
       referral: [referral],
@@ -113,16 +113,16 @@ describe('a referral made on 10 June', () => {
 
 dashboardTest(
   'reopens a referral when its green result is corrected',
-  async ({ worker, summarize }) => {
+  async ({ worker, pushAndSummarize }) => {
     const child = worker.buildChild();
     const origin = worker.buildAssessment(child, { muacMm: 110, ...onJune(10) });
     const green = worker.buildAssessment(child);
     const referral = worker.buildReferral(origin);
-    await summarize({ child: [child], assessment: [origin, green], referral: [referral] });
+    await pushAndSummarize({ child: [child], assessment: [origin, green], referral: [referral] });
 
     const correction = worker.buildAssessment(child, { muacMm: 120, replacesId: green.id });
 
-    expect((await summarize({ assessment: [correction] })).unresolvedReferrals).toHaveLength(1);
+    expect((await pushAndSummarize({ assessment: [correction] })).unresolvedReferrals).toHaveLength(1);
   },
 );
 
@@ -132,21 +132,21 @@ describe('the list of unreferred children', () => {
     ['has a green child with a danger sign', [{ dangerSigns: ['convulsions'] }], 1],
     ['lacks a yellow child', [{ muacMm: 120 }], 0],
     ['lacks a child who has since recovered', [{ muacMm: 110, ...onJune(1) }, {}], 0],
-  ])('%s', async ([, findings, expectedCount], { worker, summarize }) => {
+  ])('%s', async ([, findings, expectedCount], { worker, pushAndSummarize }) => {
     const child = worker.buildChild();
     const assessment = findings.map((overrides) => worker.buildAssessment(child, overrides));
 
-    const { unreferredChildren } = await summarize({ child: [child], assessment });
+    const { unreferredChildren } = await pushAndSummarize({ child: [child], assessment });
 
     expect(unreferredChildren).toHaveLength(expectedCount);
   });
 
-  dashboardTest('lacks a red child with a referral', async ({ worker, summarize }) => {
+  dashboardTest('lacks a red child with a referral', async ({ worker, pushAndSummarize }) => {
     const child = worker.buildChild();
     const assessment = worker.buildAssessment(child, { muacMm: 110 });
     const referral = worker.buildReferral(assessment, { outcome: 'attended' });
 
-    const summary = await summarize({
+    const summary = await pushAndSummarize({
       child: [child],
       assessment: [assessment],
       referral: [referral],

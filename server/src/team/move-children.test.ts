@@ -9,7 +9,7 @@ const moveTest = test.extend({
     await worker.client.push({ child: [child] });
     await provide(child);
   },
-  move: ({ supervisor }, provide) =>
+  moveChildren: ({ supervisor }, provide) =>
     provide((from, to, childIds) =>
       supervisor.client.send('POST', `/team/workers/${from.id}/move-children`, {
         toWorkerId: to.id,
@@ -18,13 +18,13 @@ const moveTest = test.extend({
     ),
 });
 
-moveTest('gives the new worker the whole history', async ({ worker, teammate, child, move }) => {
+moveTest('gives the new worker the whole history', async ({ worker, teammate, child, moveChildren }) => {
   const assessment = worker.buildAssessment(child, { muacMm: 112 });
   const history = { assessment: [assessment], referral: [worker.buildReferral(assessment)] };
   await worker.client.push(history);
   await teammate.client.pull();
 
-  await move(worker, teammate);
+  await moveChildren(worker, teammate);
 
   expect((await teammate.client.pull()).changes).toEqual({
     child: [{ ...child, workerId: teammate.id }],
@@ -32,11 +32,11 @@ moveTest('gives the new worker the whole history', async ({ worker, teammate, ch
   });
 });
 
-moveTest('moves only the selected children', async ({ worker, teammate, child, move }) => {
+moveTest('moves only the selected children', async ({ worker, teammate, child, moveChildren }) => {
   const otherChild = worker.buildChild();
   await worker.client.push({ child: [otherChild] });
 
-  expect((await move(worker, teammate, [child.id])).body).toEqual({ childCount: 1 });
+  expect((await moveChildren(worker, teammate, [child.id])).body).toEqual({ childCount: 1 });
   expect(await worker.client.pull()).toMatchObject({
     changes: { child: [otherChild] },
     removedChildIds: [child.id],
@@ -45,9 +45,9 @@ moveTest('moves only the selected children', async ({ worker, teammate, child, m
 
 moveTest(
   "keeps an assessment made offline after the move, and takes the child off that worker's list",
-  async ({ worker, teammate, child, move }) => {
+  async ({ worker, teammate, child, moveChildren }) => {
     await worker.client.pull();
-    await move(worker, teammate);
+    await moveChildren(worker, teammate);
     await teammate.client.pull();
     const assessment = worker.buildAssessment(child);
 
@@ -61,8 +61,8 @@ moveTest(
 
 moveTest(
   'applies a late edit and keeps the new owner',
-  async ({ worker, teammate, child, move }) => {
-    await move(worker, teammate);
+  async ({ worker, teammate, child, moveChildren }) => {
+    await moveChildren(worker, teammate);
     const edit = { ...child, name: 'Edited', updatedAt: '2026-06-15T11:00:00.000Z' };
 
     await worker.client.push({ child: [edit] });
@@ -73,22 +73,22 @@ moveTest(
   },
 );
 
-moveTest('does not remove a child who moved back', async ({ worker, teammate, child, move }) => {
-  await move(worker, teammate);
-  await move(teammate, worker);
+moveTest('does not remove a child who moved back', async ({ worker, teammate, child, moveChildren }) => {
+  await moveChildren(worker, teammate);
+  await moveChildren(teammate, worker);
 
   const { changes, removedChildIds } = await worker.client.pull();
   expect({ changes, removedChildIds }).toEqual({ changes: { child: [child] } });
 });
 
-moveTest('loses no assessment pushed during moves', async ({ worker, teammate, child, move }) => {
+moveTest('loses no assessment pushed during moves', async ({ worker, teammate, child, moveChildren }) => {
   const assessments = Array.from({ length: 12 }, () => worker.buildAssessment(child));
 
   await Promise.all([
     ...assessments.map((assessment) => worker.client.push({ assessment: [assessment] })),
-    move(worker, teammate)
-      .then(() => move(teammate, worker))
-      .then(() => move(worker, teammate)),
+    moveChildren(worker, teammate)
+      .then(() => moveChildren(teammate, worker))
+      .then(() => moveChildren(worker, teammate)),
   ]);
 
   expect((await teammate.client.pull()).changes.assessment).toHaveLength(12);
@@ -96,24 +96,24 @@ moveTest('loses no assessment pushed during moves', async ({ worker, teammate, c
 
 moveTest(
   "adds the child's village to the new worker's",
-  async ({ server, worker, child, move }) => {
+  async ({ server, worker, child, moveChildren }) => {
     const { teamId } = worker;
     const village = await seedVillage(server.database, { teamId });
     const recipient = await seedWorker(server.database, { teamId, villageIds: [village.id] });
 
-    await move(worker, recipient);
+    await moveChildren(worker, recipient);
 
     const content = await (await server.connect(recipient)).request('GET', '/content');
     expect(content.worker.villageIds).toEqual([village.id, child.villageId].sort());
   },
 );
 
-moveTest('refuses a recipient in another team', async ({ worker, otherSupervisor, move }) => {
-  expect((await move(worker, otherSupervisor)).status).toBe(403);
+moveTest('refuses a recipient in another team', async ({ worker, otherSupervisor, moveChildren }) => {
+  expect((await moveChildren(worker, otherSupervisor)).status).toBe(403);
 });
 
-moveTest('refuses a deactivated recipient', async ({ worker, teammate, supervisor, move }) => {
+moveTest('refuses a deactivated recipient', async ({ worker, teammate, supervisor, moveChildren }) => {
   await supervisor.client.request('POST', `/team/workers/${teammate.id}/deactivate`);
 
-  expect((await move(worker, teammate)).status).toBe(409);
+  expect((await moveChildren(worker, teammate)).status).toBe(409);
 });

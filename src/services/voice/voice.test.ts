@@ -15,17 +15,17 @@ interface Options {
 
 const waitForIdle = () => new Promise((resolve) => setImmediate(resolve));
 
-/** `heard` lists recordings as `recording:KEY`, utterances as `voice LANGUAGE:TEXT`, and clips as `LANGUAGE/KEY`. */
+/** `outputs` lists recordings as `recording:KEY`, utterances as `voice LANGUAGE:TEXT`, and clips as `LANGUAGE/KEY`. */
 function createTestVoice(options: Options = {}) {
   const { language = 'sw', voiceLanguages = [], recordedKeys = [], failingPrefix } = options;
   const i18n = createI18n();
   if (options.packTexts) setPackTexts(i18n, language, options.packTexts);
   void i18n.changeLanguage(language);
-  const heard: string[] = [];
+  const outputs: string[] = [];
 
   async function addOutput(output: string) {
     if (failingPrefix && output.startsWith(failingPrefix)) throw new Error('Playback failed');
-    heard.push(output);
+    outputs.push(output);
   }
   const speech = {
     findVoice: async (code: string) => (voiceLanguages.includes(code) ? code : null),
@@ -42,14 +42,14 @@ function createTestVoice(options: Options = {}) {
     },
     i18n,
   );
-  return { voice, speech, heard };
+  return { voice, speech, outputs };
 }
 
 async function listOutput(prompt: Prompt, options: Options) {
-  const { voice, heard } = createTestVoice(options);
+  const { voice, outputs } = createTestVoice(options);
   voice.speak(prompt);
   await waitForIdle();
-  return heard;
+  return outputs;
 }
 
 const TODAY = 'common.voice.today';
@@ -79,11 +79,11 @@ describe('the order of sources', () => {
   });
 
   test('plays clips when the speech engine never answers a stop', async () => {
-    const { voice, speech, heard } = createTestVoice();
+    const { voice, speech, outputs } = createTestVoice();
     speech.stop = () => new Promise(() => undefined);
     voice.speak(TODAY);
     await waitForIdle();
-    expect(heard).toEqual([`sw/${TODAY}`]);
+    expect(outputs).toEqual([`sw/${TODAY}`]);
   });
 
   test('does not play a number that is only partly recorded', async () => {
@@ -157,19 +157,19 @@ describe('a pack that lacks a text', () => {
 
 describe('interruption', () => {
   test('a new prompt stops the last', async () => {
-    const { voice, heard } = createTestVoice({ voiceLanguages: ['sw'] });
+    const { voice, outputs } = createTestVoice({ voiceLanguages: ['sw'] });
     voice.speak(1);
     voice.speak(2);
     await waitForIdle();
-    expect(heard).toEqual(['voice sw:2']);
+    expect(outputs).toEqual(['voice sw:2']);
   });
 
   test("a screen's prompt waits for a notice", async () => {
-    const { voice, heard } = createTestVoice({ voiceLanguages: ['sw'] });
+    const { voice, outputs } = createTestVoice({ voiceLanguages: ['sw'] });
     voice.speakNotice(1);
     voice.speakOnArrival(() => 2);
     await waitForIdle();
-    expect(heard).toEqual(['voice sw:1', 'voice sw:2']);
+    expect(outputs).toEqual(['voice sw:1', 'voice sw:2']);
   });
 
   test("a screen's prompt is read when the notice ends, not when the screen opens", async () => {
@@ -183,11 +183,11 @@ describe('interruption', () => {
   });
 
   test('a lesson stops a prompt', async () => {
-    const { voice, heard } = createTestVoice();
+    const { voice, outputs } = createTestVoice();
     voice.speak(TODAY);
     voice.yieldAudio();
     await waitForIdle();
-    expect(heard).toEqual([]);
+    expect(outputs).toEqual([]);
   });
 
   test('a prompt stops a lesson', () => {

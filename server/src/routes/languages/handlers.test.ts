@@ -7,10 +7,10 @@ import { buildSilentMp3, writePackFiles } from '../../../test/language-pack-file
 import { test as smsTest } from '../../../test/sms-fixtures';
 import { TestClient } from '../../../test/test-server';
 
-const test = smsTest.extend<{ importPack: () => Promise<unknown>; visitor: TestClient }>({
+const test = smsTest.extend<{ importPack: () => Promise<unknown>; anonymousClient: TestClient }>({
   importPack: ({ server }, provide) =>
     provide(async () => runAdmin(server.database, (await writePackFiles()).importArguments)),
-  visitor: ({ server }, provide) => provide(new TestClient(server.url)),
+  anonymousClient: ({ server }, provide) => provide(new TestClient(server.url)),
 });
 
 async function fetchManifestText(client: TestClient) {
@@ -19,30 +19,30 @@ async function fetchManifestText(client: TestClient) {
   return { manifestSha256, text: await response.text() };
 }
 
-test('lists a pack without a session', async ({ importPack, visitor }) => {
+test('lists a pack without a session', async ({ importPack, anonymousClient }) => {
   await importPack();
-  expect(await visitor.request('GET', '/languages')).toMatchObject({
+  expect(await anonymousClient.request('GET', '/languages')).toMatchObject({
     languages: [{ code: 'lg', name: 'Luganda' }],
   });
 });
 
-test('serves a manifest that has the listed checksum', async ({ importPack, visitor }) => {
+test('serves a manifest that has the listed checksum', async ({ importPack, anonymousClient }) => {
   await importPack();
-  const { manifestSha256, text } = await fetchManifestText(visitor);
+  const { manifestSha256, text } = await fetchManifestText(anonymousClient);
   expect(createHash('sha256').update(text).digest('hex')).toBe(manifestSha256);
 });
 
-test('serves the recording that the manifest names', async ({ importPack, visitor }) => {
+test('serves the recording that the manifest names', async ({ importPack, anonymousClient }) => {
   await importPack();
-  const { recordings } = JSON.parse((await fetchManifestText(visitor)).text);
-  const response = await visitor.fetch(
+  const { recordings } = JSON.parse((await fetchManifestText(anonymousClient)).text);
+  const response = await anonymousClient.fetch(
     `/languages/lg/files/${recordings['result.voice.red'].sha256}.mp3`,
   );
   expect(Buffer.from(await response.arrayBuffer())).toEqual(buildSilentMp3('result.voice.red'));
 });
 
-test('answers 404 for an unknown file', async ({ visitor }) => {
-  expect((await visitor.fetch(`/languages/lg/files/${'0'.repeat(64)}.mp3`)).status).toBe(404);
+test('answers 404 for an unknown file', async ({ anonymousClient }) => {
+  expect((await anonymousClient.fetch(`/languages/lg/files/${'0'.repeat(64)}.mp3`)).status).toBe(404);
 });
 
 test('changes the content version on an import', async ({ importPack, worker }) => {

@@ -16,14 +16,14 @@ async function openCamera(camera = {}) {
   return app;
 }
 
-async function photograph(sampleName) {
+async function takePhoto(sampleName) {
   const app = await openCamera({ sampleName });
   await pressControl('Take the photo');
   return app;
 }
 
 async function readKulaSample(sampleName) {
-  const app = await photograph(sampleName);
+  const app = await takePhoto(sampleName);
   await pressControl('It fits exactly');
   return app;
 }
@@ -107,7 +107,7 @@ describe('the print check', () => {
   });
 
   it('offers no reading of a tape that fails it', async () => {
-    await photograph('Kula 111');
+    await takePhoto('Kula 111');
 
     for (const label of ['It does not fit', 'Use another tape', 'Take the photo'])
       await pressControl(label);
@@ -118,7 +118,7 @@ describe('the print check', () => {
 
 describe('a standard tape', () => {
   it('is read at the tapped mark, with no print check', async () => {
-    await photograph('Standard 158');
+    await takePhoto('Standard 158');
     const photo = await screen.findByLabelText('Photo of the tape');
 
     // At this size the enlarged photo has 0.7 points to the pixel; its mark is at (453, 375).
@@ -134,14 +134,14 @@ describe('a poor photo', () => {
     ['Blurred', 'The tape was not read.'],
     ['Two numerals', 'The number is not clear.'],
   ])('of sample "%s" gets spoken help and no value', async (sampleName, message) => {
-    const app = await photograph(sampleName);
+    const app = await takePhoto(sampleName);
 
     await waitUntilSpoken(app, `${message} Move closer.`);
     expect(screen.queryByText('mm')).toBeNull();
   });
 
   it('keeps the camera as the method when the value is typed instead', async () => {
-    const app = await photograph('Blurred');
+    const app = await takePhoto('Blurred');
     await pressControl('Type the number');
     await submitNumber('140');
 
