@@ -25,7 +25,7 @@ it('gives red to a child estimated at 6 months on 31 August', async () => {
   expect(await assessChild(app, '112')).toMatchObject({ ageMonths: 6, status: 'red' });
 });
 
-it('records that child as 8 months old on 31 October', async () => {
+it('records a child estimated at 6 months on 31 August as 8 months old on 31 October', async () => {
   const app = await startAppWithChild({ today: '2026-10-31', child: ESTIMATED_CHILD });
 
   expect(await assessChild(app, '112')).toMatchObject({ ageMonths: 8 });

@@ -24,7 +24,7 @@ test('five minutes in the background lock the app', async () => {
   expect(await screen.findByText(PIN_PROMPT)).toBeVisible();
 });
 
-test('a shorter time in the background does not', async () => {
+test('a shorter time in the background does not lock the app', async () => {
   await returnFromBackground(AUTO_LOCK_DELAY_MS - 1000);
   expect(screen.queryByText(PIN_PROMPT)).toBeNull();
 });

@@ -5,6 +5,7 @@ import { expect } from 'vitest';
 import { buildGrowthStandards } from '../../../../test/factories/growth-standards';
 import { test } from '../../../test/server-fixtures';
 import { saveGrowthStandards } from '../../content/content-changes';
+import { growthStandards } from '../../database/schema/growth-standards';
 
 test("returns the worker's team, villages and centres", async ({ staff, worker }) => {
   const { team, villages, centres } = await worker.client.request('GET', '/content');
@@ -39,13 +40,20 @@ test.for(['ingredients.yaml', '..%2Fpackage.json'])(
   },
 );
 
-test('announces and serves imported growth standards', async ({ server, worker }) => {
-  const before = await worker.client.request('GET', '/content');
+test('announces imported growth standards', async ({ server, worker }) => {
+  await server.database.delete(growthStandards);
+const before = await worker.client.request('GET', '/content');
   const version = await saveGrowthStandards(server.database, buildGrowthStandards());
   const after = await worker.client.request('GET', '/content');
 
   expect([before.growthStandardsVersion, after.growthStandardsVersion]).toEqual([null, version]);
   expect(after.version).not.toBe(before.version);
+});
+
+test('serves imported growth standards', async ({ server, worker }) => {
+await saveGrowthStandards(server.database, buildGrowthStandards());
+
+
   expect(await worker.client.request('GET', '/content/growth-standards')).toEqual(
     buildGrowthStandards(),
   );
