@@ -10,7 +10,10 @@ const buildAssessmentOn = (date, muacMm, overrides = {}) =>
 
 describe('getEffectiveAssessments', () => {
   test('orders assessments oldest first', () => {
-    const [first, second] = [buildAssessmentOn('2026-05-01', 130), buildAssessmentOn('2026-06-01', 131)];
+    const [first, second] = [
+      buildAssessmentOn('2026-05-01', 130),
+      buildAssessmentOn('2026-06-01', 131),
+    ];
     expect(getEffectiveAssessments([second, first])).toEqual([first, second]);
   });
 
@@ -54,7 +57,9 @@ describe('findMuacDecline', () => {
 
   test('adds up a decline over several visits', () => {
     const current = buildAssessmentOn('2026-05-01', 134);
-    expect(findMuacDecline(current, [previous, buildAssessmentOn('2026-04-01', 139), current])).toBe(11);
+    expect(
+      findMuacDecline(current, [previous, buildAssessmentOn('2026-04-01', 139), current]),
+    ).toBe(11);
   });
 
   test('ignores a replaced assessment', () => {

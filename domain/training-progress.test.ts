@@ -19,7 +19,9 @@ test('79 percent is no pass', () => {
 });
 
 test('a lesson that a new version removed counts for nothing', () => {
-  const summary = summarizeRecords({ progress: [{ moduleId: 'arm', lessonsDone: ['old', 'arm-find'] }] });
+  const summary = summarizeRecords({
+    progress: [{ moduleId: 'arm', lessonsDone: ['old', 'arm-find'] }],
+  });
   expect(summary).toMatchObject({ progress: 1 / 3, nextLesson: { id: 'arm-wrap' } });
 });
 
@@ -28,7 +30,7 @@ test.each([
   ['2027-03-01T09:00:00.000Z', false],
 ])('with a renewal due, a pass at %s has needsRetake %s', (takenAt, expected) => {
   const renewalSince = '2026-04-01T09:00:00.000Z';
-  expect(summarizeRecords({ attempts: [buildAttempt(100, takenAt)], renewalSince }).needsRetake).toBe(
-    expected,
-  );
+  expect(
+    summarizeRecords({ attempts: [buildAttempt(100, takenAt)], renewalSince }).needsRetake,
+  ).toBe(expected);
 });

@@ -45,7 +45,9 @@ describe('a child with a reason to refer', () => {
   });
 
   it('needs none once the assessment is corrected to green', () => {
-    expect(planVisit('2026-06-15', [red, buildAssessmentOn('2026-06-15', { replacesId: red.id })])).toBeNull();
+    expect(
+      planVisit('2026-06-15', [red, buildAssessmentOn('2026-06-15', { replacesId: red.id })]),
+    ).toBeNull();
   });
 
   it('needs a new referral when a referred yellow is corrected to red', () => {
@@ -72,7 +74,9 @@ describe('a child with a reason to refer', () => {
 
   it('needs a new referral when still red after a missed one', () => {
     const assessments = [red, buildAssessmentOn('2026-06-18', { muacMm: 112 })];
-    expect(planVisit('2026-06-18', assessments, [buildReferralFor(red)]).group).toBe('needsReferral');
+    expect(planVisit('2026-06-18', assessments, [buildReferralFor(red)]).group).toBe(
+      'needsReferral',
+    );
   });
 
   it('needs a new referral when red again after improving to yellow', () => {
@@ -95,7 +99,11 @@ describe('a child with a reason to refer', () => {
   });
 
   it('needs a new referral after a relapse', () => {
-    const assessments = [red, buildAssessmentOn('2026-07-15'), buildAssessmentOn('2026-08-15', { muacMm: 112 })];
+    const assessments = [
+      red,
+      buildAssessmentOn('2026-07-15'),
+      buildAssessmentOn('2026-08-15', { muacMm: 112 }),
+    ];
     const referral = buildReferralFor(red, { outcome: 'attended' });
     expect(planVisit('2026-08-15', assessments, [referral]).group).toBe('needsReferral');
   });
@@ -106,11 +114,17 @@ describe('an urgent referral', () => {
     ['2026-06-15', 'referralOpen'],
     ['2026-08-01', 'referralMissed'],
   ])('is urgent on %s with the reason %s', (today, reason) => {
-    expect(planVisit(today, [red], [buildReferralFor(red)])).toMatchObject({ group: 'urgent', reason });
+    expect(planVisit(today, [red], [buildReferralFor(red)])).toMatchObject({
+      group: 'urgent',
+      reason,
+    });
   });
 
   it('is superseded by a newer referral', () => {
-    const newer = buildReferralFor(red, { createdAt: '2026-06-16T12:00:00.000Z', outcome: 'attended' });
+    const newer = buildReferralFor(red, {
+      createdAt: '2026-06-16T12:00:00.000Z',
+      outcome: 'attended',
+    });
     expect(planVisit('2026-06-17', [red], [newer, buildReferralFor(red)]).reason).toBe('followUp');
   });
 });

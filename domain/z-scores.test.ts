@@ -64,7 +64,9 @@ test.each([
   [1827, false],
   [-1, false],
 ])('on day %i scores exist: %s', (ageDays, isExpected) => {
-  expect(Object.values(calculateScores({ ageDays })).map(Boolean)).toEqual(Array(3).fill(isExpected));
+  expect(Object.values(calculateScores({ ageDays })).map(Boolean)).toEqual(
+    Array(3).fill(isExpected),
+  );
 });
 
 describe('with a skewed distribution', () => {

@@ -13,12 +13,13 @@ export function setUpImportContext() {
   beforeEach(async () => void (team = await seedTeam(testDatabase.database)));
   afterAll(() => testDatabase.drop());
 
-  const runCommand = (...args: string[]) => runAdmin(testDatabase.database, [...args, '--team', team.id]);
+  const runCommand = (...args: string[]) =>
+    runAdmin(testDatabase.database, [...args, '--team', team.id]);
   return {
     getDatabase: () => testDatabase.database,
     getTeamId: () => team.id,
     runCommand,
-importCsv: async (records: string, csv: string, ...options: string[]) =>
+    importCsv: async (records: string, csv: string, ...options: string[]) =>
       runCommand('import', records, await writeTemporaryFile(csv), ...options),
     listRecords: (records: string) =>
       runAdminForRows(testDatabase.database, ['list', records, '--team', team.id]),

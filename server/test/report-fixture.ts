@@ -20,9 +20,15 @@ export async function seedReportFixture(database) {
   const addChild = (village, sex, fields = {}) =>
     insertRecord(children, buildChild({ villageId: village.id, sex, ...fields }));
   const addAssessment = (child, time, fields = {}) =>
-    insertRecord(assessments, buildAssessment({ childId: child.id, takenAt: `${time}Z`, ...fields }));
+    insertRecord(
+      assessments,
+      buildAssessment({ childId: child.id, takenAt: `${time}Z`, ...fields }),
+    );
   const addReferral = ({ id, childId, takenAt }, fields) =>
-    insertRecord(referrals, buildReferral({ childId, assessmentId: id, createdAt: takenAt, ...fields }));
+    insertRecord(
+      referrals,
+      buildReferral({ childId, assessmentId: id, createdAt: takenAt, ...fields }),
+    );
 
   // Koro, F, 6-23: red. Three assessments, the last after her second birthday. Attended.
   const recovered = await addChild(koro, 'F');
@@ -43,11 +49,16 @@ export async function seedReportFixture(database) {
 
   // Nowhere: deleted.
   const deleted = await addChild(koro, 'F', { deleted: true });
-  await addReferral(await addAssessment(deleted, '2026-07-06T09:00', { muacMm: 100 }), { smsState: 'sent' });
+  await addReferral(await addAssessment(deleted, '2026-07-06T09:00', { muacMm: 100 }), {
+    smsState: 'sent',
+  });
 
   // Koro, M, 24-59: red by oedema, at the first instant of July. He has since left care.
   const firstOfMonth = await addChild(koro, 'M', { careExitReason: 'died' });
-  const swollen = await addAssessment(firstOfMonth, '2026-06-30T21:00', { ageMonths: 24, oedema: true });
+  const swollen = await addAssessment(firstOfMonth, '2026-06-30T21:00', {
+    ageMonths: 24,
+    oedema: true,
+  });
   await addReferral(swollen, { outcome: 'missed', smsState: 'noPhone' });
 
   // Koro, M, 24-59: yellow in the last minute of July. His visits in June and August are left out.
@@ -57,7 +68,9 @@ export async function seedReportFixture(database) {
   await addAssessment(lastOfMonth, '2026-07-31T21:00', { ageMonths: 59, muacMm: 100 });
 
   // Bobi, M, 0-5: no colour, so refer_other.
-  const infant = await addAssessment(await addChild(bobi, 'M'), '2026-07-07T09:00', { ageMonths: 5 });
+  const infant = await addAssessment(await addChild(bobi, 'M'), '2026-07-07T09:00', {
+    ageMonths: 5,
+  });
   await addReferral(infant, { smsState: 'failed' });
 
   // Bobi, F, 6-23: green by MUAC with a danger sign, so refer_other.
@@ -65,7 +78,9 @@ export async function seedReportFixture(database) {
   await addAssessment(await addChild(bobi, 'F'), '2026-07-08T09:00', fields);
 
   // Bobi, F, 60+: screened in June and referred in July.
-  const older = await addAssessment(await addChild(bobi, 'F'), '2026-06-29T09:00', { ageMonths: 60 });
+  const older = await addAssessment(await addChild(bobi, 'F'), '2026-06-29T09:00', {
+    ageMonths: 60,
+  });
   await addReferral(older, { createdAt: '2026-07-01T09:00Z', smsState: 'queued' });
 
   // West, F, 6-23: green late on 31 July. Her first visit was on 30 June in New York.

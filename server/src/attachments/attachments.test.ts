@@ -34,7 +34,9 @@ childTest.for([
 ])('stores a %s up to its size limit', async ([field, type, start, limit], { worker, child }) => {
   const content = Buffer.concat([start], limit);
 
-  expect(await uploadAttachment(worker, child, child[field], Buffer.concat([start], limit + 1))).toBe(413);
+  expect(
+    await uploadAttachment(worker, child, child[field], Buffer.concat([start], limit + 1)),
+  ).toBe(413);
   expect(await uploadAttachment(worker, child, child[field], content)).toBe(204);
 
   const response = await downloadAttachment(worker, child, child[field]);

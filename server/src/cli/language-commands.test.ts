@@ -74,7 +74,10 @@ describe('language import', () => {
     expect(Object.keys(texts).filter((key) => !key.startsWith('sms.'))).toEqual(['common.back']);
   });
 
-  test('straightens the apostrophe that a spreadsheet curls in an SMS', async ({ runCommand, server }) => {
+  test('straightens the apostrophe that a spreadsheet curls in an SMS', async ({
+    runCommand,
+    server,
+  }) => {
     const pack = await writePackFiles(buildPackTexts({ 'sms.unnamedChild': 'ow’awaka' }));
     await runCommand(pack.importArguments);
     expect((await loadPackTexts(server.database, 'lg'))['sms.unnamedChild']).toBe("ow'awaka");
@@ -148,7 +151,9 @@ describe('language import', () => {
   test('refuses a recording with a misspelled name', async ({ runCommand }) => {
     const pack = await writePackFiles();
     await pack.addRecording('common.bak');
-    await expect(runCommand(pack.importArguments)).rejects.toThrow('common.bak.mp3: is not named after');
+    await expect(runCommand(pack.importArguments)).rejects.toThrow(
+      'common.bak.mp3: is not named after',
+    );
   });
 
   test('accepts upper-case file names beside the files that macOS adds', async ({ runCommand }) => {

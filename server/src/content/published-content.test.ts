@@ -102,16 +102,16 @@ describe.each(CONTENT_LANGUAGES)('in %s', (language) => {
   });
 
   test('each answer index names an option', () => {
-for (const { optionImages, correctIndex } of modules.flatMap(({ quiz }) => quiz)) {
-expect(optionImages[correctIndex]).toBeDefined();
-}
-});
+    for (const { optionImages, correctIndex } of modules.flatMap(({ quiz }) => quiz)) {
+      expect(optionImages[correctIndex]).toBeDefined();
+    }
+  });
 
-test('no two options of a question share a picture', () => {
-for (const { optionImages } of modules.flatMap(({ quiz }) => quiz)) {
-expect(new Set(optionImages).size).toBe(optionImages.length);
-}
-});
+  test('no two options of a question share a picture', () => {
+    for (const { optionImages } of modules.flatMap(({ quiz }) => quiz)) {
+      expect(new Set(optionImages).size).toBe(optionImages.length);
+    }
+  });
 
   test.each(modules)('$id downloads in at most 1.5 MB', (module) => {
     expect(sumBytes(listModulePaths(module))).toBeLessThanOrEqual(1.5e6);

@@ -87,7 +87,9 @@ describe('import centres', () => {
     await importCsv('centres', 'name,lat,lng,services\nLacor,2.7,32.2,OTC\n');
     await importCsv('centres', 'name,lat,lng,phone\nLacor,,,0700000001\n');
 
-    expect(await listRecords('centres')).toMatchObject([{ latitude: '2.7', services: 'outpatientCare' }]);
+    expect(await listRecords('centres')).toMatchObject([
+      { latitude: '2.7', services: 'outpatientCare' },
+    ]);
   });
 
   it('refuses a row that could update either of two centres', async () => {

@@ -29,7 +29,9 @@ test("rejects an edit that claims another worker's child", async ({ worker, team
 test("rejects a child in another team's village", async ({ worker, otherSupervisor }) => {
   const child = otherSupervisor.buildChild({ workerId: worker.id });
 
-  expect(await worker.client.push({ child: [child] })).toMatchObject(buildForbiddenResults('villageId'));
+  expect(await worker.client.push({ child: [child] })).toMatchObject(
+    buildForbiddenResults('villageId'),
+  );
 });
 
 test("rejects an assessment of another worker's child", async ({ worker, teammate }) => {
@@ -72,7 +74,9 @@ test("rejects a referral to another team's centre", async ({ server, worker, oth
   const { assessment } = await pushScreenedChild(worker);
   const referral = worker.buildReferral(assessment, { centreId: centre.id });
 
-  expect(await worker.client.push({ referral: [referral] })).toMatchObject(buildForbiddenResults('centreId'));
+  expect(await worker.client.push({ referral: [referral] })).toMatchObject(
+    buildForbiddenResults('centreId'),
+  );
 });
 
 test("rejects progress under another worker's record id", async ({ worker, teammate, clock }) => {
@@ -84,7 +88,9 @@ test("rejects progress under another worker's record id", async ({ worker, teamm
     updatedAt: clock.now().toISOString(),
   };
 
-  expect(await worker.client.push({ moduleProgress: [progress] })).toMatchObject(buildForbiddenResults('id'));
+  expect(await worker.client.push({ moduleProgress: [progress] })).toMatchObject(
+    buildForbiddenResults('id'),
+  );
 });
 
 test("rejects a sign-off that a worker writes in the supervisor's name", async ({
@@ -93,13 +99,17 @@ test("rejects a sign-off that a worker writes in the supervisor's name", async (
 }) => {
   const signOff = buildSignOff({ workerId: worker.id, supervisorId: supervisor.id });
 
-  expect(await worker.client.push({ signOff: [signOff] })).toMatchObject(buildForbiddenResults('supervisorId'));
+  expect(await worker.client.push({ signOff: [signOff] })).toMatchObject(
+    buildForbiddenResults('supervisorId'),
+  );
 });
 
 test("rejects a supervisor's sign-off of their own skill", async ({ supervisor }) => {
   const signOff = buildSignOff({ workerId: supervisor.id, supervisorId: supervisor.id });
 
-  expect(await supervisor.client.push({ signOff: [signOff] })).toMatchObject(buildForbiddenResults('workerId'));
+  expect(await supervisor.client.push({ signOff: [signOff] })).toMatchObject(
+    buildForbiddenResults('workerId'),
+  );
 });
 
 test("rejects a sign-off by another team's supervisor", async ({ worker, otherSupervisor }) => {

@@ -69,7 +69,9 @@ restoreTest("refuses a teammate's upload after 30 days", async ({ teammate, chil
 });
 
 restoreTest("refuses another team's upload", async ({ otherSupervisor, child }) => {
-  const results = await otherSupervisor.client.push({ assessment: [otherSupervisor.buildAssessment(child)] });
+  const results = await otherSupervisor.client.push({
+    assessment: [otherSupervisor.buildAssessment(child)],
+  });
 
   expect(results).toMatchObject([{ reason: 'forbidden' }]);
 });

@@ -5,7 +5,9 @@ import { teamDashboardSchema } from '@domain/team-dashboard';
 import { test } from '../../test/server-fixtures';
 import { buildQuizAttempt, buildSignOff } from '../../test/training-records';
 
-const buildJuneTimestamp = (day) => ({ takenAt: `2026-06-${String(day).padStart(2, '0')}T09:00:00.000Z` });
+const buildJuneTimestamp = (day) => ({
+  takenAt: `2026-06-${String(day).padStart(2, '0')}T09:00:00.000Z`,
+});
 
 const dashboardTest = test.extend({
   /** Pushes `records` as the worker, and returns the worker's row of the dashboard. */
@@ -64,21 +66,26 @@ dashboardTest('shows the best score of a module', async ({ server, worker, pushA
     buildQuizAttempt(module, { workerId, ...overrides }),
   );
   const progress = { id: `${workerId}:${module.id}`, workerId, moduleId: module.id };
-  const moduleProgress = [{ ...progress, lessonsDone: ['a', 'b'], updatedAt: buildJuneTimestamp(1).takenAt }];
+  const moduleProgress = [
+    { ...progress, lessonsDone: ['a', 'b'], updatedAt: buildJuneTimestamp(1).takenAt },
+  ];
 
   expect((await pushAndSummarize({ moduleProgress, quizAttempt })).modules).toEqual([
     { moduleId: module.id, lessonsDoneCount: 2, bestScore: 100 },
   ]);
 });
 
-dashboardTest('shows the latest sign-off of a skill', async ({ worker, supervisor, pushAndSummarize }) => {
-  const signOff = ['2026-06-10', '2026-06-01'].map((date) =>
-    buildSignOff({ workerId: worker.id, supervisorId: supervisor.id, date }),
-  );
-  await supervisor.client.push({ signOff });
+dashboardTest(
+  'shows the latest sign-off of a skill',
+  async ({ worker, supervisor, pushAndSummarize }) => {
+    const signOff = ['2026-06-10', '2026-06-01'].map((date) =>
+      buildSignOff({ workerId: worker.id, supervisorId: supervisor.id, date }),
+    );
+    await supervisor.client.push({ signOff });
 
-  expect((await pushAndSummarize({})).signOffs).toEqual([signOff[0]]);
-});
+    expect((await pushAndSummarize({})).signOffs).toEqual([signOff[0]]);
+  },
+);
 
 describe('a referral made on 10 June', () => {
   const WASTED = { muacMm: 130, weightKg: 6, heightCm: 80, referralReasons: ['severeWasting'] };
@@ -122,7 +129,9 @@ dashboardTest(
 
     const correction = worker.buildAssessment(child, { muacMm: 120, replacesId: green.id });
 
-    expect((await pushAndSummarize({ assessment: [correction] })).unresolvedReferrals).toHaveLength(1);
+    expect((await pushAndSummarize({ assessment: [correction] })).unresolvedReferrals).toHaveLength(
+      1,
+    );
   },
 );
 

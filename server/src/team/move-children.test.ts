@@ -18,19 +18,22 @@ const moveTest = test.extend({
     ),
 });
 
-moveTest('gives the new worker the whole history', async ({ worker, teammate, child, moveChildren }) => {
-  const assessment = worker.buildAssessment(child, { muacMm: 112 });
-  const history = { assessment: [assessment], referral: [worker.buildReferral(assessment)] };
-  await worker.client.push(history);
-  await teammate.client.pull();
+moveTest(
+  'gives the new worker the whole history',
+  async ({ worker, teammate, child, moveChildren }) => {
+    const assessment = worker.buildAssessment(child, { muacMm: 112 });
+    const history = { assessment: [assessment], referral: [worker.buildReferral(assessment)] };
+    await worker.client.push(history);
+    await teammate.client.pull();
 
-  await moveChildren(worker, teammate);
+    await moveChildren(worker, teammate);
 
-  expect((await teammate.client.pull()).changes).toEqual({
-    child: [{ ...child, workerId: teammate.id }],
-    ...history,
-  });
-});
+    expect((await teammate.client.pull()).changes).toEqual({
+      child: [{ ...child, workerId: teammate.id }],
+      ...history,
+    });
+  },
+);
 
 moveTest('moves only the selected children', async ({ worker, teammate, child, moveChildren }) => {
   const otherChild = worker.buildChild();
@@ -73,26 +76,32 @@ moveTest(
   },
 );
 
-moveTest('does not remove a child who moved back', async ({ worker, teammate, child, moveChildren }) => {
-  await moveChildren(worker, teammate);
-  await moveChildren(teammate, worker);
+moveTest(
+  'does not remove a child who moved back',
+  async ({ worker, teammate, child, moveChildren }) => {
+    await moveChildren(worker, teammate);
+    await moveChildren(teammate, worker);
 
-  const { changes, removedChildIds } = await worker.client.pull();
-  expect({ changes, removedChildIds }).toEqual({ changes: { child: [child] } });
-});
+    const { changes, removedChildIds } = await worker.client.pull();
+    expect({ changes, removedChildIds }).toEqual({ changes: { child: [child] } });
+  },
+);
 
-moveTest('loses no assessment pushed during moves', async ({ worker, teammate, child, moveChildren }) => {
-  const assessments = Array.from({ length: 12 }, () => worker.buildAssessment(child));
+moveTest(
+  'loses no assessment pushed during moves',
+  async ({ worker, teammate, child, moveChildren }) => {
+    const assessments = Array.from({ length: 12 }, () => worker.buildAssessment(child));
 
-  await Promise.all([
-    ...assessments.map((assessment) => worker.client.push({ assessment: [assessment] })),
-    moveChildren(worker, teammate)
-      .then(() => moveChildren(teammate, worker))
-      .then(() => moveChildren(worker, teammate)),
-  ]);
+    await Promise.all([
+      ...assessments.map((assessment) => worker.client.push({ assessment: [assessment] })),
+      moveChildren(worker, teammate)
+        .then(() => moveChildren(teammate, worker))
+        .then(() => moveChildren(worker, teammate)),
+    ]);
 
-  expect((await teammate.client.pull()).changes.assessment).toHaveLength(12);
-});
+    expect((await teammate.client.pull()).changes.assessment).toHaveLength(12);
+  },
+);
 
 moveTest(
   "adds the child's village to the new worker's",
@@ -108,12 +117,18 @@ moveTest(
   },
 );
 
-moveTest('refuses a recipient in another team', async ({ worker, otherSupervisor, moveChildren }) => {
-  expect((await moveChildren(worker, otherSupervisor)).status).toBe(403);
-});
+moveTest(
+  'refuses a recipient in another team',
+  async ({ worker, otherSupervisor, moveChildren }) => {
+    expect((await moveChildren(worker, otherSupervisor)).status).toBe(403);
+  },
+);
 
-moveTest('refuses a deactivated recipient', async ({ worker, teammate, supervisor, moveChildren }) => {
-  await supervisor.client.request('POST', `/team/workers/${teammate.id}/deactivate`);
+moveTest(
+  'refuses a deactivated recipient',
+  async ({ worker, teammate, supervisor, moveChildren }) => {
+    await supervisor.client.request('POST', `/team/workers/${teammate.id}/deactivate`);
 
-  expect((await moveChildren(worker, teammate)).status).toBe(409);
-});
+    expect((await moveChildren(worker, teammate)).status).toBe(409);
+  },
+);

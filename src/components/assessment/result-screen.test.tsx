@@ -25,7 +25,6 @@ async function showResult(fields, earlierFields) {
   return { ...app, assessment };
 }
 
-
 it('speaks the colour, the instruction, the reason, the MUAC and the next visit', async () => {
   const app = await showResult({ muacMm: 112 });
 

@@ -24,7 +24,6 @@ async function saveReferral(app, child) {
   return app.database.referrals.listByChild(child.id);
 }
 
-
 it('saves a red child as urgent, at the nearest centre that treats', async () => {
   const app = await startReferralApp();
   const child = await openForm(app);

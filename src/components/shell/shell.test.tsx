@@ -6,7 +6,12 @@ import { AUTO_LOCK_DELAY_MS } from '@/hooks/session/use-auto-lock';
 import { TEST_VILLAGE } from '../../../test/factories/programme';
 import { buildChild } from '../../../test/factories/records';
 import { startSignedInApp, TEST_PIN } from '../../../test/jest/render-app';
-import { emitAppState, pressControl, pressDigits, waitUntilSpoken } from '../../../test/jest/user-actions';
+import {
+  emitAppState,
+  pressControl,
+  pressDigits,
+  waitUntilSpoken,
+} from '../../../test/jest/user-actions';
 
 const PIN_PROMPT = 'Enter your four secret numbers.';
 

@@ -129,6 +129,6 @@ describe('a practical sign-off', () => {
     await pressControl(/^Checking for swelling/);
 
     await waitUntilSpoken(app, 'already signed off');
-expect(await app.database.signOffs.list()).toHaveLength(1);
+    expect(await app.database.signOffs.list()).toHaveLength(1);
   });
 });

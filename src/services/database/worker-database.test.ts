@@ -79,24 +79,24 @@ describe('writing', () => {
   });
 
   it('reports a full disk', async () => {
-const sqlite = new FakeSqliteDriver();
-const database = await openTestDatabase({ sqlite });
-sqlite.isStorageFull = true;
+    const sqlite = new FakeSqliteDriver();
+    const database = await openTestDatabase({ sqlite });
+    sqlite.isStorageFull = true;
 
-expect(await database.children.save(buildChild()).catch(isStorageFullError)).toBe(true);
-});
+    expect(await database.children.save(buildChild()).catch(isStorageFullError)).toBe(true);
+  });
 
-it('accepts the next write once a full disk has space', async () => {
-const sqlite = new FakeSqliteDriver();
-const database = await openTestDatabase({ sqlite });
-sqlite.isStorageFull = true;
-await expect(database.children.save(buildChild())).rejects.toThrow();
+  it('accepts the next write once a full disk has space', async () => {
+    const sqlite = new FakeSqliteDriver();
+    const database = await openTestDatabase({ sqlite });
+    sqlite.isStorageFull = true;
+    await expect(database.children.save(buildChild())).rejects.toThrow();
 
-sqlite.isStorageFull = false;
-const child = await database.children.save(buildChild());
+    sqlite.isStorageFull = false;
+    const child = await database.children.save(buildChild());
 
-expect(await database.children.list()).toEqual([child]);
-});
+    expect(await database.children.list()).toEqual([child]);
+  });
 
   it('records each lesson once', async () => {
     const { moduleProgress } = await openTestDatabase();

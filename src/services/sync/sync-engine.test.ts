@@ -183,8 +183,8 @@ it('stops at once during a stalled request, and makes no further one', async () 
 
 it('remembers lastSuccessAt across a restart', async () => {
   const { engine, network, signIn } = await startPhone();
-expect(engine.getStatus().lastSuccessAt).not.toBeNull();
-network.setConnected(false);
+  expect(engine.getStatus().lastSuccessAt).not.toBeNull();
+  network.setConnected(false);
   const restarted = signIn();
 
   await restarted.start();

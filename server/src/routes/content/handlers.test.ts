@@ -42,7 +42,7 @@ test.for(['ingredients.yaml', '..%2Fpackage.json'])(
 
 test('announces imported growth standards', async ({ server, worker }) => {
   await server.database.delete(growthStandards);
-const before = await worker.client.request('GET', '/content');
+  const before = await worker.client.request('GET', '/content');
   const version = await saveGrowthStandards(server.database, buildGrowthStandards());
   const after = await worker.client.request('GET', '/content');
 
@@ -51,8 +51,7 @@ const before = await worker.client.request('GET', '/content');
 });
 
 test('serves imported growth standards', async ({ server, worker }) => {
-await saveGrowthStandards(server.database, buildGrowthStandards());
-
+  await saveGrowthStandards(server.database, buildGrowthStandards());
 
   expect(await worker.client.request('GET', '/content/growth-standards')).toEqual(
     buildGrowthStandards(),

@@ -42,7 +42,9 @@ test('serves the recording that the manifest names', async ({ importPack, anonym
 });
 
 test('answers 404 for an unknown file', async ({ anonymousClient }) => {
-  expect((await anonymousClient.fetch(`/languages/lg/files/${'0'.repeat(64)}.mp3`)).status).toBe(404);
+  expect((await anonymousClient.fetch(`/languages/lg/files/${'0'.repeat(64)}.mp3`)).status).toBe(
+    404,
+  );
 });
 
 test('changes the content version on an import', async ({ importPack, worker }) => {

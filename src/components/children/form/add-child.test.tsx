@@ -11,8 +11,6 @@ import { answerSteps, startChildrenApp, typeText } from '../../../../test/jest/c
 import { TEST_PIN } from '../../../../test/jest/render-app';
 import { pressControl, pressDigits, waitUntilSpoken } from '../../../../test/jest/user-actions';
 
-
-
 async function renderForm(villages) {
   const app = await startChildrenApp(villages);
   app.render('/children/new');
@@ -24,7 +22,6 @@ async function saveChild(app) {
   await screen.findByLabelText('New assessment');
   return (await app.database.children.list()).at(-1);
 }
-
 
 test('saves the answers with an estimated birth date and the time of consent', async () => {
   const app = await renderForm();

@@ -6,8 +6,6 @@ import { buildChild } from '../../../../test/factories/records';
 import { startChildrenApp, typeText } from '../../../../test/jest/children-app';
 import { pressControl, waitUntilSpoken } from '../../../../test/jest/user-actions';
 
-
-
 async function renderList(url = '/children') {
   const app = await startChildrenApp([TEST_VILLAGE, OTHER_VILLAGE]);
   await app.addChild({ name: 'Okello Sam', villageId: OTHER_VILLAGE.id });
