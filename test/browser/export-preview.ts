@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { fileURLToPath } from 'node:url';
+import { fileURLToPath, URL } from 'node:url';
 
 const DEV_DIRECTORY = fileURLToPath(new URL('../../dev', import.meta.url));
 export const PREVIEW_DIRECTORY = `${DEV_DIRECTORY}/dist`;
