@@ -46,7 +46,7 @@ export type ChildFormField = keyof ChildFormValues;
 export type FormAttachment = z.infer<typeof attachmentSchema>;
 export type PersonName = z.infer<typeof personNameSchema>;
 
-/** An imported child has no consent on record, so only a new child requires it. */
+/** Only a new child requires consent: a stored child whose `consentAt` is null can be edited. */
 export function createChildFormSchema(
   today: CalendarDate,
   country: string,

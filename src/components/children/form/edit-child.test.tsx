@@ -41,7 +41,7 @@ test('an edit keeps a change that was synced while the form was open', async () 
   });
 });
 
-test('an imported child with no consent on record can be edited', async () => {
+test('a child with no consent on record can be edited', async () => {
   const { app, child } = await renderEditForm({ consentAt: null });
   await changeName('Akello Grace');
   await saveChanges(child);
