@@ -42,7 +42,7 @@ export async function readBody(request: Request): Promise<Buffer> {
   }
 }
 
-async function decompress(body: Buffer): Promise<Buffer<ArrayBuffer>> {
+async function decompressBody(body: Buffer): Promise<Buffer<ArrayBuffer>> {
   try {
     return await gunzipAsync(body, { maxOutputLength: MAX_BODY_BYTE_COUNT });
   } catch (error) {
@@ -60,7 +60,10 @@ export const decompressRequestBody = createMiddleware(async (context, next) => {
     const { raw } = context.req;
     const headers = new Headers(raw.headers);
     headers.set('Content-Type', 'application/json');
-    context.req.raw = new Request(raw, { headers, body: await decompress(await readBody(raw)) });
+    context.req.raw = new Request(raw, {
+      headers,
+      body: await decompressBody(await readBody(raw)),
+    });
   }
   await next();
 });

@@ -72,8 +72,12 @@ const servicesCell = createCell('"none" or a list of ITC, OTC and SFP', (text) =
 
 function isSameLocation(first: Coordinates, second: Coordinates): boolean {
   return (['lat', 'lng'] as const).every((axis) => {
-    const [a, b] = [first[axis] ?? null, second[axis] ?? null];
-    return a === null || b === null || Math.abs(a - b) <= SAME_LOCATION_DEGREES;
+    const [firstDegrees, secondDegrees] = [first[axis] ?? null, second[axis] ?? null];
+    return (
+      firstDegrees === null ||
+      secondDegrees === null ||
+      Math.abs(firstDegrees - secondDegrees) <= SAME_LOCATION_DEGREES
+    );
   });
 }
 

@@ -78,7 +78,10 @@ export async function readRecordings(
       const result = findKeyProblem(key, texts) ?? (await readRecording(join(directory, fileName)));
       if (typeof result === 'string') problems.push(`${fileName}: ${result}`);
       else recordings.set(key, result);
-    } else if (isRecordingRequired(key) || (isOptionalNumberKey(key) && isDistinct(key, texts))) {
+    } else if (
+      isRecordingRequired(key) ||
+      (isOptionalNumberKey(key) && isNumberWordUsed(key, texts))
+    ) {
       problems.push(`${key}.mp3: is missing; every result and number needs an MP3 recording`);
     }
   }
@@ -90,7 +93,7 @@ export async function readRecordings(
 }
 
 /** Whether the language uses the optional number word, rather than none or the plain form. */
-function isDistinct(key: string, texts: Texts): boolean {
+function isNumberWordUsed(key: string, texts: Texts): boolean {
   const plainKey = key.replace('monthCount.', '');
   return Boolean(texts[key]) && (plainKey === key || texts[key] !== texts[plainKey]);
 }

@@ -33,7 +33,7 @@ export async function recordSyncTime(database: Database, caller: Caller, now: Da
 }
 
 /** The returned function gives the page after `cursor`, or the first page without one. */
-export function createPuller(
+export function createPullHandler(
   { database, clock, content }: Dependencies,
   pageSize: number,
 ): (caller: Caller, cursor: string | undefined) => Promise<PullReply> {

@@ -48,16 +48,16 @@ async function applyPlan(
   plan: PushPlan,
   revisions: Map<string, number>,
 ): Promise<void> {
-  const listRows = (entity: SyncEntity, isNew: boolean): RecordRow[] =>
+  const listWrittenRows = (entity: SyncEntity, isNew: boolean): RecordRow[] =>
     [...plan.writes.values()]
       .filter((write) => write.entity === entity && write.isNew === isNew)
       .map(({ record, ownerId }) => ({ ...record, ownerId, revision: revisions.get(ownerId)! }));
 
   for (const entity of SYNC_ENTITIES) {
-    await insertRows(transaction, entity, listRows(entity, true));
-    await replaceRows(transaction, entity, listRows(entity, false));
+    await insertRows(transaction, entity, listWrittenRows(entity, true));
+    await replaceRows(transaction, entity, listWrittenRows(entity, false));
   }
-  await queueReferralMessages(transaction, listRows('referral', true) as Referral[], now);
+  await queueReferralMessages(transaction, listWrittenRows('referral', true) as Referral[], now);
   await refreshCaseCandidates(transaction, caller.team.id, listScreenedChildIds(plan));
   await saveChildRemovals(transaction, {
     ownerId: caller.worker.id,
@@ -70,7 +70,7 @@ async function applyPlan(
   }
   await deleteUnusedAttachments(
     transaction,
-    listRows('child', false).map(({ id }) => id),
+    listWrittenRows('child', false).map(({ id }) => id),
   );
 }
 

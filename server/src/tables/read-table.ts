@@ -76,14 +76,14 @@ function findHeader(filePath: string, grids: Grid[], format: TableFormat<z.ZodOb
     );
   }
 
-  const rival = candidates.find(
+  const otherHeader = candidates.find(
     (candidate) =>
       candidate.grid.sheetName !== header.grid.sheetName &&
       countFields(candidate) === countFields(header),
   );
-  if (rival) {
+  if (otherHeader) {
     throw new InputError(
-      `${filePath} has the expected columns in both sheet "${header.grid.sheetName}" and sheet "${rival.grid.sheetName}". Save each sheet as its own file.`,
+      `${filePath} has the expected columns in both sheet "${header.grid.sheetName}" and sheet "${otherHeader.grid.sheetName}". Save each sheet as its own file.`,
     );
   }
   return header;
@@ -149,7 +149,9 @@ export async function readTable<Schema extends z.ZodObject>(
       return;
     }
     const result = format.rowSchema.safeParse(
-      Object.fromEntries(header.fields.flatMap((field, i) => (field ? [[field, cells[i]]] : []))),
+      Object.fromEntries(
+        header.fields.flatMap((field, column) => (field ? [[field, cells[column]]] : [])),
+      ),
     );
     if (result.success) rows.push({ rowNumber, values: result.data, cells });
     for (const { path, message } of result.error?.issues ?? []) {

@@ -102,7 +102,7 @@ describe('a referral made on 10 June', () => {
     const child = worker.buildChild(overrides.child);
     const origin = worker.buildAssessment(child, {
       muacMm: 110,
-      ...onJune(10),
+      ...buildJuneTimestamp(10),
       ...overrides.origin,
     });
     const later = overrides.later && worker.buildAssessment(child, overrides.later);
@@ -122,7 +122,7 @@ dashboardTest(
   'reopens a referral when its green result is corrected',
   async ({ worker, pushAndSummarize }) => {
     const child = worker.buildChild();
-    const origin = worker.buildAssessment(child, { muacMm: 110, ...onJune(10) });
+    const origin = worker.buildAssessment(child, { muacMm: 110, ...buildJuneTimestamp(10) });
     const green = worker.buildAssessment(child);
     const referral = worker.buildReferral(origin);
     await pushAndSummarize({ child: [child], assessment: [origin, green], referral: [referral] });
@@ -140,7 +140,7 @@ describe('the list of unreferred children', () => {
     ['has a red child', [{ muacMm: 110 }], 1],
     ['has a green child with a danger sign', [{ dangerSigns: ['convulsions'] }], 1],
     ['lacks a yellow child', [{ muacMm: 120 }], 0],
-    ['lacks a child who has since recovered', [{ muacMm: 110, ...onJune(1) }, {}], 0],
+    ['lacks a child who has since recovered', [{ muacMm: 110, ...buildJuneTimestamp(1) }, {}], 0],
   ])('%s', async ([, findings, expectedCount], { worker, pushAndSummarize }) => {
     const child = worker.buildChild();
     const assessment = findings.map((overrides) => worker.buildAssessment(child, overrides));

@@ -6,7 +6,7 @@ import { ApiError } from '../../http/api-error';
 import { assertSupervisor, type Guards } from '../../http/guards';
 import { decompressRequestBody } from '../../http/request-body';
 import { createRouter, type Router } from '../../http/router';
-import { createPuller, recordSyncTime } from '../../sync/pull';
+import { createPullHandler, recordSyncTime } from '../../sync/pull';
 import { pushItems } from '../../sync/push';
 import { pullRoute, pushRoute, pushSignOffsRoute } from './contract';
 
@@ -17,7 +17,7 @@ export function createSyncRouter(
 ): Router {
   const { database, clock } = dependencies;
   const router = createRouter();
-  const pullChanges = createPuller(dependencies, pullPageSize);
+  const pullChanges = createPullHandler(dependencies, pullPageSize);
   const pushMiddleware = [guards.requireSession, decompressRequestBody];
 
   async function answerPush(
