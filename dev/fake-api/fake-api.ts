@@ -25,7 +25,7 @@ async function readItems({ req }: Context): Promise<PushItem[]> {
   return JSON.parse(strFromU8(isCompressed ? gunzipSync(body) : body)).items;
 }
 
-/** The spec's routes, in memory. The contract suite holds it to the real server's behaviour. */
+/** The server's main routes, in memory. The contract suite holds it to the real server's behaviour. */
 export class FakeApi {
   readonly app = new Hono<Environment>();
   readonly workers = new Map<string, Worker>();

@@ -45,7 +45,7 @@ export function updateCertification(
   };
 }
 
-/** Fills in what the spec's dashboard shows, and leaves the other fields empty. */
+/** Fills in the counts, referrals and sign-offs, and leaves the other fields empty. */
 export function summarizeWorker(
   store: FakeRecordStore,
   worker: Worker,
