@@ -88,7 +88,9 @@ export class FakeRecordStore {
 
     const isNew = (row: { ownerId: string; revision: number }): boolean =>
       row.ownerId === workerId && row.revision > sinceRevision;
-    const newRows = [...this.rows.values()].filter(isNew).sort((first, second) => first.revision - second.revision);
+    const newRows = [...this.rows.values()]
+      .filter(isNew)
+      .sort((first, second) => first.revision - second.revision);
     const rows = newRows.slice(0, this.pageSize);
     const hasMore = rows.length < newRows.length;
     const changes = SYNC_ENTITIES.flatMap((entity) => {
