@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildReferral } from '../../../test/factories/records';
 import {
@@ -9,7 +9,7 @@ import {
   startAppWithChild,
   TODAY,
 } from '../../../test/jest/assessment-actions';
-import { pressControl } from '../../../test/jest/user-actions';
+import { pressControl, waitUntilSpoken } from '../../../test/jest/user-actions';
 
 async function openResult(app, assessment) {
   app.render(`/results/${assessment.id}`);

@@ -1,9 +1,9 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { startChildrenApp } from '../../../../test/jest/children-app';
 import { startReferralApp } from '../../../../test/jest/referral-scenario';
-import { pressControl } from '../../../../test/jest/user-actions';
+import { pressControl, waitUntilSpoken } from '../../../../test/jest/user-actions';
 
 const ORIGINAL_ID = '00000000-0000-4000-8000-0000000000b1';
 const TODAY = new Date(2026, 5, 15, 9).toISOString();
@@ -84,12 +84,12 @@ test('does not speak the earlier green when it reopens after a red result', asyn
 
   await pressControl(/^Akello Mercy,/);
 
-  await waitFor(() => expect(app.getSpokenText()).toContain('Red. Arm size 112'));
+  await waitUntilSpoken(app, 'Red. Arm size 112');
 });
 
 test('speaks a missed referral', async () => {
   const app = await startReferralApp();
   const { child } = await app.seedCase({ referral: { outcome: 'missed' } });
   app.render(`/children/${child.id}`);
-  await waitFor(() => expect(app.getSpokenText()).toContain('help the family to go now'));
+  await waitUntilSpoken(app, 'help the family to go now');
 });
