@@ -40,6 +40,7 @@ export { createThemedStyles } from './theme/create-themed-styles';
 export { ThemeProvider, useTheme } from './theme/theme-provider';
 export { themes } from './theme/themes';
 export { useIsCompact } from './theme/use-is-compact';
+export { useSizeByHeight } from './theme/use-size-by-height';
 export { borderWidth, radius, spacing, touchTarget } from './tokens/dimensions';
 export { fontAssets } from './tokens/font-assets';
 export { fontFamily, textVariants, type TextVariant } from './tokens/typography';

@@ -5,7 +5,7 @@ const layOutMuac = (...entries) =>
     entries.map(([ageMonths, value]) => ({ ageMonths, value })),
     'muacMm',
     null,
-    300,
+    { width: 300, height: 280 },
   );
 
 test.each([

@@ -9,12 +9,16 @@ import { MUAC_CUT_OFFS_MM } from '@domain/nutrition-status';
 
 import { type ChartAxis, createChartAxis } from './chart-axis';
 
-export const CHART_HEIGHT = 280;
 /** The top margin holds the oedema and referral markers. */
 const MARGIN = { top: 30, right: 14, bottom: 24, left: 34 };
 /** Keeps a marker at the extreme of the data inside the plot. */
 const VALUE_PADDING: Record<GrowthMetric, number> = { muacMm: 5, weightKg: 0.5, heightCm: 2 };
 const AGE_PADDING_MONTHS = 0.5;
+
+export interface ChartSize {
+  width: number;
+  height: number;
+}
 
 export interface PlottedPoint extends GrowthPoint {
   x: number;
@@ -34,13 +38,13 @@ export function calculateChartLayout(
   points: GrowthPoint[],
   metric: GrowthMetric,
   referenceTable: LmsTable | null,
-  width: number,
+  { width, height }: ChartSize,
 ): ChartLayout {
   const plot = {
     left: MARGIN.left,
     right: width - MARGIN.right,
     top: MARGIN.top,
-    bottom: CHART_HEIGHT - MARGIN.bottom,
+    bottom: height - MARGIN.bottom,
   };
   const ageAxis = createChartAxis(
     points.flatMap(({ ageMonths }) => [

@@ -99,7 +99,12 @@ export function GrowthCard({ points, metric, referenceTable }: GrowthCardProps):
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs, paddingHorizontal: spacing.sm, paddingVertical: spacing.md },
+  card: {
+    flexGrow: 1,
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.md,
+  },
   row: { flexDirection: 'row', alignItems: 'center' },
   hero: { flex: 1, alignItems: 'center' },
   value: { gap: spacing.sm },

@@ -7,13 +7,13 @@ import type { GrowthMetric, GrowthPoint } from '@domain/growth-series';
 import type { LmsTable } from '@domain/growth-standards';
 
 import { ChartBackground } from './chart-background';
-import { calculateChartLayout, CHART_HEIGHT, findNearestPointIndex } from './chart-layout';
+import { calculateChartLayout, type ChartSize, findNearestPointIndex } from './chart-layout';
 import { ChartOverlay } from './chart-overlay';
 
 const STATUS_SHAPE_SIZE = 22;
 /** Above this count, status shapes would cover one another and the line. */
 const MAX_SPARSE_POINT_COUNT = 14;
-const INITIAL_WIDTH = 300;
+const INITIAL_SIZE: ChartSize = { width: 300, height: 280 };
 
 interface GrowthChartProps {
   points: GrowthPoint[];
@@ -36,10 +36,10 @@ export function GrowthChart({
   summary,
 }: GrowthChartProps): ReactElement {
   const { colors } = useTheme();
-  const [width, setWidth] = useState(INITIAL_WIDTH);
+  const [size, setSize] = useState(INITIAL_SIZE);
   const layout = useMemo(
-    () => calculateChartLayout(points, metric, referenceTable, width),
-    [points, metric, referenceTable, width],
+    () => calculateChartLayout(points, metric, referenceTable, size),
+    [points, metric, referenceTable, size],
   );
   const selectedPoint = layout.points[selectedIndex]!;
   const isMuac = metric === 'muacMm';
@@ -52,13 +52,15 @@ export function GrowthChart({
       role="img"
       aria-label={summary}
       style={styles.chart}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || INITIAL_WIDTH)}
+      onLayout={({ nativeEvent }) =>
+        setSize(nativeEvent.layout.width > 0 ? nativeEvent.layout : INITIAL_SIZE)
+      }
       onStartShouldSetResponder={() => true}
       onResponderRelease={({ nativeEvent }) =>
         onSelect(findNearestPointIndex(layout.points, nativeEvent.locationX, nativeEvent.locationY))
       }
     >
-      <Svg width={width} height={CHART_HEIGHT}>
+      <Svg width={size.width} height={size.height} style={styles.drawing}>
         <ChartBackground layout={layout} hasMuacBands={isMuac} />
         <Circle
           cx={selectedPoint.x}
@@ -92,5 +94,9 @@ export function GrowthChart({
   );
 }
 
-// With `box-only`, a touch's location is relative to the chart, not to a shape inside it.
-const styles = StyleSheet.create({ chart: { height: CHART_HEIGHT, pointerEvents: 'box-only' } });
+const styles = StyleSheet.create({
+  // With `box-only`, a touch's location is relative to the chart, not to a shape inside it.
+  chart: { flexGrow: 1, minHeight: 200, pointerEvents: 'box-only' },
+  // Out of the flow, so that the measured size does not depend on the drawing.
+  drawing: { position: 'absolute' },
+});

@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Card, Picture, Text } from '@/design-system';
-import { useSizeByHeight } from '@/hooks/assessment/use-size-by-height';
+import { Button, Card, Picture, Text, useSizeByHeight } from '@/design-system';
 import type { HelpCause } from '@/hooks/assessment/use-tape-capture';
 
 import type { RetryHandlers } from './retry-actions';

@@ -1,8 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyState, Picture } from '@/design-system';
-import { useSizeByHeight } from '@/hooks/assessment/use-size-by-height';
+import { Button, EmptyState, Picture, useSizeByHeight } from '@/design-system';
 
 import { type StepFrame, StepScreen } from '../steps/step-screen';
 

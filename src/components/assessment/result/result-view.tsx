@@ -6,8 +6,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { getDisplayStatus, getRequiredUrgency } from '@domain/assessment-result';
 import { Screen, type ScreenProps } from '@/components/common/screen';
-import { Card, Picture, spacing, StatusShape, Text, useTheme } from '@/design-system';
-import { useSizeByHeight } from '@/hooks/assessment/use-size-by-height';
+import {
+  Card,
+  Picture,
+  spacing,
+  StatusShape,
+  Text,
+  useSizeByHeight,
+  useTheme,
+} from '@/design-system';
 
 import { FindingsCard } from './findings-card';
 import type { Outcome } from './result-prompt';

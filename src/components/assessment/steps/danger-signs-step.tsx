@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { DANGER_SIGNS, type DangerSign } from '@domain/records';
-import { Button, ChoiceCard, Picture, Text } from '@/design-system';
-import { useSizeByHeight } from '@/hooks/assessment/use-size-by-height';
+import { Button, ChoiceCard, Picture, Text, useSizeByHeight } from '@/design-system';
 import { useVoice } from '@/providers/voice-provider';
 
 import { type StepProps, StepScreen } from './step-screen';

@@ -3,8 +3,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ChoiceCard, Picture, Text } from '@/design-system';
-import { useSizeByHeight } from '@/hooks/assessment/use-size-by-height';
+import { ChoiceCard, Picture, Text, useSizeByHeight } from '@/design-system';
 
 import { OedemaTimer } from './oedema-timer';
 import { type StepProps, StepScreen } from './step-screen';

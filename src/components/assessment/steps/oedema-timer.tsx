@@ -10,9 +10,9 @@ import {
   ProgressRing,
   radius,
   Text,
+  useSizeByHeight,
   useTheme,
 } from '@/design-system';
-import { useSizeByHeight } from '@/hooks/assessment/use-size-by-height';
 import { useServices } from '@/providers/services-provider';
 import { useVoice } from '@/providers/voice-provider';
 

@@ -10,8 +10,8 @@ import {
   spacing,
   Text,
   useIsCompact,
+  useSizeByHeight,
 } from '@/design-system';
-import { useSizeByHeight } from '@/hooks/assessment/use-size-by-height';
 import type { VoiceKey } from '@/locales';
 
 import { type StepFrame, StepScreen } from './step-screen';

@@ -2,9 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, ChoiceCard, IconDisc, Picture, Text } from '@/design-system';
+import { Button, ChoiceCard, IconDisc, Picture, Text, useSizeByHeight } from '@/design-system';
 import type { AssessmentFlow } from '@/hooks/assessment/use-assessment-flow';
-import { useSizeByHeight } from '@/hooks/assessment/use-size-by-height';
 import type { AssessmentStep } from '@/services/assessment/assessment-draft';
 import type { AssessmentAnswers, ValidAnswers } from '@/services/assessment/assessment-form';
 import { buildMuacPrompt } from '@/services/voice/muac-prompt';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { ChoiceCard, Field, Picture, useIsCompact } from '@/design-system';
+import { ChoiceCard, Field, Picture, spacing, useSizeByHeight } from '@/design-system';
 import { useFormField } from '@/hooks/children/use-form-field';
 import { useVoice } from '@/providers/voice-provider';
 import { SEXES } from '@domain/records';
@@ -13,20 +13,17 @@ export function SexStep(props: StepProps): ReactElement {
   const { t } = useTranslation();
   const voice = useVoice();
   const { value, setValue, error } = useFormField(props.form, 'sex');
-  const size = useIsCompact() ? 104 : 124;
+  const size = useSizeByHeight({ compact: 120, regular: 152, tall: 240 });
   return (
     <StepScreen {...props}>
       <View style={stepStyles.centered}>
         <Field error={error}>
-          <View
-            role="radiogroup"
-            aria-label={t('children.form.steps.sex')}
-            style={stepStyles.choices}
-          >
+          <View role="radiogroup" aria-label={t('children.form.steps.sex')} style={styles.choices}>
             {SEXES.map((sex) => (
               <ChoiceCard
                 key={sex}
                 layout="column"
+                style={styles.choice}
                 label={t(`children.sex.${sex}`)}
                 picture={<Picture name={sex === 'F' ? 'girl' : 'boy'} size={size} />}
                 selected={sex === value}
@@ -42,3 +39,8 @@ export function SexStep(props: StepProps): ReactElement {
     </StepScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  choices: { gap: spacing.list },
+  choice: { flex: 0, flexBasis: 'auto' },
+});
