@@ -10,7 +10,7 @@ test('check 7: offline save and sync', async ({ phone, worker }) => {
   await phone.setOnline(false);
   await phone.tap('Children');
   await registerChild(phone);
-  await phone.tap('New assessment');
+  await phone.tap('Measure');
   await assessByPad(phone, 130);
   await phone.navigate('/');
   await phone.getControl('2 waiting to send').waitFor();

@@ -170,8 +170,8 @@ export const devicePictures = {
     </Scene>
   ),
   coin: (
-    <Scene>
-      <Emoji name="coin" size={164} />
+    <Scene backdrop="none">
+      <Emoji name="coin" size={200} />
     </Scene>
   ),
   location: (

@@ -16,6 +16,8 @@ interface ChildHeaderProps {
   size?: 'regular' | 'large';
   /** The text colour on a status fill. */
   color?: string;
+  /** False when the screen's title is the name. */
+  showsName?: boolean;
   /** Replaces the age under the name. Must contain no control. */
   children?: ReactNode;
 }
@@ -25,6 +27,7 @@ export function ChildHeader({
   child,
   size = 'regular',
   color,
+  showsName = true,
   children,
 }: ChildHeaderProps): ReactElement {
   const { t } = useTranslation();
@@ -43,14 +46,16 @@ export function ChildHeader({
     >
       <ChildAvatar child={child} size={isLarge ? 88 : 48} />
       <View style={styles.text}>
-        <Text
-          variant={isLarge ? 'heading' : 'label'}
-          color={color}
-          scaleLimit={isLarge ? 'control' : 'fixed'}
-          numberOfLines={isLarge ? undefined : 1}
-        >
-          {name}
-        </Text>
+        {showsName && (
+          <Text
+            variant={isLarge ? 'heading' : 'label'}
+            color={color}
+            scaleLimit={isLarge ? 'control' : 'fixed'}
+            numberOfLines={isLarge ? undefined : 1}
+          >
+            {name}
+          </Text>
+        )}
         {children ?? (
           <Text variant="caption" tone="muted" color={color} scaleLimit="fixed">
             {t('common.ageMonths', { count: ageMonths })}

@@ -35,7 +35,9 @@ export function ScreenHeader({
   const hasBackButton = onBack !== null;
 
   return (
-    <View style={[styles.header, hasBackButton && !fill && styles.withBackButton]}>
+    <View
+      style={[styles.header, hasBackButton && (fill ? styles.withBackDisc : styles.withBackButton)]}
+    >
       {hasBackButton && (
         <IconButton
           icon="back"
@@ -74,5 +76,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   withBackButton: { paddingLeft: spacing.xs },
+  withBackDisc: { gap: spacing.md },
   title: { flex: 1 },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/design-system';
+import { Picture } from '@/design-system';
 import type { VoiceKey } from '@/locales';
 
 const COST_KEYS = [
@@ -19,7 +19,7 @@ export function CostCoins({ costLevel, size }: { costLevel: number; size: number
   return (
     <View style={styles.row}>
       {COST_KEYS.slice(0, costLevel).map((key) => (
-        <Icon key={key} name="cost" size={size} />
+        <Picture key={key} name="coin" size={size} />
       ))}
     </View>
   );

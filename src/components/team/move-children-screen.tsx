@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/common/screen';
-import { EmptyState, Picture } from '@/design-system';
+import { Button, EmptyState, Picture } from '@/design-system';
 import { useBackInterceptor } from '@/hooks/navigation/use-back-interceptor';
 import { useDraft } from '@/hooks/team/use-draft';
 import { useWorkerChildren } from '@/hooks/team/use-worker-children';
@@ -41,7 +41,11 @@ function MoveFlow(props: WorkerScreenProps): ReactElement {
   }
   if (workerChildren.length === 0) {
     return (
-      <Screen title={title} prompt="team.voice.noChildren">
+      <Screen
+        title={title}
+        prompt="team.voice.noChildren"
+        footer={<Button icon="check" label={t('common.done')} onPress={() => router.back()} />}
+      >
         <EmptyState
           picture={<Picture name="children" size={160} />}
           title={props.summary.worker.name}

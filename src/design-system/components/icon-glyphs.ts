@@ -104,7 +104,6 @@ export const iconGlyphs = {
   star: 'star',
   food: 'restaurant',
   recipe: 'soup-kitchen',
-  cost: 'paid',
   all: 'apps',
 } as const satisfies Record<string, keyof typeof MaterialIcons.glyphMap>;
 

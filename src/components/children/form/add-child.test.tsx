@@ -19,7 +19,7 @@ async function renderForm(villages) {
 
 async function saveChild(app) {
   await pressControl('Save');
-  await screen.findByLabelText('New assessment');
+  await screen.findByLabelText('Edit');
   return (await app.database.children.list()).at(-1);
 }
 
@@ -66,7 +66,7 @@ test('three taps on Save add one child', async () => {
   await answerSteps('photo', 'consent');
   const saveButton = screen.getByLabelText('Save');
   await act(async () => [1, 2, 3].forEach(() => fireEvent.press(saveButton)));
-  await screen.findByLabelText('New assessment');
+  await screen.findByLabelText('Edit');
   expect(await app.database.children.list()).toHaveLength(1);
 });
 
@@ -227,7 +227,7 @@ describe('a child with nearly the same name, village, sex and age', () => {
   test('can still be added, as a twin', async () => {
     const { app } = await saveDuplicate();
     await pressControl('No, add a new child');
-    await screen.findByLabelText('New assessment');
+    await screen.findByLabelText('Edit');
     expect(await app.database.children.list()).toHaveLength(2);
   });
 });

@@ -1,24 +1,12 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { ChildHeader } from '@/components/common/child-header';
 import { ChildReferrals } from '@/components/common/child-referrals';
 import { QueryScreen } from '@/components/common/query-screen';
 import { Screen } from '@/components/common/screen';
-import { VillageLandmark } from '@/components/common/village-landmark';
-import {
-  Button,
-  Callout,
-  IconButton,
-  ListGroup,
-  ListRow,
-  Picture,
-  spacing,
-  Text,
-} from '@/design-system';
-import { useChildAgeMonths } from '@/hooks/children/use-child-age-months';
+import { Button, Callout, ListGroup, ListRow, Picture } from '@/design-system';
+import { useChildName } from '@/hooks/children/use-child-name';
 import { type ChildProfile, useChildProfile } from '@/hooks/children/use-child-profile';
 import { useNamePrompt } from '@/hooks/children/use-speak-child-name';
 import { useToday } from '@/hooks/records/use-today';
@@ -27,6 +15,7 @@ import { buildProfilePrompt } from '@/services/children/profile-prompt';
 import { findMuacDecline } from '@domain/assessment-history';
 
 import { AssessmentHistory } from './assessment-history';
+import { ChildSummary } from './child-summary';
 import { Household } from './household';
 import { LatestResultCard } from './latest-result-card';
 import { NextVisitRow } from './next-visit-row';
@@ -44,9 +33,9 @@ export function ChildProfileScreen(): ReactElement {
 function ProfileContent({ profile }: { profile: ChildProfile }): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
-  const { child, village, history } = profile;
+  const { child, history } = profile;
   const { careExitReason } = child;
-  const ageMonths = useChildAgeMonths(child);
+  const name = useChildName(child);
   const referralHistory = useReferralHistory(child.id);
   const needsReferral = Boolean(referralHistory.data?.unreferredAssessmentId);
   const referralState = referralHistory.data?.entries[0]?.state;
@@ -57,15 +46,8 @@ function ProfileContent({ profile }: { profile: ChildProfile }): ReactElement {
 
   return (
     <Screen
-      title={t('children.profile.title')}
+      title={name}
       prompt={referralHistory.isPending ? [] : [...namePrompt, ...prompt]}
-      headerAccessory={
-        <IconButton
-          icon="edit"
-          label={t('children.profile.edit')}
-          onPress={() => router.push(`/children/${child.id}/edit`)}
-        />
-      }
       footer={
         !careExitReason && (
           <Button
@@ -78,20 +60,7 @@ function ProfileContent({ profile }: { profile: ChildProfile }): ReactElement {
         )
       }
     >
-      <ChildHeader child={child} size="large">
-        <Text tone="muted" scaleLimit="control">
-          {t('common.ageMonths', { count: ageMonths })}
-          {child.name !== '' && ` · ${t(`children.sex.${child.sex}`)}`}
-        </Text>
-        {village && (
-          <View style={styles.village}>
-            <VillageLandmark villageId={village.id} size={24} />
-            <Text variant="caption" tone="muted" scaleLimit="control" style={styles.villageName}>
-              {village.name}
-            </Text>
-          </View>
-        )}
-      </ChildHeader>
+      <ChildSummary profile={profile} />
       {careExitReason && (
         <Callout
           icon="leaveCare"
@@ -130,8 +99,3 @@ function ProfileContent({ profile }: { profile: ChildProfile }): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  village: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  villageName: { flex: 1 },
-});

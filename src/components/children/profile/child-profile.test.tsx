@@ -67,7 +67,7 @@ test('lists a sibling with that sibling’s status', async () => {
 test('a child who left care has no next visit and no assessment button', async () => {
   await renderProfile([{}], { careExitReason: 'moved' });
   expect(screen.queryByText('Next visit')).toBeNull();
-  expect(screen.queryByLabelText('New assessment')).toBeNull();
+  expect(screen.queryByLabelText('Measure')).toBeNull();
 });
 
 test('an unknown child is not found', async () => {
