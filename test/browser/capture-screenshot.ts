@@ -1,3 +1,4 @@
+import type { Page } from 'playwright-core';
 import { expect } from 'vitest';
 
 import { auditAccessibility } from './accessibility-audit';
@@ -12,14 +13,16 @@ const requestedVariants = process.env.VARIANTS ?? 'light';
 const variantNames =
   requestedVariants === 'all' ? Object.keys(SCREENSHOT_VARIANTS) : requestedVariants.split(',');
 
+export const waitUntilSettled = (page: Page): Promise<void> => page.waitForTimeout(SETTLE_DELAY_MS);
+
 /** Writes `screenshots/<variant>/<name>.png` for each of VARIANTS, and audits what it shows. */
 export async function captureScreenshot({ page }: Phone, name: string): Promise<void> {
   for (const variantName of variantNames) {
     const applyVariant = SCREENSHOT_VARIANTS[variantName];
     if (!applyVariant) throw new Error(`Unknown variant "${variantName}" in VARIANTS`);
-    await page.waitForTimeout(SETTLE_DELAY_MS);
+    await waitUntilSettled(page);
     const undoVariant = await applyVariant(page);
-    await page.waitForTimeout(SETTLE_DELAY_MS);
+    await waitUntilSettled(page);
     await page.screenshot({ path: `screenshots/${variantName}/${name}.png` });
     if (AUDITED_VARIANTS.includes(variantName))
       expect.soft(await auditAccessibility(page), `${variantName}/${name}`).toEqual([]);

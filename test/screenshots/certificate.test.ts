@@ -3,6 +3,18 @@ import { captureScreenshot } from '../browser/capture-screenshot';
 import { test } from '../browser/fixtures';
 import { pushPassedModules, pushReadings, seedAward } from '../browser/team-scenario';
 
+test('before the first sync', async ({ phone, worker }) => {
+  await phone.signIn(worker);
+  await phone.sync();
+  await phone.setOnline(false);
+  await phone.page.evaluate(() =>
+    window.kula.sessionStore.getState().session.database.content.set(null),
+  );
+  await phone.navigate('/certificate');
+  await phone.getControl('Try again').waitFor();
+  await captureScreenshot(phone, 'certificate-not-synced');
+});
+
 test('before the award', async ({ phone, server, worker, supervisor }) => {
   await phone.signIn(worker);
   await phone.navigate('/certificate');

@@ -1,3 +1,4 @@
+import { revokeSessions } from '../../server/src/auth/sessions';
 import { seedTeam, seedWorker } from '../../server/test/seeds';
 import { captureScreenshot } from '../browser/capture-screenshot';
 import { test } from '../browser/fixtures';
@@ -86,4 +87,28 @@ test('a new team and its first worker', async ({ phone, server }) => {
   await phone.tap('Make a code');
   await phone.getControl('Done').waitFor();
   await captureScreenshot(phone, 'team-code');
+});
+
+test('a server error, no children to move, and a revoked session', async ({
+  phone,
+  server,
+  worker,
+  supervisor,
+}) => {
+  await phone.page.route('**/team', (route) => route.fulfill({ status: 500 }));
+  await phone.signIn(supervisor);
+  await phone.tap('My team');
+  await phone.getControl('Try again').waitFor();
+  await captureScreenshot(phone, 'team-server-error');
+
+  await phone.page.unroute('**/team');
+  await phone.tap('Try again', new RegExp(`^${worker.name}`), 'Move children');
+  await phone.getText('no children to move').waitFor();
+  await captureScreenshot(phone, 'team-move-no-children');
+
+  await revokeSessions(server.database, supervisor.id);
+  await phone.restart();
+  await phone.tap('My team');
+  await phone.getText('Signed out').waitFor();
+  await captureScreenshot(phone, 'team-signed-out');
 });
