@@ -33,7 +33,9 @@ export function Callout({
       {picture ?? <Icon name={icon} size={28} />}
       <View accessible role={isAlert ? 'alert' : undefined} style={styles.text}>
         {title !== undefined && <Text variant="label">{title}</Text>}
-        <Text variant="caption">{message}</Text>
+        <Text variant="caption" scaleLimit="control">
+          {message}
+        </Text>
       </View>
       {action}
     </Card>
