@@ -5,14 +5,14 @@ import { attachments, children } from '../../server/src/database/schema/screenin
 import { registerChild } from '../browser/child-actions';
 import { test } from '../browser/fixtures';
 
-test('check 1: empty start', async ({ phone, worker }) => {
+test('check 1: Empty start', async ({ phone, worker }) => {
   await phone.signIn(worker);
   await phone.tap('Children');
   await expect.poll(() => phone.readScreen()).toContain('No children yet');
   await expect.poll(() => phone.getSpokenText()).toContain('You have no children yet.');
 });
 
-test('check 12: delete child', async ({ phone, worker, server }) => {
+test('check 12: Delete child', async ({ phone, worker, server }) => {
   const [deletedChild, otherChild] = ['Akello Mercy', 'Okello Sam'].map((name) =>
     worker.buildChild({ name }),
   );

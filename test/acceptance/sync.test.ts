@@ -5,7 +5,7 @@ import { assessByPad } from '../browser/assessment-actions';
 import { registerChild } from '../browser/child-actions';
 import { test } from '../browser/fixtures';
 
-test('check 7: offline save and sync', async ({ phone, worker }) => {
+test('check 7: Offline save and sync', async ({ phone, worker }) => {
   await phone.signIn(worker);
   await phone.setOnline(false);
   await phone.tap('Children');

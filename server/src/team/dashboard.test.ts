@@ -135,6 +135,22 @@ dashboardTest(
   },
 );
 
+dashboardTest(
+  'drops a missed referral once a repeated one is attended',
+  async ({ worker, pushAndSummarize }) => {
+    const child = worker.buildChild();
+    const origin = worker.buildAssessment(child, { muacMm: 110, ...buildJuneTimestamp(10) });
+    const referral = [
+      worker.buildReferral(origin, { createdAt: origin.takenAt, dueBy: '2026-06-11' }),
+      worker.buildReferral(origin, { outcome: 'attended' }),
+    ];
+
+    const summary = await pushAndSummarize({ child: [child], assessment: [origin], referral });
+
+    expect(summary.unresolvedReferrals).toEqual([]);
+  },
+);
+
 describe('the list of unreferred children', () => {
   dashboardTest.for([
     ['has a red child', [{ muacMm: 110 }], 1],
@@ -149,6 +165,21 @@ describe('the list of unreferred children', () => {
 
     expect(unreferredChildren).toHaveLength(expectedCount);
   });
+
+  dashboardTest(
+    'has a child who is red again after improving in treatment',
+    async ({ worker, pushAndSummarize }) => {
+      const child = worker.buildChild();
+      const assessment = [110, 120, 112].map((muacMm, index) =>
+        worker.buildAssessment(child, { muacMm, ...buildJuneTimestamp(1 + 7 * index) }),
+      );
+      const referral = [worker.buildReferral(assessment[0], { outcome: 'attended' })];
+
+      const summary = await pushAndSummarize({ child: [child], assessment, referral });
+
+      expect(summary.unreferredChildren).toMatchObject([{ assessment: { muacMm: 112 } }]);
+    },
+  );
 
   dashboardTest('lacks a red child with a referral', async ({ worker, pushAndSummarize }) => {
     const child = worker.buildChild();

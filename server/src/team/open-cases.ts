@@ -46,6 +46,12 @@ async function loadCandidateHistories(database: Database, teamId: string): Promi
   return rows[0]!;
 }
 
+function hasAttendedLaterReferral({ createdAt }: Referral, childReferrals: Referral[]): boolean {
+  return childReferrals.some(
+    (later) => later.createdAt > createdAt && later.outcome === 'attended',
+  );
+}
+
 function getSortKey({ referral }: UnresolvedReferral): string {
   return `${referral.urgency === 'urgent' ? 0 : 1}${referral.createdAt}`;
 }
@@ -72,6 +78,7 @@ export async function listOpenCases(
       referrals: referralsByChildId.get(child.id) ?? [],
     };
     for (const referral of history.referrals) {
+      if (hasAttendedLaterReferral(referral, history.referrals)) continue;
       const state = deriveReferralState(referral, history.assessments, today);
       if (state !== 'open' && state !== 'missed') continue;
       const { id, urgency, createdAt } = referral;

@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
-import { buildWorker } from '../../../test/factories/programme';
+import { buildWorker, TEST_VILLAGE } from '../../../test/factories/programme';
+import { buildChild } from '../../../test/factories/records';
 import { startApp, startSignedInApp, TEST_PIN } from '../../../test/jest/render-app';
 import { pressControl, pressDigits, waitUntilSpoken } from '../../../test/jest/user-actions';
 
@@ -76,4 +77,21 @@ test('a link to a worker’s route asks for the PIN', async () => {
   app.sessionStore.getState().lock();
   app.render('/settings');
   expect(await screen.findByText('Enter your four secret numbers.')).toBeVisible();
+});
+
+test('a second worker sees no child of the first, with no restart', async () => {
+  const app = await startSignedInApp();
+  await app.database.children.save(
+    buildChild({ workerId: app.worker.id, villageId: TEST_VILLAGE.id }),
+  );
+  app.render('/children');
+  await screen.findByText('Akello Mercy');
+
+  await act(() => app.sessionStore.getState().signOut());
+  await enterCode(app.services.fakeApi.issueSignInCode(buildWorker()));
+  await screen.findByText('Choose a PIN');
+  await pressDigits(TEST_PIN + TEST_PIN);
+  await pressControl('Children');
+
+  expect(await screen.findByText('No children yet')).toBeVisible();
 });
