@@ -1,3 +1,5 @@
+const { readdirSync } = require('node:fs');
+
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 
@@ -6,9 +8,7 @@ const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'server/test/**'];
 /** Each directory may import only the ones after it. */
 const LAYERS = ['app', 'components', 'hooks', 'providers', 'stores', 'services'];
 
-const FEATURES = require('node:fs')
-  .readdirSync(`${__dirname}/src/components`)
-  .filter((name) => name !== 'common');
+const FEATURES = readdirSync(`${__dirname}/src/components`).filter((name) => name !== 'common');
 
 const importZones = [
   ...LAYERS.slice(1).map((layer, index) => ({

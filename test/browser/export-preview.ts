@@ -7,10 +7,14 @@ export const PREVIEW_DIRECTORY = `${DEV_DIRECTORY}/dist`;
 /** Builds the dev entry for the browser. REUSE_EXPORT=1 keeps the previous build. */
 export function setup(): void {
   if (process.env.REUSE_EXPORT) return;
-  const { EXPO_PUBLIC_API_URL: _apiUrl, ...environment } = process.env;
   execFileSync('npx', ['expo', 'export', '--platform', 'web'], {
     cwd: DEV_DIRECTORY,
-    env: { ...environment, NODE_ENV: 'production', EXPO_OFFLINE: '1' },
+    env: {
+      ...process.env,
+      EXPO_PUBLIC_API_URL: undefined,
+      NODE_ENV: 'production',
+      EXPO_OFFLINE: '1',
+    },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
 }

@@ -2,7 +2,7 @@ import { Argument, type Command } from 'commander';
 import { eq } from 'drizzle-orm';
 
 import type { Queryable } from '../database/database';
-import { centres, villages, workers } from '../database/schema/teams';
+import { centres, workers } from '../database/schema/teams';
 import { groupByName, ID_HEADER } from '../imports/plan-import';
 import { toMatchKey } from '../tables/cells';
 import { type CsvRow, formatCsv } from '../tables/format-csv';
