@@ -28,6 +28,7 @@ export function VillageChoices({
           key={id}
           label={name}
           picture={<VillageLandmark villageId={id} size={36} />}
+          style={styles.choice}
           selected={id === villageId}
           onPress={() => {
             voice.speakNotice({ name });
@@ -41,4 +42,5 @@ export function VillageChoices({
 
 const styles = StyleSheet.create({
   choices: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  choice: { flexGrow: 1, justifyContent: 'flex-start' },
 });

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Control, spacing, Text } from '@/design-system';
+import { Control, spacing, Text, useIsCompact } from '@/design-system';
 import { useChildAgeMonths } from '@/hooks/children/use-child-age-months';
 import { useChildName } from '@/hooks/children/use-child-name';
 import { useSpeakChildName } from '@/hooks/children/use-speak-child-name';
@@ -35,6 +35,7 @@ export function ChildHeader({
   const ageMonths = useChildAgeMonths(child);
   const speakChildName = useSpeakChildName();
   const speakHeader = (): void => speakChildName(child, [ageMonths, 'common.voice.months']);
+  const regularAvatarSize = useIsCompact() ? 40 : 48;
   const isLarge = size === 'large';
 
   return (
@@ -44,13 +45,13 @@ export function ChildHeader({
       onLongPress={speakHeader}
       style={[styles.header, isLarge && styles.large]}
     >
-      <ChildAvatar child={child} size={isLarge ? 88 : 48} />
+      <ChildAvatar child={child} size={isLarge ? 88 : regularAvatarSize} />
       <View style={styles.text}>
         {showsName && (
           <Text
             variant={isLarge ? 'heading' : 'label'}
             color={color}
-            scaleLimit={isLarge ? 'control' : 'fixed'}
+            scaleLimit="fixed"
             numberOfLines={isLarge ? undefined : 1}
           >
             {name}

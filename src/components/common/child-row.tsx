@@ -11,6 +11,7 @@ import {
   type StatusKind,
   StatusShape,
   Text,
+  useIsCompact,
 } from '@/design-system';
 import { useAttachmentUri } from '@/hooks/children/use-attachment';
 import { useChildAgeMonths } from '@/hooks/children/use-child-age-months';
@@ -45,6 +46,7 @@ export function ChildRow({
 }: ChildRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isCompact = useIsCompact();
   const name = useChildName(child);
   const ageMonths = useChildAgeMonths(child);
   const speakChildName = useSpeakChildName();
@@ -64,16 +66,16 @@ export function ChildRow({
         onLongPress={speakRow}
         style={styles.main}
       >
-        <ChildAvatar child={child} size={60} />
+        <ChildAvatar child={child} size={isCompact ? 48 : 60} />
         <View style={styles.text}>
-          <Text variant="label" numberOfLines={2}>
+          <Text variant="label" scaleLimit="fixed" numberOfLines={2}>
             {name}
           </Text>
-          <Text variant="caption" tone="muted" scaleLimit="control" numberOfLines={2}>
+          <Text variant="caption" tone="muted" scaleLimit="fixed" numberOfLines={2}>
             {subtitle}
           </Text>
         </View>
-        {status && <StatusShape status={status} size={36} />}
+        {status && <StatusShape status={status} size={isCompact ? 32 : 36} />}
       </Control>
       {action ?? (
         <IconButton icon="speaker" label={t('children.sayName', { name })} onPress={speakRow} />

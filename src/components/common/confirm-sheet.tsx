@@ -62,7 +62,9 @@ export function ConfirmSheet({
       }
     >
       {picture ? <View style={styles.picture}>{picture}</View> : null}
-      <Text align="center">{t(messageKey)}</Text>
+      <Text align="center" scaleLimit="control">
+        {t(messageKey)}
+      </Text>
       {children}
     </SpokenSheet>
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyState, IconDisc } from '@/design-system';
+import { Button, EmptyState, Picture } from '@/design-system';
 
 import { Screen } from './screen';
 
@@ -20,7 +20,7 @@ export function ErrorScreen({
       footer={<Button icon="retry" label={t('common.tryAgain')} onPress={onRetry} />}
     >
       <EmptyState
-        picture={<IconDisc icon="error" size={120} />}
+        picture={<Picture name="warning" size={160} />}
         title={t('common.errorTitle')}
         message={t('common.voice.error')}
       />

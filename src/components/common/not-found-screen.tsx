@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyState, IconDisc } from '@/design-system';
+import { Button, EmptyState, Picture } from '@/design-system';
 
 import { Screen } from './screen';
 
@@ -18,7 +18,7 @@ export function NotFoundScreen(): ReactElement {
       }
     >
       <EmptyState
-        picture={<IconDisc icon="search" size={120} />}
+        picture={<Picture name="search" size={160} />}
         title={t('common.notFoundTitle')}
         message={t('common.voice.notFound')}
       />

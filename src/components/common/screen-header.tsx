@@ -76,6 +76,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   withBackButton: { paddingLeft: spacing.xs },
-  withBackDisc: { gap: spacing.md },
+  withBackDisc: { gap: spacing.sm },
   title: { flex: 1 },
 });

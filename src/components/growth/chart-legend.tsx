@@ -19,7 +19,7 @@ function LegendItem({ label, children }: { label: string; children: ReactNode })
   return (
     <View style={styles.item}>
       {children}
-      <Text variant="caption" tone="muted">
+      <Text variant="caption" tone="muted" scaleLimit="control">
         {label}
       </Text>
     </View>

@@ -24,6 +24,15 @@ function Centered({ x, y, children }: CenteredProps): ReactElement {
   );
 }
 
+/** Below the point after a fall, where it covers neither the line nor the previous point. */
+function calculateTooltipY({ plot, points }: ChartLayout, point: PlottedPoint): number {
+  const previousPoint = points[points.indexOf(point) - 1];
+  const belowY = point.y + TOOLTIP.offset;
+  const hasFallen = previousPoint !== undefined && previousPoint.y < point.y;
+  if (hasFallen && belowY + TOOLTIP.height / 2 <= plot.bottom) return belowY;
+  return Math.max(point.y - TOOLTIP.offset, TOOLTIP.height / 2);
+}
+
 interface ChartOverlayProps {
   layout: ChartLayout;
   /** Null when the points are drawn as plain dots. */
@@ -34,13 +43,14 @@ interface ChartOverlayProps {
 
 /** The status shapes, the oedema and referral markers and the tooltip. It receives no touches. */
 export function ChartOverlay({
-  layout: { plot, points },
+  layout,
   statusShapeSize,
   selectedPoint,
   tooltipText,
 }: ChartOverlayProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const { plot, points } = layout;
   const halfWidth = TOOLTIP.width / 2;
 
   return (
@@ -60,7 +70,7 @@ export function ChartOverlay({
       ))}
       <Centered
         x={Math.min(Math.max(selectedPoint.x, plot.left + halfWidth), plot.right - halfWidth)}
-        y={Math.max(selectedPoint.y - TOOLTIP.offset, TOOLTIP.height / 2)}
+        y={calculateTooltipY(layout, selectedPoint)}
       >
         <View style={styles.tooltip}>
           <Text variant="captionStrong" allowFontScaling={false} color={colors.page}>

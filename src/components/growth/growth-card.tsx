@@ -65,7 +65,7 @@ export function GrowthCard({ points, metric, referenceTable }: GrowthCardProps):
               <Text variant="label" tone="muted">{` ${unit}`}</Text>
             </Text>
           </View>
-          <Text variant="caption" tone="muted" align="center">
+          <Text variant="caption" tone="muted" scaleLimit="control" align="center">
             {formatDate(toCalendarDate(point.assessment.takenAt))}
           </Text>
         </View>
@@ -90,7 +90,7 @@ export function GrowthCard({ points, metric, referenceTable }: GrowthCardProps):
           unit,
         })}
       />
-      <Text variant="caption" tone="muted" align="center">
+      <Text variant="caption" tone="muted" scaleLimit="control" align="center">
         {t('growth.ageAxis')}
       </Text>
       <ChartLegend points={points} hasReferenceCurves={referenceTable !== null} />

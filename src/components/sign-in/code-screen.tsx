@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Callout, NumberPad, spacing } from '@/design-system';
+import { Button, Callout, NumberPad, Picture, spacing, useSizeByHeight } from '@/design-system';
 import { useSession } from '@/hooks/session/use-session';
 import type { VoiceKey } from '@/locales';
 import { useServices } from '@/providers/services-provider';
@@ -25,6 +25,7 @@ export function CodeScreen({ onSignedIn }: { onSignedIn?: () => void }): ReactEl
   const voice = useVoice();
   const { haptics } = useServices();
   const { signIn } = useSession();
+  const pictureSize = useSizeByHeight({ compact: 56, regular: 80, tall: 200 });
   const [code, setCode] = useState('');
   const request = useMutation({
     mutationFn: signIn,
@@ -67,6 +68,11 @@ export function CodeScreen({ onSignedIn }: { onSignedIn?: () => void }): ReactEl
       }
     >
       <View style={styles.entry}>
+        {!request.isError && (
+          <View style={styles.picture}>
+            <Picture name="key" size={pictureSize} />
+          </View>
+        )}
         <CodeDigits code={code} label={t('signIn.codeTitle')} />
         {request.isError && (
           <Callout
@@ -82,4 +88,5 @@ export function CodeScreen({ onSignedIn }: { onSignedIn?: () => void }): ReactEl
 
 const styles = StyleSheet.create({
   entry: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm },
+  picture: { alignItems: 'center', paddingBottom: spacing.xs },
 });

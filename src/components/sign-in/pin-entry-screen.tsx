@@ -12,7 +12,7 @@ import {
   radius,
   spacing,
   Text,
-  useIsCompact,
+  useSizeByHeight,
 } from '@/design-system';
 import { useNotice } from '@/hooks/voice/use-notice';
 import { PIN_LENGTH } from '@/services/auth/pin';
@@ -44,7 +44,7 @@ export function PinEntryScreen({
   const { t } = useTranslation();
   const styles = useStyles();
   const { showSaveError } = useNotice();
-  const isCompact = useIsCompact();
+  const pictureSize = useSizeByHeight({ compact: 72, regular: 104, tall: 200 });
   const [pin, setPin] = useState('');
 
   async function changePin(nextPin: string): Promise<void> {
@@ -69,7 +69,7 @@ export function PinEntryScreen({
       }
     >
       <View style={styles.entry}>
-        <Picture name={picture} size={isCompact ? 72 : 104} />
+        <Picture name={picture} size={pictureSize} />
         <View
           accessible
           role="group"
@@ -84,7 +84,7 @@ export function PinEntryScreen({
           {errorMessage ? (
             <Callout variant="alert" message={errorMessage} />
           ) : (
-            <Text tone="muted" align="center">
+            <Text tone="muted" align="center" scaleLimit="control">
               {instruction}
             </Text>
           )}

@@ -81,7 +81,6 @@ export function QuizQuestion({
               selected={index === selectedIndex}
               onPress={() => selectOption(index)}
               onLongPress={() => selectOption(index)}
-              style={styles.option}
             />
           </View>
         ))}
@@ -93,5 +92,4 @@ export function QuizQuestion({
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.sm },
   cell: { flexDirection: 'row' },
-  option: { justifyContent: 'flex-start' },
 });

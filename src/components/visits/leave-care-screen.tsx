@@ -6,7 +6,15 @@ import { ChildHeader } from '@/components/common/child-header';
 import { ConfirmSheet } from '@/components/common/confirm-sheet';
 import { QueryScreen } from '@/components/common/query-screen';
 import { Screen } from '@/components/common/screen';
-import { Button, ChoiceCard, EmptyState, Picture, type PictureName, Text } from '@/design-system';
+import {
+  Button,
+  ChoiceCard,
+  EmptyState,
+  Picture,
+  type PictureName,
+  Text,
+  useSizeByHeight,
+} from '@/design-system';
 import { useChildAgeMonths } from '@/hooks/children/use-child-age-months';
 import { useChild } from '@/hooks/records/use-child';
 import { useLocalMutation } from '@/hooks/records/use-local-mutation';
@@ -63,6 +71,7 @@ function ReasonStep({ child, isPending, onSave }: StepProps): ReactElement {
   const { t } = useTranslation();
   const voice = useVoice();
   const { showNotice } = useNotice();
+  const pictureSize = useSizeByHeight({ compact: 80, regular: 96, tall: 148 });
   const isOverAge = useChildAgeMonths(child) > SCREENING_AGE_RANGE_MONTHS.max;
   const [selectedReason, setSelectedReason] = useState<CareExitReason | null>(null);
   const [isConfirming, setIsConfirming] = useState(false);
@@ -98,7 +107,7 @@ function ReasonStep({ child, isPending, onSave }: StepProps): ReactElement {
         <ChoiceCard
           key={reason}
           label={t(`visits.leaveCare.reasons.${reason}`)}
-          picture={<Picture name={REASON_PICTURES[reason]} size={80} />}
+          picture={<Picture name={REASON_PICTURES[reason]} size={pictureSize} />}
           selected={reason === selectedReason}
           onPress={() => selectReason(reason)}
         />

@@ -84,7 +84,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.brandTint,
   },
   row: { flexDirection: 'row', gap: spacing.md },
-  column: { flex: 1, justifyContent: 'center', gap: spacing.xs },
+  column: { flex: 1, gap: spacing.xs },
   rowContent: { flex: 1, gap: 2 },
   columnContent: { alignSelf: 'stretch' },
   cornerMark: {

@@ -29,7 +29,7 @@ export function Field({ label, error, icon, children }: FieldProps): ReactElemen
       {error !== undefined && (
         <View accessible role="alert" style={styles.line}>
           <Icon name="error" />
-          <Text variant="captionStrong" tone="brand" scaleLimit="prose" style={styles.text}>
+          <Text variant="captionStrong" tone="brand" style={styles.text}>
             {error}
           </Text>
         </View>

@@ -15,7 +15,7 @@ export const LANDMARK_GLYPHS = [
   'diamond',
   'storefront',
   'sports-soccer',
-  'umbrella',
+  'beach-access',
   'music-note',
   'agriculture',
 ] as const satisfies (keyof typeof MaterialIcons.glyphMap)[];

@@ -11,6 +11,7 @@ import {
   spacing,
   Text,
   useIsCompact,
+  useSizeByHeight,
   useTheme,
 } from '@/design-system';
 import type { AssessmentStep } from '@/services/assessment/assessment-draft';
@@ -30,13 +31,14 @@ interface AnswerRowProps {
 function AnswerRow({ picture, answer, onPress, children }: AnswerRowProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const pictureSize = useSizeByHeight({ compact: 48, regular: 56, tall: 104 });
   return (
     <Control
       label={t('assessment.review.change', { answer })}
       onPress={onPress}
       style={stepStyles.centeredRow}
     >
-      <Picture name={picture} size={useIsCompact() ? 48 : 56} />
+      <Picture name={picture} size={pictureSize} />
       <View style={stepStyles.flexible}>{children ?? <Text variant="label">{answer}</Text>}</View>
       <Icon name="edit" color={colors.textMuted} />
     </Control>

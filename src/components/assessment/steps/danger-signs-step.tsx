@@ -61,7 +61,6 @@ export function DangerSignsStep({ form, onNext, ...frame }: StepProps): ReactEle
               picture={<Picture name={sign} size={pictureSize} />}
               selected={field.value.includes(sign)}
               onPress={() => toggleSign(sign)}
-              style={stepStyles.topAligned}
             />
           ))}
         </View>

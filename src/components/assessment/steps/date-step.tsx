@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { type CalendarDate, toCalendarDate } from '@domain/calendar-date';
-import { Button, Card, Picture, Stepper, Text } from '@/design-system';
+import { Button, Card, Picture, Stepper, Text, useSizeByHeight } from '@/design-system';
 import { useDateFormat } from '@/hooks/locale/use-date-format';
 import { useVoice } from '@/providers/voice-provider';
 import type { PromptSegment } from '@/services/voice/prompt';
@@ -34,6 +34,7 @@ interface DateStepProps extends StepFrame {
 /** Asks for today's date, on which the child's age and the next visit depend. */
 export function DateStep({ suggestedDate, onConfirm, ...frame }: DateStepProps): ReactElement {
   const { t } = useTranslation();
+  const pictureSize = useSizeByHeight({ compact: 96, regular: 96, tall: 176 });
   const voice = useVoice();
   const { formatMonth } = useDateFormat();
   const [date, setDate] = useState(suggestedDate);
@@ -55,7 +56,7 @@ export function DateStep({ suggestedDate, onConfirm, ...frame }: DateStepProps):
     >
       <View style={stepStyles.stage}>
         <View style={stepStyles.centeredRow}>
-          <Picture name="calendar" size={96} />
+          <Picture name="calendar" size={pictureSize} />
           <Text role="heading" variant="heading" style={stepStyles.flexible}>
             {t('assessment.date.title')}
           </Text>

@@ -45,7 +45,9 @@ export function RemeasureSheet({
       }
     >
       <View style={stepStyles.row}>{children}</View>
-      <Text align="center">{t(messageKey)}</Text>
+      <Text align="center" scaleLimit="control">
+        {t(messageKey)}
+      </Text>
     </SpokenSheet>
   );
 }

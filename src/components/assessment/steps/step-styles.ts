@@ -9,5 +9,4 @@ export const stepStyles = StyleSheet.create({
   stage: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm },
   centered: { alignItems: 'center' },
   flexible: { flex: 1 },
-  topAligned: { justifyContent: 'flex-start' },
 });

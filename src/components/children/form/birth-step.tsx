@@ -9,7 +9,7 @@ import {
   SegmentedControl,
   Stepper,
   Text,
-  useIsCompact,
+  useSizeByHeight,
 } from '@/design-system';
 import { useFormField } from '@/hooks/children/use-form-field';
 import { useDateFormat } from '@/hooks/locale/use-date-format';
@@ -31,7 +31,7 @@ export function BirthStep(props: StepProps): ReactElement {
   const { formatDate } = useDateFormat();
   const voice = useVoice();
   const today = useToday();
-  const isCompact = useIsCompact();
+  const portraitSize = useSizeByHeight({ compact: 64, regular: 96, tall: 160 });
   const { value: birth, setValue, error } = useFormField(props.form, 'birth');
   const exactDate = birth?.isEstimated === false ? birth.date : null;
   const [input, setInput] = useState(exactDate ? 'date' : 'age');
@@ -52,7 +52,7 @@ export function BirthStep(props: StepProps): ReactElement {
   return (
     <StepScreen {...props}>
       <View style={[stepStyles.picture, stepStyles.row]}>
-        <DraftPortrait draft={props.form.draft} size={isCompact ? 64 : 96} />
+        <DraftPortrait draft={props.form.draft} size={portraitSize} />
         {ageMonths !== null && error === undefined && (
           <Text variant="title" scaleLimit="fixed">
             {t('common.ageMonths', { count: ageMonths })}

@@ -3,19 +3,19 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ChoiceCard, Field, IconDisc, Picture, Text, useIsCompact } from '@/design-system';
+import { ChoiceCard, Field, IconDisc, Picture, Text } from '@/design-system';
 import { useFormField } from '@/hooks/children/use-form-field';
 import { useVoice } from '@/providers/voice-provider';
 import { useWorkerSession } from '@/providers/worker-session-provider';
 
-import { type StepProps, StepScreen, stepStyles } from './step-screen';
+import { type StepProps, StepScreen, stepStyles, useStepPictureSize } from './step-screen';
 
 /** Without consent no child is registered, and the quick check, which saves nothing, is offered. */
 export function ConsentStep(props: StepProps): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const voice = useVoice();
-  const isCompact = useIsCompact();
+  const pictureSize = useStepPictureSize();
   const { database } = useWorkerSession();
   const { form } = props;
   const { value: consentAt, setValue, error } = useFormField(form, 'consentAt');
@@ -45,7 +45,7 @@ export function ConsentStep(props: StepProps): ReactElement {
       }
     >
       <View style={stepStyles.picture}>
-        <Picture name={isBlocked ? 'measureArm' : 'consent'} size={isCompact ? 88 : 140} />
+        <Picture name={isBlocked ? 'measureArm' : 'consent'} size={pictureSize} />
         <Text align="center" scaleLimit="control">
           {t(isBlocked ? 'children.voice.consentRefused' : 'children.form.consentQuestion')}
         </Text>

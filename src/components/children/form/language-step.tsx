@@ -6,16 +6,17 @@ import { useFormField } from '@/hooks/children/use-form-field';
 import { useLanguageOptions } from '@/hooks/locale/use-language-options';
 import { useVoice } from '@/providers/voice-provider';
 
-import { type StepProps, StepScreen, stepStyles } from './step-screen';
+import { type StepProps, StepScreen, stepStyles, useStepPictureSize } from './step-screen';
 
 export function LanguageStep(props: StepProps): ReactElement {
   const options = useLanguageOptions();
   const voice = useVoice();
   const { value, setValue } = useFormField(props.form, 'language');
+  const pictureSize = useStepPictureSize();
   return (
     <StepScreen {...props}>
       <View style={stepStyles.picture}>
-        <Picture name="sms" size={140} />
+        <Picture name="sms" size={pictureSize} />
       </View>
       {options.map(({ code, name }) => (
         <ChoiceCard

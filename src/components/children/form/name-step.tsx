@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Picture, TextField, useIsCompact } from '@/design-system';
+import { Picture, TextField } from '@/design-system';
 import { useFormField } from '@/hooks/children/use-form-field';
 import { useNameRecording } from '@/hooks/children/use-name-recording';
 import { MAX_NAME_LENGTH } from '@domain/limits';
 
 import { DraftPortrait } from './draft-portrait';
 import { NameRecorderCard } from './name-recorder-card';
-import { type StepProps, StepScreen, stepStyles } from './step-screen';
+import { type StepProps, StepScreen, stepStyles, useStepPictureSize } from './step-screen';
 
 /** Asks for the name of the child or of the caregiver, which is recorded, typed or both. */
 export function NameStep(props: StepProps): ReactElement {
@@ -21,7 +21,7 @@ export function NameStep(props: StepProps): ReactElement {
   const { phase, startRecording } = useNameRecording((recording) =>
     setValue({ ...form.methods.getValues(field), recording }),
   );
-  const size = useIsCompact() ? 88 : 140;
+  const size = useStepPictureSize();
 
   return (
     <StepScreen {...props} action={{ ...action, disabled: phase !== 'idle' }}>

@@ -3,7 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SpokenSheet } from '@/components/common/spoken-sheet';
-import { Button, IconButton, NumberPad, Picture, Text, useIsCompact } from '@/design-system';
+import {
+  Button,
+  IconButton,
+  NumberPad,
+  Picture,
+  Text,
+  useIsCompact,
+  useSizeByHeight,
+} from '@/design-system';
 import { useFormField } from '@/hooks/children/use-form-field';
 import { useVoice } from '@/providers/voice-provider';
 import { formatPhoneNumber, normalizePhoneNumber } from '@domain/phone-number';
@@ -18,6 +26,7 @@ export function PhoneStep(props: StepProps): ReactElement {
   const { t } = useTranslation();
   const voice = useVoice();
   const isCompact = useIsCompact();
+  const pictureSize = useSizeByHeight({ compact: 72, regular: 96, tall: 200 });
   const { form, action } = props;
   const { value: typedPhone, setValue } = useFormField(form, 'phone');
   const [isConfirming, setIsConfirming] = useState(false);
@@ -46,9 +55,7 @@ export function PhoneStep(props: StepProps): ReactElement {
   return (
     <StepScreen {...props} action={{ ...action, onPress: () => setIsConfirming(true) }}>
       <View style={stepStyles.picture}>
-        {(!isCompact || typedPhone === '') && (
-          <Picture name="phoneCall" size={isCompact ? 72 : 96} />
-        )}
+        {(!isCompact || typedPhone === '') && <Picture name="phoneCall" size={pictureSize} />}
         {(!isCompact || typedPhone !== '') && phoneText}
       </View>
       <NumberPad

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, IconButton, Picture, touchTarget, useIsCompact } from '@/design-system';
+import { Button, IconButton, Picture, touchTarget, useSizeByHeight } from '@/design-system';
 import { useFormField } from '@/hooks/children/use-form-field';
 import { usePhotoCapture } from '@/hooks/children/use-photo-capture';
 
@@ -13,7 +13,7 @@ export function PhotoStep(props: StepProps): ReactElement {
   const { t } = useTranslation();
   const { value: photo, setValue } = useFormField(props.form, 'photo');
   const { takePhoto, isCapturing } = usePhotoCapture(props.form, setValue);
-  const size = useIsCompact() ? 200 : 240;
+  const size = useSizeByHeight({ compact: 200, regular: 240, tall: 320 });
   return (
     <StepScreen
       {...props}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Screen } from '@/components/common/screen';
-import { Button, spacing, Text } from '@/design-system';
+import { Button, spacing, Text, useSizeByHeight } from '@/design-system';
 import type { ChildForm } from '@/hooks/children/use-child-form';
 import type { ChildFormField } from '@/services/children/child-form';
 
@@ -50,6 +50,11 @@ export function StepScreen({
       {children}
     </Screen>
   );
+}
+
+/** The size of the picture above a step's inputs. */
+export function useStepPictureSize(): number {
+  return useSizeByHeight({ compact: 88, regular: 140, tall: 260 });
 }
 
 export const stepStyles = StyleSheet.create({
