@@ -1,5 +1,7 @@
 import { saveGrowthStandards } from '../../server/src/content/content-changes';
+import { moveChildren } from '../../server/src/team/move-children';
 import {
+  assessByPad,
   showSample,
   signInWithChild,
   startAssessment,
@@ -97,6 +99,7 @@ test('the quick check', async ({ phone }) => {
 
 test('the results', async ({ phone, worker }) => {
   const earlierVisit = { takenAt: '2026-05-15T09:00:00.000Z' };
+  const wasting = { muacMm: 128, referralReasons: ['severeWasting'], nextVisit: '2026-06-17' };
   const historyByName = {
     green: [{ muacMm: 138 }],
     yellow: [{ muacMm: 120 }],
@@ -105,7 +108,8 @@ test('the results', async ({ phone, worker }) => {
     'too-thin': [{ muacMm: null, missingMuacReason: 'tooThin' }],
     'cannot-measure': [{ muacMm: null, missingMuacReason: 'cannotMeasure' }],
     'outside-age-range': [{ ageMonths: 4, muacMm: 120 }],
-    wasting: [{ muacMm: 128, referralReasons: ['severeWasting'], nextVisit: '2026-06-17' }],
+    wasting: [{ ...wasting, weightKg: 7.5, heightCm: 82 }],
+    'carried-wasting': [wasting],
     'closes-referral': [{ muacMm: 128 }, { ...earlierVisit, muacMm: 120 }],
     earlier: [{ ...earlierVisit, muacMm: 120 }, { muacMm: 128 }],
     decline: [{ muacMm: 129 }, { ...earlierVisit, muacMm: 141 }],
@@ -134,4 +138,12 @@ test('the results', async ({ phone, worker }) => {
   }
   await phone.tap('Correct a mistake');
   await captureScreenshot(phone, 'result-correction');
+});
+
+test('the result of a child reassigned during the visit', async ({ phone, server, worker, supervisor }) => {
+  await startAssessment(phone, await signInWithChild(phone, worker));
+  await moveChildren(server.database, { fromWorkerId: worker.id, toWorkerId: supervisor.id });
+  await assessByPad(phone, 112);
+  await phone.getText('This child is no longer on your list. Tell your supervisor.').waitFor();
+  await captureScreenshot(phone, 'result-reassigned');
 });
