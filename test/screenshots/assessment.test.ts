@@ -140,7 +140,12 @@ test('the results', async ({ phone, worker }) => {
   await captureScreenshot(phone, 'result-correction');
 });
 
-test('the result of a child reassigned during the visit', async ({ phone, server, worker, supervisor }) => {
+test('the result of a child reassigned during the visit', async ({
+  phone,
+  server,
+  worker,
+  supervisor,
+}) => {
   await startAssessment(phone, await signInWithChild(phone, worker));
   await moveChildren(server.database, { fromWorkerId: worker.id, toWorkerId: supervisor.id });
   await assessByPad(phone, 112);
