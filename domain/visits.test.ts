@@ -80,21 +80,23 @@ describe('a child with a reason to refer', () => {
   });
 
   it('needs a new referral when red again after improving to yellow', () => {
-    const improved = assess('2026-07-15', { muacMm: 121 });
-    const assessments = [red, improved, assess('2026-08-15', { muacMm: 112 })];
-    const referral = refer(red, { outcome: 'attended' });
+    const improved = buildAssessmentOn('2026-07-15', { muacMm: 121 });
+    const assessments = [red, improved, buildAssessmentOn('2026-08-15', { muacMm: 112 })];
+    const referral = buildReferralFor(red, { outcome: 'attended' });
     expect(planVisit('2026-08-15', assessments, [referral]).group).toBe('needsReferral');
   });
 
   it('needs no new referral after improving to yellow in treatment', () => {
-    const assessments = [red, assess('2026-07-15', { muacMm: 121 })];
-    expect(planVisit('2026-07-15', assessments, [refer(red, { outcome: 'attended' })])).toBeNull();
+    const assessments = [red, buildAssessmentOn('2026-07-15', { muacMm: 121 })];
+    expect(
+      planVisit('2026-07-15', assessments, [buildReferralFor(red, { outcome: 'attended' })]),
+    ).toBeNull();
   });
 
   it('needs a new referral when yellow after attending as an infant', () => {
-    const infant = assess('2026-06-15', { ageMonths: 4 });
-    const assessments = [infant, assess('2026-08-15', { ageMonths: 6, muacMm: 118 })];
-    const referral = refer(infant, { urgency: 'routine', outcome: 'attended' });
+    const infant = buildAssessmentOn('2026-06-15', { ageMonths: 4 });
+    const assessments = [infant, buildAssessmentOn('2026-08-15', { ageMonths: 6, muacMm: 118 })];
+    const referral = buildReferralFor(infant, { urgency: 'routine', outcome: 'attended' });
     expect(planVisit('2026-08-15', assessments, [referral]).group).toBe('needsReferral');
   });
 

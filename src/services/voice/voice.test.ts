@@ -173,13 +173,13 @@ describe('interruption', () => {
   });
 
   test("a screen's prompt is read when the notice ends, not when the screen opens", async () => {
-    const { voice, heard } = createTestVoice({ voiceLanguages: ['sw'] });
+    const { voice, outputs } = createTestVoice({ voiceLanguages: ['sw'] });
     let prompt = 2;
     voice.speakNotice(1);
     voice.speakOnArrival(() => prompt);
     prompt = 3;
     await waitForIdle();
-    expect(heard).toEqual(['voice sw:1', 'voice sw:3']);
+    expect(outputs).toEqual(['voice sw:1', 'voice sw:3']);
   });
 
   test('a lesson stops a prompt', async () => {
