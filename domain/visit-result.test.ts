@@ -2,7 +2,7 @@ import { buildAssessment, buildChild } from '../test/factories/records';
 import { getDisplayStatus } from './assessment-result';
 import { evaluateVisit, findRaisedAssessment } from './visit-result';
 
-const assess = (date, fields = {}) =>
+const buildAssessmentOn = (date, fields = {}) =>
   buildAssessment({ takenAt: `${date}T12:00:00.000Z`, ...fields });
 const buildContext = (assessments, child = {}) => ({
   child: buildChild(child),
@@ -11,46 +11,53 @@ const buildContext = (assessments, child = {}) => ({
 });
 
 describe('a green MUAC after a weighing that found severe wasting', () => {
-  const wasted = assess('2026-06-15', {
+  const wasted = buildAssessmentOn('2026-06-15', {
     weightKg: 7,
     heightCm: 82,
     referralReasons: ['severeWasting'],
   });
-  const evaluate = (date, fields = {}, assessments = [wasted]) =>
-    evaluateVisit(buildContext(assessments), assess(date, fields), date);
+  const evaluateVisitOn = (date, fields = {}, assessments = [wasted]) =>
+    evaluateVisit(buildContext(assessments), buildAssessmentOn(date, fields), date);
 
   it.each([
     ['no weight', {}],
     ['a weight but no height', { weightKg: 7.2 }],
   ])('stays urgent with %s', (_description, fields) => {
-    expect(evaluate('2026-06-17', fields)).toMatchObject({
+    expect(evaluateVisitOn('2026-06-17', fields)).toMatchObject({
       referralReasons: ['severeWasting'],
       nextVisit: '2026-06-19',
     });
   });
 
   it('is green with a new weight and height', () => {
-    expect(getDisplayStatus(evaluate('2026-07-15', { weightKg: 10, heightCm: 82 }))).toBe('green');
+    expect(getDisplayStatus(evaluateVisitOn('2026-07-15', { weightKg: 10, heightCm: 82 }))).toBe(
+      'green',
+    );
   });
 
   it('is green when a later weighing was normal', () => {
-    const recovered = assess('2026-07-01', { weightKg: 10, heightCm: 82 });
-    expect(getDisplayStatus(evaluate('2026-07-15', {}, [wasted, recovered]))).toBe('green');
+    const recovered = buildAssessmentOn('2026-07-01', { weightKg: 10, heightCm: 82 });
+    expect(getDisplayStatus(evaluateVisitOn('2026-07-15', {}, [wasted, recovered]))).toBe('green');
   });
 
   it('is green 61 days after the weighing, whatever the visits between carried', () => {
-    const carried = assess('2026-08-14', { referralReasons: ['severeWasting'] });
-    expect(getDisplayStatus(evaluate('2026-08-15', {}, [wasted, carried]))).toBe('green');
+    const carried = buildAssessmentOn('2026-08-14', { referralReasons: ['severeWasting'] });
+    expect(getDisplayStatus(evaluateVisitOn('2026-08-15', {}, [wasted, carried]))).toBe('green');
   });
 
   it('is green as a correction that removes the weight', () => {
-    expect(getDisplayStatus(evaluate('2026-06-15', { replacesId: wasted.id }))).toBe('green');
+    expect(getDisplayStatus(evaluateVisitOn('2026-06-15', { replacesId: wasted.id }))).toBe(
+      'green',
+    );
   });
 });
 
 describe('an edited birth date', () => {
   const findRaised = (fields, birthDate) =>
-    findRaisedAssessment(buildContext([assess('2026-06-15', fields)], { birthDate }), '2026-06-16');
+    findRaisedAssessment(
+      buildContext([buildAssessmentOn('2026-06-15', fields)], { birthDate }),
+      '2026-06-16',
+    );
 
   it('turns an uncoloured 110 mm red when the child is 16 months, not 4', () => {
     expect(findRaised({ ageMonths: 4, muacMm: 110 }, '2025-02-01')).toMatchObject({

@@ -76,11 +76,7 @@ interface FootProps extends Placement {
 }
 
 /** A shin and foot from the front, with the big toe on the left and the top of the foot at the origin. */
-export function Foot({
-  isSwollen = false,
-  hasDent = false,
-  ...placement
-}: FootProps): ReactElement {
+function Foot({ isSwollen = false, hasDent = false, ...placement }: FootProps): ReactElement {
   const outline = isSwollen
     ? 'M-27-122h50q2 44-1 72Q42-20 39 14Q38 34 20 40H-22Q-36 34-35 6Q-35-24-25-50z'
     : 'M-24-122h44q0 40-7 68q5 6 2 16Q32-4 33 18Q33 32 18 38H-18Q-29 34-28 14Q-22-16-21-38q-4-10 1-16z';

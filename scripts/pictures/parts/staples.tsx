@@ -35,12 +35,7 @@ interface SeedHeapProps extends Placement {
 }
 
 /** A heap of round seeds on a woven tray, 130 wide. */
-export function SeedHeap({
-  color,
-  shade,
-  seedSize = 13,
-  ...placement
-}: SeedHeapProps): ReactElement {
+function SeedHeap({ color, shade, seedSize = 13, ...placement }: SeedHeapProps): ReactElement {
   const step = seedSize + 1.5;
   const rowCount = Math.floor(66 / step);
   const seeds = Array.from({ length: rowCount }, (_, row) => {
