@@ -102,7 +102,9 @@ test('a server error, no children to move, and a revoked session', async ({
   await captureScreenshot(phone, 'team-server-error');
 
   await phone.page.unroute('**/team');
-  await phone.tap('Try again', new RegExp(`^${worker.name}`), 'Move children');
+  await phone.tap('Try again', new RegExp(`^${worker.name}`));
+  // The row is hidden at a child count of zero; only an outdated copy of the team shows it.
+  await phone.navigate(`/team/${worker.id}/move`);
   await phone.getText('no children to move').waitFor();
   await captureScreenshot(phone, 'team-move-no-children');
 

@@ -171,7 +171,7 @@ export const devicePictures = {
   ),
   coin: (
     <Scene backdrop="none">
-      <Emoji name="coin" size={200} />
+      <Emoji name="coin" size={200} recolor={{ '#d3883e': palette.bark }} />
     </Scene>
   ),
   location: (

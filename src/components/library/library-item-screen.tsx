@@ -57,7 +57,7 @@ function ItemDetails({ installed, item }: InstalledItemProps): ReactElement {
               size={72}
               isWarning={isWarning}
             />
-            <Text variant="caption" style={styles.stepText}>
+            <Text variant="caption" scaleLimit="control" style={styles.stepText}>
               {text}
             </Text>
           </Control>

@@ -8,6 +8,8 @@ import { useElapsedText } from '@/hooks/team/use-elapsed-text';
 
 import type { LoadedTeam } from './team-gate';
 
+const ERROR_ICONS = { offline: 'offline', signedOut: 'lock', failed: 'error' } as const;
+
 /** Says how old the figures are. Renders nothing once they are current. */
 export function CopyAgeNotice({ team }: { team: LoadedTeam }): ReactElement | null {
   const { t } = useTranslation();
@@ -36,7 +38,7 @@ export function CopyAgeNotice({ team }: { team: LoadedTeam }): ReactElement | nu
     );
   return (
     <Callout
-      icon={errorKind ? 'offline' : 'sync'}
+      icon={errorKind ? ERROR_ICONS[errorKind] : 'sync'}
       title={errorKind ? t(`team.errorTitles.${errorKind}`) : t('team.updating')}
       message={t('team.copyAge', { elapsed: formatElapsed(serverTime), time })}
       action={action}

@@ -87,6 +87,6 @@ export function IssueCodeScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  code: { gap: 0, paddingVertical: spacing.md },
+  code: { flexGrow: 1, justifyContent: 'center', gap: 0, paddingVertical: spacing.md },
   digits: { letterSpacing: spacing.sm, fontVariant: ['tabular-nums'] },
 });

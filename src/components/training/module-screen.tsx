@@ -4,7 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { DoneMark } from '@/components/common/done-mark';
-import { Button, ListGroup, ListRow, Picture, ProgressRing } from '@/design-system';
+import {
+  Button,
+  ListGroup,
+  ListRow,
+  Picture,
+  ProgressRing,
+  radius,
+  useSizeByHeight,
+} from '@/design-system';
 import type { VoiceKey } from '@/locales';
 import type { ModuleSummary } from '@domain/training-progress';
 
@@ -35,6 +43,7 @@ function ModuleOverview({
 }: InstalledModuleProps): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
+  const coverSize = useSizeByHeight({ compact: 80, regular: 112, tall: 240 });
   const { nextLesson, doneLessonIds, bestScore, isPassed, progress } = summary;
 
   return (
@@ -53,11 +62,11 @@ function ModuleOverview({
         <ProgressRing
           progress={progress}
           label={t('training.progress')}
-          size={144}
+          size={coverSize + 32}
           strokeWidth={10}
         >
           <View style={styles.roundPicture}>
-            <ContentPicture installed={installed} path={module.imagePath} size={112} />
+            <ContentPicture installed={installed} path={module.imagePath} size={coverSize} />
           </View>
         </ProgressRing>
       </View>
@@ -96,6 +105,6 @@ function ModuleOverview({
 }
 
 const styles = StyleSheet.create({
-  cover: { alignItems: 'center' },
-  roundPicture: { overflow: 'hidden', borderRadius: 56 },
+  cover: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  roundPicture: { overflow: 'hidden', borderRadius: radius.pill },
 });

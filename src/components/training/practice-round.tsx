@@ -94,6 +94,6 @@ export function PracticeRound({ valueMm, title, onFinish }: PracticeRoundProps):
 
 const styles = StyleSheet.create({
   reading: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
-  answer: { alignItems: 'center' },
+  answer: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   value: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
 });

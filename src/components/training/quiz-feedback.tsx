@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Card, Icon, spacing, Text, useIsCompact } from '@/design-system';
+import { Button, Card, Icon, spacing, Text, useSizeByHeight } from '@/design-system';
 import { useContentAudio } from '@/hooks/content/use-content-audio';
 
 import type { QuizStepProps } from './quiz-question';
@@ -24,7 +24,7 @@ export function QuizFeedback({
 }: QuizFeedbackProps): ReactElement {
   const { t } = useTranslation();
   const getAudioUri = useContentAudio(installed);
-  const pictureSize = useIsCompact() ? 112 : 168;
+  const pictureSize = useSizeByHeight({ compact: 112, regular: 168, tall: 240 });
   const { correctIndex } = question;
   const isCorrect = answer === correctIndex;
 
@@ -71,6 +71,6 @@ export function QuizFeedback({
 }
 
 const styles = StyleSheet.create({
-  answer: { alignItems: 'center' },
+  answer: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   tick: { position: 'absolute', top: spacing.md, right: spacing.md },
 });

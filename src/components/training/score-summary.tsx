@@ -9,7 +9,7 @@ import {
   type PictureName,
   spacing,
   Text,
-  useIsCompact,
+  useSizeByHeight,
   useTheme,
 } from '@/design-system';
 
@@ -31,7 +31,7 @@ export function ScoreSummary({
 }: ScoreSummaryProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const pictureSize = useIsCompact() ? 72 : 128;
+  const pictureSize = useSizeByHeight({ compact: 88, regular: 128, tall: 200 });
   const counts = { correctCount: marks.filter(Boolean).length, total: marks.length };
   return (
     <EmptyState

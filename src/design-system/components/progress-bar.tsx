@@ -38,7 +38,11 @@ export function SegmentedProgress({
       {Array.from({ length: segmentCount }, (_, index) => (
         <View
           key={index}
-          style={[styles.bar, styles.segment, index < filledCount ? styles.filled : styles.track]}
+          style={[
+            styles.bar,
+            styles.segment,
+            index < filledCount ? styles.filled : styles.unfilled,
+          ]}
         />
       ))}
     </View>
@@ -48,6 +52,8 @@ export function SegmentedProgress({
 const useStyles = createThemedStyles(({ colors }) => ({
   bar: { height: 8, borderRadius: radius.pill },
   track: { alignSelf: 'stretch', backgroundColor: colors.divider },
+  // Translucent, so that it shows on the page and on a tinted card.
+  unfilled: { backgroundColor: colors.border, opacity: 0.35 },
   filled: { backgroundColor: colors.brand },
   row: { flexDirection: 'row', alignSelf: 'stretch', gap: spacing.xs },
   segment: { flex: 1 },

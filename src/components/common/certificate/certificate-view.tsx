@@ -73,7 +73,9 @@ export function CertificateView({
           <Picture name="certificate" size={80} />
           <View style={styles.introText}>
             <Text variant="heading">{name}</Text>
-            <Text variant="caption">{t(`certificate.voice.stages.${stage}`)}</Text>
+            <Text variant="caption" scaleLimit="control">
+              {t(`certificate.voice.stages.${stage}`)}
+            </Text>
           </View>
         </Card>
       )}
