@@ -120,6 +120,16 @@ describe('writing', () => {
 
     expect(listener.mock.calls).toEqual([['save'], ['other']]);
   });
+
+  it('does not notify a subscriber of the commit during which it subscribed', async () => {
+    const database = await openTestDatabase();
+    const lateListener = jest.fn();
+    database.subscribe(() => database.subscribe(lateListener));
+
+    await database.children.save(buildChild());
+
+    expect(lateListener).not.toHaveBeenCalled();
+  });
 });
 
 it('lists failed SyncItems before older pending ones, up to the limit', async () => {

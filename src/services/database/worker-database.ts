@@ -72,8 +72,11 @@ export function getWorkerDatabaseName(workerId: string): string {
 
 export async function openWorkerDatabase(options: WorkerDatabaseOptions): Promise<WorkerDatabase> {
   const listeners = new Set<(change: DatabaseChange) => void>();
-  const notifySave = (): void => listeners.forEach((listener) => listener('save'));
-  const notifyOther = (): void => listeners.forEach((listener) => listener('other'));
+  // A copy, or a read that one listener starts would be told of the commit that preceded it.
+  const notifyListeners = (change: DatabaseChange): void =>
+    [...listeners].forEach((listener) => listener(change));
+  const notifySave = (): void => notifyListeners('save');
+  const notifyOther = (): void => notifyListeners('other');
   const createUuid = (): string => options.crypto.createUuid();
 
   const connection = await options.sqlite.open(
