@@ -3,6 +3,8 @@ import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'exp
 import type { SqliteConnection, SqliteDriver, SqliteValue } from '../database/sqlite-driver';
 
 const KEY_PATTERN = /^[0-9a-f]{64}$/i;
+/** With the default 2 MB, a large first pull reads and decrypts the same pages many times. */
+const PAGE_CACHE_KIB = 16_000;
 
 /** Without this option expo-sqlite shares one connection between callers, keyed or not. */
 const openConnection = (name: string): Promise<SQLiteDatabase> =>
@@ -37,6 +39,7 @@ export const expoSqliteDriver: SqliteDriver = {
       await database.execAsync(`PRAGMA key = "x'${key}'"`);
       // SQLCipher reports a wrong key only on the first read.
       await countSchemaObjects(database);
+      await database.execAsync(`PRAGMA cache_size = -${PAGE_CACHE_KIB}`);
     } catch (error) {
       await database.closeAsync();
       throw error;
