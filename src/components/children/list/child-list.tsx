@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import { memo, type ReactElement, useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { memo, type ReactElement, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
@@ -53,8 +53,7 @@ export function ChildList({ title, prompt, items, onSelect }: ChildListProps): R
     (changes: Partial<ChildFilter>) => setFilter((current) => ({ ...current, ...changes })),
     [],
   );
-  const appliedFilter = useDeferredValue(filter);
-  const matches = useMemo(() => filterChildList(items, appliedFilter), [items, appliedFilter]);
+  const matches = useMemo(() => filterChildList(items, filter), [items, filter]);
   const renderItem = useCallback(
     ({ item }: { item: ChildListItem }) => <ChildListRow item={item} onSelect={onSelect} />,
     [onSelect],
