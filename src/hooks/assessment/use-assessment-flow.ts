@@ -13,6 +13,7 @@ import type { CalendarDate } from '@domain/calendar-date';
 import { getVisitDate } from '@domain/visit-result';
 
 import { useAssessmentForm, type AssessmentForm } from './use-assessment-form';
+import { usePrefetchResult } from './use-result';
 import { useCacheSavedAssessment } from './use-saved-assessment';
 
 export interface AssessmentFlow {
@@ -37,6 +38,7 @@ export function useAssessmentFlow(subject: AssessmentSubject): AssessmentFlow {
   const { showSaveError } = useNotice();
   const router = useRouter();
   const cacheSavedAssessment = useCacheSavedAssessment();
+  const prefetchResult = usePrefetchResult();
   const form = useAssessmentForm(subject.draft.answers);
   const [step, setStep] = useState(subject.draft.step);
   const [preferences, setPreferences] = useState(subject.preferences);
@@ -60,9 +62,12 @@ export function useAssessmentFlow(subject: AssessmentSubject): AssessmentFlow {
     isSavingRef.current = true;
     setIsSaving(true);
     try {
-      const assessment = await database.assessments.append(
-        createAssessment(subject, answers, worker.id, database.clock.now()),
-      );
+      const fields = createAssessment(subject, answers, worker.id, database.clock.now());
+      // The result's reads follow the write in the queue, ahead of the sync and other screens.
+      const [assessment] = await Promise.all([
+        database.assessments.append(fields),
+        prefetchResult(fields),
+      ]);
       cacheSavedAssessment(assessment);
     } catch (error) {
       isSavingRef.current = false;
