@@ -43,7 +43,11 @@ export class Phone {
     private readonly server: TestServer,
   ) {}
 
-  static async open(browser: Pick<Browser, 'newContext'>, previewUrl: string, server: TestServer): Promise<Phone> {
+  static async open(
+    browser: Pick<Browser, 'newContext'>,
+    previewUrl: string,
+    server: TestServer,
+  ): Promise<Phone> {
     const context = await browser.newContext({
       viewport: DEFAULT_VIEWPORT,
       deviceScaleFactor: 2,

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Callout, IconButton, spacing, Text } from '@/design-system';
+import { useChildList } from '@/hooks/children/use-child-list';
 import { useSyncStatus } from '@/hooks/records/use-sync-status';
 import { useCurrentWorker } from '@/hooks/session/use-current-worker';
 import { useVisitCounts } from '@/hooks/visits/use-visit-counts';
@@ -13,6 +14,12 @@ import { HomeTiles } from './home-tiles';
 import { SyncChip } from './sync-chip';
 import { VisitsCard } from './visits-card';
 import { Screen } from '../common/screen';
+
+/** Both tiles of the first row open this list, so it is kept current while Home is shown. */
+function ChildListPreloader(): null {
+  useChildList();
+  return null;
+}
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
@@ -61,6 +68,7 @@ export function HomeScreen(): ReactElement {
       )}
       <VisitsCard counts={visitCounts} />
       <HomeTiles role={worker.role} />
+      <ChildListPreloader />
     </Screen>
   );
 }

@@ -11,6 +11,7 @@ import { useForegroundSync } from '@/hooks/session/use-foreground-sync';
 import { useSession } from '@/hooks/session/use-session';
 import { useVoiceLifecycle } from '@/hooks/voice/use-voice-lifecycle';
 
+import { HomePreloader } from './home-preloader';
 import { useStackOptions } from './use-stack-options';
 
 /** Below the header, whose back and speaker buttons stay usable. */
@@ -59,6 +60,7 @@ export function RootLayout(): ReactElement {
         </Stack.Protected>
       </Stack>
       <AutoLock />
+      <HomePreloader />
       <Toast config={TOAST_CONFIG} topOffset={insets.top + TOAST_OFFSET} visibilityTime={5000} />
     </>
   );

@@ -7,11 +7,15 @@ import type { SyncStatus } from '@/services/sync/sync-status';
 
 import { useLocalQuery } from './use-local-query';
 
+export function useSyncItemCounts(): UseQueryResult<SyncItemCounts> {
+  return useLocalQuery(['syncItemCounts'], (database) => database.syncItems.getCounts());
+}
+
 /** The counts are 0 while `isLoading`. */
 export function useSyncStatus(): SyncStatus & SyncItemCounts & { isLoading: boolean } {
   const { syncEngine } = useWorkerSession();
   const status = useSyncExternalStore(syncEngine.subscribe, syncEngine.getStatus);
-  const counts = useLocalQuery(['syncItemCounts'], (database) => database.syncItems.getCounts());
+  const counts = useSyncItemCounts();
   return {
     ...status,
     unsyncedCount: 0,
