@@ -13,6 +13,8 @@ import { test } from '../browser/fixtures';
 
 const OUTPUT_PATH = 'docs/screenshots.png';
 const MAX_BYTE_COUNT = 500_000;
+/** Tall enough for the whole of a red result. */
+const VIEWPORT = { width: 360, height: 696 };
 const CENTRES = [
   { name: 'Aywee HC III', lat: 2.79, services: ['outpatientCare'] },
   { name: 'Koro HC III', lat: 2.72, services: ['outpatientCare', 'supplementaryFeeding'] },
@@ -40,6 +42,7 @@ test('the strip in the README', async ({ browser, phone, server, staff, worker }
     frames.push(await phone.page.screenshot());
   }
 
+  await phone.page.setViewportSize(VIEWPORT);
   await server.database.delete(centres);
   for (const centre of CENTRES)
     await seedCentre(server.database, { teamId: staff.team.id, ...centre });
