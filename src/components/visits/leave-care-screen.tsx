@@ -71,7 +71,7 @@ function ReasonStep({ child, isPending, onSave }: StepProps): ReactElement {
   const { t } = useTranslation();
   const voice = useVoice();
   const { showNotice } = useNotice();
-  const pictureSize = useSizeByHeight({ compact: 80, regular: 96, tall: 148 });
+  const pictureSize = useSizeByHeight({ compact: 80, regular: 96, tall: 128 });
   const isOverAge = useChildAgeMonths(child) > SCREENING_AGE_RANGE_MONTHS.max;
   const [selectedReason, setSelectedReason] = useState<CareExitReason | null>(null);
   const [isConfirming, setIsConfirming] = useState(false);

@@ -31,7 +31,7 @@ export function BirthStep(props: StepProps): ReactElement {
   const { formatDate } = useDateFormat();
   const voice = useVoice();
   const today = useToday();
-  const portraitSize = useSizeByHeight({ compact: 64, regular: 96, tall: 160 });
+  const portraitSize = useSizeByHeight({ compact: 64, regular: 96, tall: 128 });
   const { value: birth, setValue, error } = useFormField(props.form, 'birth');
   const exactDate = birth?.isEstimated === false ? birth.date : null;
   const [input, setInput] = useState(exactDate ? 'date' : 'age');
