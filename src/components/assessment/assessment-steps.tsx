@@ -77,6 +77,7 @@ export function AssessmentSteps({ subject }: { subject: AssessmentSubject }): Re
       return (
         <ReviewStep
           {...frame}
+          subject={subject}
           flow={flow}
           measurements={measurements}
           isImplausible={(answers) => {

@@ -29,22 +29,21 @@ async function readResult(
   database: WorkerDatabase,
   { id: assessmentId, childId }: ResultIds,
 ): Promise<StoredResult | null> {
-  const [child, assessments, referrals] = await Promise.all([
-    database.children.get(childId),
-    database.assessments.listByChild(childId),
-    database.referrals.listByChild(childId),
-  ]);
-  const assessment = assessments.find(({ id }) => id === assessmentId);
-  if (!assessment || !child || child.deleted) return null;
+  const childRecords = await database.children.getRecords(childId);
+  const assessment = childRecords?.assessments.find(({ id }) => id === assessmentId);
+  if (!childRecords || !assessment) return null;
 
+  const { child, assessments, referrals } = childRecords;
+  const ownReferrals = referrals
+    .filter((referral) => referral.assessmentId === assessmentId)
+    .sort((first, second) => (first.createdAt < second.createdAt ? -1 : 1));
   const effectiveIds = getEffectiveAssessments(assessments).map(({ id }) => id);
   const standing = effectiveIds.includes(assessmentId) ? 'earlier' : 'replaced';
   return {
     assessment,
     child,
     standing: effectiveIds.at(-1) === assessmentId ? 'latest' : standing,
-    referralId:
-      referrals.filter((referral) => referral.assessmentId === assessmentId).at(-1)?.id ?? null,
+    referralId: ownReferrals.at(-1)?.id ?? null,
     muacDeclineMm: findMuacDecline(assessment, assessments),
     closesReferral: referrals.some(
       (referral) => findClosingAssessment(referral, assessments)?.id === assessmentId,
@@ -60,7 +59,7 @@ export function useResult(assessmentId: string): UseQueryResult<StoredResult | n
   });
 }
 
-/** Returns a function that queues the reads of `useResult` at once, and never rejects. */
+/** Returns a function that queues the read of `useResult` at once, and never rejects. */
 export function usePrefetchResult(): (ids: ResultIds) => Promise<void> {
   const { worker, database } = useWorkerSession();
   const queryClient = useQueryClient();

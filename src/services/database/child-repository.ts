@@ -1,6 +1,7 @@
 import { and, eq, sql } from 'drizzle-orm';
 
-import type { Assessment, Child } from '@domain/records';
+import type { Assessment, Child, Referral } from '@domain/records';
+import type { SyncEntity, SyncRecord } from '@domain/sync-protocol';
 
 import type { QueryQueue } from './query-queue';
 import { selectRecords } from './record-queries';
@@ -22,9 +23,18 @@ export interface ChildOverview {
   latestResult: Pick<Assessment, 'status' | 'referralReasons'> | null;
 }
 
+/** The lists are unordered, and include replaced assessments. */
+export interface ChildRecords {
+  child: Child;
+  assessments: Assessment[];
+  referrals: Referral[];
+}
+
 /** Reads leave out children who were deleted or reassigned, and include those who left care. */
 export interface ChildRepository {
   get(id: string): Promise<Child | null>;
+  /** One statement, for a screen that the worker is waiting for. */
+  getRecords(id: string): Promise<ChildRecords | null>;
   list(): Promise<Child[]>;
   listByHousehold(householdId: string): Promise<Child[]>;
   /** In no particular order. */
@@ -56,6 +66,19 @@ export function createChildRepository(queue: QueryQueue, writer: RecordWriter): 
 
   return {
     get: async (id) => (await listChildren(eq(records.id, id)))[0] ?? null,
+    async getRecords(id) {
+      const rows = await queue.read((builder) =>
+        builder
+          .select({ entity: records.entity, record: records.record })
+          .from(records)
+          .where(and(eq(records.childId, id), sql`${id} not in ${removedChildren}`)),
+      );
+      const listRecords = <Entity extends SyncEntity>(entity: Entity): SyncRecord<Entity>[] =>
+        rows.filter((row) => row.entity === entity).map((row) => row.record as SyncRecord<Entity>);
+      const [child] = listRecords('child');
+      if (!child || child.deleted) return null;
+      return { child, assessments: listRecords('assessment'), referrals: listRecords('referral') };
+    },
     list: () => listChildren(),
     listByHousehold: (householdId) => listChildren(eq(records.householdId, householdId)),
     async listOverviews() {

@@ -168,3 +168,35 @@ describe('a deleted child', () => {
     ]);
   });
 });
+
+describe('children.getRecords', () => {
+  it("returns the child's own records", async () => {
+    const { children, assessments, referrals } = await openTestDatabase();
+    const [child, otherChild] = await children.saveAll([buildChild(), buildChild()]);
+    const assessment = await assessments.append(buildAssessment({ childId: child.id }));
+    const referral = await referrals.create(buildReferral({ childId: child.id }));
+    await assessments.append(buildAssessment({ childId: otherChild.id }));
+
+    expect(await children.getRecords(child.id)).toEqual({
+      child,
+      assessments: [assessment],
+      referrals: [referral],
+    });
+  });
+
+  it('returns null for a deleted child', async () => {
+    const { children } = await openTestDatabase();
+    const child = await children.save(buildChild());
+    await children.delete(child.id);
+
+    expect(await children.getRecords(child.id)).toBeNull();
+  });
+
+  it('returns null for a reassigned child who has an unsynced edit', async () => {
+    const { children, pullStore } = await openTestDatabase();
+    const child = await children.save(buildChild());
+    await pullStore.applyPage({ cursor: 'cursor', removedChildIds: [child.id] });
+
+    expect(await children.getRecords(child.id)).toBeNull();
+  });
+});

@@ -1,36 +1,21 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, ChoiceCard, IconDisc, Picture, Text, useSizeByHeight } from '@/design-system';
-import type { AssessmentFlow } from '@/hooks/assessment/use-assessment-flow';
-import type { AssessmentStep } from '@/services/assessment/assessment-draft';
-import type { AssessmentAnswers, ValidAnswers } from '@/services/assessment/assessment-form';
+import { ChoiceCard, IconDisc, Picture, Text, useSizeByHeight } from '@/design-system';
 import { buildMuacPrompt } from '@/services/voice/muac-prompt';
 
 import { AnswerSummary } from './answer-summary';
-import type { BodyMeasurement } from './body-measurements';
-import { RemeasureSheet } from './remeasure-sheet';
+import { SaveButton, type SaveButtonProps } from './save-button';
 import { type StepFrame, StepScreen } from './step-screen';
 import { stepStyles } from './step-styles';
-import { ValueCard } from './value-card';
 import { MeasuredValue } from '../measured-value';
 
-const STEP_BY_FIELD: [keyof AssessmentAnswers, AssessmentStep][] = [
-  ['oedema', 'oedema'],
-  ['muacMm', 'muac'],
-  ['weightKg', 'weight'],
-  ['heightCm', 'height'],
-];
-
-interface ReviewStepProps extends StepFrame {
-  flow: AssessmentFlow;
-  measurements: BodyMeasurement[];
-  isImplausible: (answers: ValidAnswers) => boolean;
-}
+type ReviewStepProps = StepFrame & SaveButtonProps;
 
 /** Shows the answers, offers the optional weight and height, and saves. */
 export function ReviewStep({
+  subject,
   flow,
   measurements,
   isImplausible,
@@ -38,14 +23,7 @@ export function ReviewStep({
 }: ReviewStepProps): ReactElement {
   const { t } = useTranslation();
   const pictureSize = useSizeByHeight({ compact: 64, regular: 92, tall: 132 });
-  const [doubtfulAnswers, setDoubtfulAnswers] = useState<ValidAnswers | null>(null);
   const answers = flow.form.getValues();
-
-  const submit = flow.form.handleSubmit(
-    (validAnswers) =>
-      isImplausible(validAnswers) ? setDoubtfulAnswers(validAnswers) : flow.save(validAnswers),
-    (errors) => flow.setStep(STEP_BY_FIELD.find(([name]) => errors[name])?.[1] ?? 'oedema'),
-  );
 
   return (
     <StepScreen
@@ -55,11 +33,11 @@ export function ReviewStep({
         'assessment.voice.review',
       ]}
       footer={
-        <Button
-          icon="check"
-          label={t('common.save')}
-          loading={flow.isSaving}
-          onPress={() => void submit()}
+        <SaveButton
+          subject={subject}
+          flow={flow}
+          measurements={measurements}
+          isImplausible={isImplausible}
         />
       }
     >
@@ -86,27 +64,6 @@ export function ReviewStep({
           </ChoiceCard>
         ))}
       </View>
-      {doubtfulAnswers && (
-        <RemeasureSheet
-          messageKey="assessment.voice.implausible"
-          onClose={() => setDoubtfulAnswers(null)}
-          onRemeasure={() => flow.setStep(answers.weightKg ? 'weight' : 'height')}
-          onKeep={() => {
-            setDoubtfulAnswers(null);
-            void flow.save(doubtfulAnswers);
-          }}
-        >
-          {measurements.map(({ name, picture, labelKey, unitKey }) => (
-            <ValueCard
-              key={name}
-              picture={picture}
-              label={t(labelKey)}
-              value={answers[name]}
-              unit={t(unitKey)}
-            />
-          ))}
-        </RemeasureSheet>
-      )}
     </StepScreen>
   );
 }
