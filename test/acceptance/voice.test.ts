@@ -23,9 +23,16 @@ function watchClips({ page }: Phone) {
     const { play } = HTMLMediaElement.prototype;
     HTMLMediaElement.prototype.play = function () {
       const { src } = this;
-      const addIfFinished = () => this.ended && window.finishedClipUrls.push(src);
-      // Capturing runs this before the player's own handler, which unloads the element.
-      this.addEventListener('pause', addIfFinished, { once: true, capture: true });
+      const listeners = new AbortController();
+      const addIfFinished = () => {
+        if (!this.ended) return;
+        window.finishedClipUrls.push(src);
+        listeners.abort();
+      };
+      // The player unloads the element on whichever of these comes first; capturing precedes it.
+      for (const type of ['timeupdate', 'pause']) {
+        this.addEventListener(type, addIfFinished, { capture: true, signal: listeners.signal });
+      }
       return play.call(this);
     };
   });

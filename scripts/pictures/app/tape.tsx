@@ -3,9 +3,9 @@ import { Dots, Emoji, Group, Numeral, Scene, Stroke, type PictureSet } from '../
 import { Phone } from '../parts/objects';
 import { palette, statusColors } from '../parts/palette';
 import { Arrow, Badge } from '../parts/symbols';
-import { KulaTape, StandardTape, TapeBand, TapeWindow } from '../parts/tape';
+import { KulaTape, TapeBand, TapeWindow } from '../parts/tape';
 
-const { sand, white, indigo, ink } = palette;
+const { white, indigo, ink } = palette;
 
 export const tapePictures = {
   measureArm: (
@@ -43,16 +43,6 @@ export const tapePictures = {
     <Scene>
       <ArmCloseUp />
       <TapeWindow x={100} y={100} valueMm={130} />
-    </Scene>
-  ),
-  kulaTape: (
-    <Scene>
-      <KulaTape x={26} y={160} rotate={-40} scale={1.04} />
-    </Scene>
-  ),
-  standardTape: (
-    <Scene backdrop={sand}>
-      <StandardTape x={24} y={164} rotate={-40} scale={1.05} />
     </Scene>
   ),
   tapeTapArrow: (

@@ -98,30 +98,3 @@ export function KulaTape(placement: Placement): ReactElement {
   );
 }
 
-/** A fully coloured tape in centimetres with a small window, starting at the origin and 190 long. */
-export function StandardTape(placement: Placement): ReactElement {
-  return (
-    <Group {...placement}>
-      <path
-        d="M4-20h46l8 7v26l-8 7H4l-4-4v-32z"
-        fill={white}
-        stroke={palette.steel}
-        strokeWidth={1.5}
-      />
-      <path d="M58-13h48v26H58z" fill={statusColors.red} />
-      <path d="M106-13h24v26h-24z" fill={statusColors.yellow} />
-      <path d="M130-13h60v26h-60z" fill={statusColors.green} />
-      <rect x={18} y={-8} width={20} height={16} fill={palette.mist} />
-      <path d="M23-17h10l-5 9zM23 17h10l-5-9z" fill={ink} />
-      {[10, 11, 12, 13, 14].map((value, index) => (
-        <Numeral
-          key={value}
-          value={value}
-          x={70 + index * 24}
-          size={13}
-          color={value < 12 ? white : ink}
-        />
-      ))}
-    </Group>
-  );
-}

@@ -51,7 +51,7 @@ describe('adding a worker', () => {
     const app = await fillForm('Ocen', '07');
 
     await waitFor(async () =>
-      expect(await app.database.drafts.get(WORKER_DRAFT_KEY)).toMatchObject({
+      expect(await app.database.silentValues.get(WORKER_DRAFT_KEY)).toMatchObject({
         name: 'Ocen',
         phone: '07',
       }),
@@ -64,6 +64,6 @@ describe('adding a worker', () => {
     await pressControl('Save');
     await screen.findByLabelText('Make a code');
 
-    expect(await app.database.drafts.get(WORKER_DRAFT_KEY)).toBeNull();
+    expect(await app.database.silentValues.get(WORKER_DRAFT_KEY)).toBeNull();
   });
 });

@@ -34,7 +34,7 @@ export function useAssessmentFlow(subject: AssessmentSubject): AssessmentFlow {
     function storeDraft(): void {
       const editedAt = database.clock.now().toISOString();
       const draft = { id: subject.draft.id, editedAt, step, answers: form.getValues() };
-      database.drafts.set(draftKey, draft).catch(ignoreWriteError);
+      database.silentValues.set(draftKey, draft).catch(ignoreWriteError);
     }
     storeDraft();
     return form.subscribe({ formState: { values: true }, callback: storeDraft });
@@ -47,7 +47,7 @@ export function useAssessmentFlow(subject: AssessmentSubject): AssessmentFlow {
     preferences,
     setPreferences(nextPreferences) {
       setPreferences(nextPreferences);
-      database.drafts.set(MUAC_PREFERENCES_KEY, nextPreferences).catch(ignoreWriteError);
+      database.silentValues.set(MUAC_PREFERENCES_KEY, nextPreferences).catch(ignoreWriteError);
     },
     getVisitDate: () =>
       getVisitDate(getTakenAt(subject, database.clock.now()), database.clock.getToday()),

@@ -25,8 +25,8 @@ export function useAssessmentSubject(
       database.children.get(childId),
       database.assessments.listByChild(childId),
       database.growthStandards.get(),
-      database.drafts.get(getDraftKey(childId, replacesId)),
-      database.drafts.get(MUAC_PREFERENCES_KEY),
+      database.silentValues.get(getDraftKey(childId, replacesId)),
+      database.silentValues.get(MUAC_PREFERENCES_KEY),
     ]);
     const replaced =
       getEffectiveAssessments(assessments).find(({ id }) => id === replacesId) ?? null;

@@ -49,7 +49,7 @@ export function useSaveAssessment(subject: AssessmentSubject): AssessmentSaver {
     }
     haptics.play('success');
     // A draft that stays is not resumed, as its id is now an assessment's.
-    database.drafts
+    database.silentValues
       .delete(getDraftKey(subject.child.id, subject.replaced?.id ?? null))
       .catch(() => undefined);
     router.replace(`/results/${subject.draft.id}`);

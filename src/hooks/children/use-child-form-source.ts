@@ -47,7 +47,7 @@ export function useChildFormSource(
 
   /** A draft can outlive its save, and the next child's answers would then overwrite that child. */
   async function readUnsavedDraft(): Promise<ChildDraft | null> {
-    const draft = await database.drafts.get(draftKey);
+    const draft = await database.silentValues.get(draftKey);
     const isSaved = mode === 'add' && draft && (await database.children.get(draft.childId));
     return isSaved ? null : draft;
   }

@@ -58,8 +58,8 @@ export function useChildForm(source: ChildFormSource): ChildForm {
     const hasChanges = listChangedFields(currentValues, draft.initialValues).length > 0;
     try {
       await (hasChanges || isTakingPhoto
-        ? database.drafts.set(source.draftKey, { ...draft, values: currentValues, isTakingPhoto })
-        : database.drafts.delete(source.draftKey));
+        ? database.silentValues.set(source.draftKey, { ...draft, values: currentValues, isTakingPhoto })
+        : database.silentValues.delete(source.draftKey));
     } catch (error) {
       // One notice is enough: the write is repeated on every keystroke.
       if (!hasReportedWriteError.current) showSaveError(error);
@@ -94,7 +94,7 @@ export function useChildForm(source: ChildFormSource): ChildForm {
     },
     async discardDraft() {
       isDiscarded.current = true;
-      await database.drafts.delete(source.draftKey).catch(showSaveError);
+      await database.silentValues.delete(source.draftKey).catch(showSaveError);
     },
   };
 }

@@ -19,11 +19,11 @@ export function useDraft<Values>(key: ValueKey<Values>, createValues: () => Valu
   const { showSaveError } = useNotice();
   const query = useSnapshotQuery(
     [key.name],
-    async () => (await database.drafts.get(key)) ?? createValues(),
+    async () => (await database.silentValues.get(key)) ?? createValues(),
   );
   return {
     query,
-    save: (values) => void database.drafts.set(key, values).catch(showSaveError),
-    discard: () => void database.drafts.delete(key).catch(showSaveError),
+    save: (values) => void database.silentValues.set(key, values).catch(showSaveError),
+    discard: () => void database.silentValues.delete(key).catch(showSaveError),
   };
 }

@@ -17,16 +17,16 @@ export function useLessonProgress(moduleId: string, lessonId: string): LessonPro
   const key = defineValueKey<number>(`lessonCaption:${moduleId}:${lessonId}`);
   const resumeIndexQuery = useSnapshotQuery(
     [key.name],
-    async () => (await database.drafts.get(key)) ?? 0,
+    async () => (await database.silentValues.get(key)) ?? 0,
   );
 
   return {
     resumeIndexQuery,
     // A position that cannot be saved is no reason to interrupt the lesson.
-    saveCaptionIndex: (index) => void database.drafts.set(key, index).catch(() => undefined),
+    saveCaptionIndex: (index) => void database.silentValues.set(key, index).catch(() => undefined),
     async markDone() {
       await database.moduleProgress.markLessonDone(worker.id, moduleId, lessonId);
-      await database.drafts.delete(key);
+      await database.silentValues.delete(key);
     },
   };
 }

@@ -41,7 +41,7 @@ export function useQuizDraft(module: Module): UseQueryResult<QuizDraft> {
   const { database } = useWorkerSession();
   const { crypto } = useServices();
   return useSnapshotQuery([module.id, module.version], async () => {
-    const draft = await database.drafts.get(getDraftKey(module));
+    const draft = await database.silentValues.get(getDraftKey(module));
     const isCurrent = draft?.moduleVersion === module.version;
     return isCurrent ? draft : createDraft(module, crypto.createUuid());
   });
@@ -66,7 +66,7 @@ export function useQuiz(module: Module, initialDraft: QuizDraft): Quiz {
       score: gradeQuiz(module, draft.answers),
       takenAt: database.clock.now().toISOString(),
     });
-    await database.drafts.delete(getDraftKey(module));
+    await database.silentValues.delete(getDraftKey(module));
     setScore(attempt.score);
   }
 
@@ -78,7 +78,7 @@ export function useQuiz(module: Module, initialDraft: QuizDraft): Quiz {
       const answers = [...draft.answers.slice(0, questionIndex), optionIndex];
       setDraft({ ...draft, answers });
       // The answers stay in memory, and saving the attempt reports a failure.
-      database.drafts.set(getDraftKey(module), { ...draft, answers }).catch(() => undefined);
+      database.silentValues.set(getDraftKey(module), { ...draft, answers }).catch(() => undefined);
     },
     advance() {
       if (questionIndex < lastIndex) setQuestionIndex(questionIndex + 1);

@@ -56,7 +56,7 @@ export interface ContentDownloader {
 }
 
 export interface ContentDownloaderOptions {
-  database: Pick<WorkerDatabase, 'content' | 'drafts'>;
+  database: Pick<WorkerDatabase, 'content' | 'silentValues'>;
   api: Pick<ApiClient, 'getContentFileRequest'>;
   fileStore: ContentFileStore;
 }
@@ -85,7 +85,7 @@ export function createContentDownloader(options: ContentDownloaderOptions): Cont
 
   function saveState(): Promise<void> {
     const { installed, choices } = store.getState();
-    return database.drafts.set(STORED_STATE_KEY, { installed, choices });
+    return database.silentValues.set(STORED_STATE_KEY, { installed, choices });
   }
 
   async function listLatestPackages(): Promise<ContentPackage[]> {
@@ -95,7 +95,7 @@ export function createContentDownloader(options: ContentDownloaderOptions): Cont
 
   async function load(): Promise<void> {
     if (store.getState().isLoaded) return;
-    const stored = await database.drafts.get(STORED_STATE_KEY);
+    const stored = await database.silentValues.get(STORED_STATE_KEY);
     // Another worker on this phone may have deleted files: they share the directory.
     const names = new Set(await fileStore.listNames());
     const completeEntries = Object.entries(stored?.installed ?? {}).filter(([, contentPackage]) =>

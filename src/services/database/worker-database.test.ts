@@ -116,7 +116,7 @@ describe('writing', () => {
 
     await database.children.save(buildChild());
     await database.values.set(defineValueKey<number>('volume'), 3);
-    await database.drafts.set(defineValueKey<string>('name'), 'Ak');
+    await database.silentValues.set(defineValueKey<string>('name'), 'Ak');
 
     expect(listener.mock.calls).toEqual([['save'], ['other']]);
   });

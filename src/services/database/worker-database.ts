@@ -45,8 +45,8 @@ export interface WorkerDatabase extends TrainingRepositories {
   growthStandards: CachedValue<GrowthStandards>;
   /** Preferences and cached copies. A write notifies subscribers. */
   values: ValueStore;
-  /** The same store without notification, for values that are written on every keystroke. */
-  drafts: ValueStore;
+  /** The same store without notification, for drafts and for state that no query reads. */
+  silentValues: ValueStore;
   /** The only source of the current time for anything that is saved or compared with a record. */
   clock: CorrectedClock;
   /** For the sync engine. */
@@ -104,7 +104,7 @@ export async function openWorkerDatabase(options: WorkerDatabaseOptions): Promis
     content: createCachedValue(queue, defineValueKey('content'), notifyOther),
     growthStandards: createCachedValue(queue, defineValueKey('growthStandards'), notifyOther),
     values,
-    drafts: createValueStore(queue),
+    silentValues: createValueStore(queue),
     clock,
     outbox: createOutbox(queue, notifyOther),
     pullStore: createPullStore(queue, options.workerId, createUuid, notifyOther),

@@ -10,19 +10,19 @@ export async function refreshContent(context: SyncContext, contentVersion: strin
   const language = context.getLanguage();
   const isCurrent =
     (await database.content.get())?.version === contentVersion &&
-    (await database.drafts.get(CONTENT_LANGUAGE_KEY)) === language;
+    (await database.silentValues.get(CONTENT_LANGUAGE_KEY)) === language;
   if (isCurrent) return;
 
   const content = await api.getContent(language);
   // Cleared first, so that an interruption between the writes leads to another download.
-  await database.drafts.delete(CONTENT_LANGUAGE_KEY);
+  await database.silentValues.delete(CONTENT_LANGUAGE_KEY);
   await database.content.set(content);
-  await database.drafts.set(CONTENT_LANGUAGE_KEY, language);
+  await database.silentValues.set(CONTENT_LANGUAGE_KEY, language);
 }
 
 export async function refreshGrowthStandards({ database, api }: SyncContext): Promise<void> {
   const version = (await database.content.get())?.growthStandardsVersion ?? null;
-  if (version === (await database.drafts.get(GROWTH_STANDARDS_VERSION_KEY))) return;
+  if (version === (await database.silentValues.get(GROWTH_STANDARDS_VERSION_KEY))) return;
   await database.growthStandards.set(version === null ? null : await api.getGrowthStandards());
-  await database.drafts.set(GROWTH_STANDARDS_VERSION_KEY, version);
+  await database.silentValues.set(GROWTH_STANDARDS_VERSION_KEY, version);
 }

@@ -66,7 +66,7 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
     failureCount = failure ? failureCount + 1 : 0;
     status.setState({ isSyncing: false, failure, needsSignIn, ...time });
     const { lastSuccessAt, lastFailureAt } = status.getState();
-    await database.drafts.set(SYNC_TIMES_KEY, { lastSuccessAt, lastFailureAt });
+    await database.silentValues.set(SYNC_TIMES_KEY, { lastSuccessAt, lastFailureAt });
   }
 
   async function attemptSync(skipsBackoff: boolean): Promise<void> {
@@ -99,7 +99,7 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
     nextRun = { isForced: false, skipsBackoff: false };
     let delayMs = SYNC_INTERVAL_MS;
     try {
-      const storedTimes = await database.drafts.get(SYNC_TIMES_KEY);
+      const storedTimes = await database.silentValues.get(SYNC_TIMES_KEY);
       const isOnline = await network.isConnected();
       status.setState({ ...storedTimes, isOnline });
       if (isOnline || isForced) {

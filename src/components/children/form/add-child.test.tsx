@@ -273,7 +273,7 @@ test('a draft that outlived its save is not resumed for the next child', async (
   const app = await startChildrenApp();
   const child = await app.addChild();
   const draft = createDraft(child, toFormValues(child, 'UG'), 'consentAt');
-  await app.database.drafts.set(getChildDraftKey('add'), draft);
+  await app.database.silentValues.set(getChildDraftKey('add'), draft);
 
   app.render('/children/new');
 
