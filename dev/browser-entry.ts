@@ -8,17 +8,12 @@ import { Gallery } from './gallery/gallery';
 import type { PreviewHandle } from './preview-handle';
 
 // The web build of expo-audio drops the promise of play(), which rejects if a clip is stopped early.
-window.addEventListener(
-  'unhandledrejection',
-  (event) => {
-    const { name, message } = event.reason ?? {};
-    if (name === 'AbortError' && message.includes('play()')) {
-      event.preventDefault();
-      event.stopImmediatePropagation();
-    }
-  },
-  { capture: true },
-);
+const { play } = HTMLMediaElement.prototype;
+HTMLMediaElement.prototype.play = function () {
+  return play.call(this).catch((error: Error) => {
+    if (error.name !== 'AbortError') throw error;
+  });
+};
 
 if (new URLSearchParams(location.search).has('gallery')) {
   registerRootComponent(Gallery);

@@ -97,4 +97,3 @@ export function KulaTape(placement: Placement): ReactElement {
     </Group>
   );
 }
-

@@ -58,7 +58,11 @@ export function useChildForm(source: ChildFormSource): ChildForm {
     const hasChanges = listChangedFields(currentValues, draft.initialValues).length > 0;
     try {
       await (hasChanges || isTakingPhoto
-        ? database.silentValues.set(source.draftKey, { ...draft, values: currentValues, isTakingPhoto })
+        ? database.silentValues.set(source.draftKey, {
+            ...draft,
+            values: currentValues,
+            isTakingPhoto,
+          })
         : database.silentValues.delete(source.draftKey));
     } catch (error) {
       // One notice is enough: the write is repeated on every keystroke.
