@@ -95,8 +95,9 @@ export function createPullStore(
           await builder.update(attachments).set({ isUploaded: false });
         }
         if (removedChildIds.length > 0) {
-          const rows = removedChildIds.map((id) => ({ id }));
-          await builder.insert(removedChildren).values(rows).onConflictDoNothing();
+          await builder.run(sql`
+            insert or ignore into ${removedChildren}
+            select value from json_each(${JSON.stringify(removedChildIds)})`);
         }
         for (const entity of SYNC_ENTITIES) {
           await applyChanges(builder, entity, changes?.[entity] ?? []);

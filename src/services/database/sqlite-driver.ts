@@ -3,7 +3,10 @@ export type SqliteValue = string | number | null;
 export interface SqliteConnection {
   /** Runs one or more statements that have no parameters and return no rows. */
   execute(script: string): Promise<void>;
-  /** Runs one statement and returns each row as an array in column order. */
+  /**
+   * Runs one statement and returns each row as an array in column order. Calls must not overlap.
+   * Each distinct `statement` stays prepared until `close`, so values belong in `parameters`.
+   */
   query(statement: string, parameters: SqliteValue[]): Promise<SqliteValue[][]>;
   close(): Promise<void>;
 }

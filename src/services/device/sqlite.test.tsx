@@ -11,6 +11,7 @@ function stubDatabase(readSchema: () => Promise<unknown[]>) {
     execAsync: jest.fn(),
     getAllAsync: jest.fn(readSchema),
     closeAsync: jest.fn(),
+    prepareAsync: jest.fn(),
   };
   jest.mocked(openDatabaseAsync).mockResolvedValue(database as never);
   return database;
@@ -53,4 +54,47 @@ test('delete removes an encrypted file', async () => {
   await expoSqliteDriver.delete('worker.db');
 
   expect(deleteDatabaseAsync).toHaveBeenCalledWith('worker.db');
+});
+
+describe('a connection', () => {
+  async function openWithStatement() {
+    const database = stubDatabase(async () => []);
+    const statement = {
+      executeForRawResultAsync: jest.fn(async () => ({ getAllAsync: async () => [] })),
+      finalizeAsync: jest.fn(),
+    };
+    database.prepareAsync.mockResolvedValue(statement);
+    return { database, statement, connection: await expoSqliteDriver.open('worker.db', KEY) };
+  }
+
+  it('prepares a repeated statement once', async () => {
+    const { database, connection } = await openWithStatement();
+
+    await connection.query('select ?', [1]);
+    await connection.query('select ?', [2]);
+
+    expect(database.prepareAsync).toHaveBeenCalledTimes(1);
+  });
+
+  it('prepares a statement again after it failed', async () => {
+    const { database, statement, connection } = await openWithStatement();
+    statement.executeForRawResultAsync.mockRejectedValueOnce(new Error('disk is full'));
+    statement.finalizeAsync.mockRejectedValueOnce(new Error('finalize failed'));
+
+    await expect(connection.query('select 1', [])).rejects.toThrow('disk is full');
+    await connection.query('select 1', []);
+
+    expect(database.prepareAsync).toHaveBeenCalledTimes(2);
+  });
+
+  it('finalizes its statements before it closes', async () => {
+    const { database, statement, connection } = await openWithStatement();
+    await connection.query('select 1', []);
+
+    await connection.close();
+
+    expect(statement.finalizeAsync.mock.invocationCallOrder[0]).toBeLessThan(
+      database.closeAsync.mock.invocationCallOrder[0],
+    );
+  });
 });

@@ -1,4 +1,9 @@
-import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import {
+  deleteDatabaseAsync,
+  openDatabaseAsync,
+  type SQLiteDatabase,
+  type SQLiteStatement,
+} from 'expo-sqlite';
 
 import type { SqliteConnection, SqliteDriver, SqliteValue } from '../database/sqlite-driver';
 
@@ -14,19 +19,34 @@ async function countSchemaObjects(database: SQLiteDatabase): Promise<number> {
   return (await database.getAllAsync('SELECT name FROM sqlite_master')).length;
 }
 
+/** Prepares each statement once: that is a call to native code, and an insert compiles its triggers. */
 function adaptConnection(database: SQLiteDatabase): SqliteConnection {
+  const statements = new Map<string, SQLiteStatement>();
+
+  async function finalizeStatement(source: string): Promise<void> {
+    const statement = statements.get(source);
+    statements.delete(source);
+    await statement?.finalizeAsync();
+  }
+
   return {
     execute: (script) => database.execAsync(script),
     async query(source, parameters) {
-      const statement = await database.prepareAsync(source);
+      const statement = statements.get(source) ?? (await database.prepareAsync(source));
+      statements.set(source, statement);
       try {
         const result = await statement.executeForRawResultAsync(parameters);
         return (await result.getAllAsync()) as SqliteValue[][];
-      } finally {
-        await statement.finalizeAsync();
+      } catch (error) {
+        // A statement that failed stays active until it is finalized, which repeats its error.
+        await finalizeStatement(source).catch(() => undefined);
+        throw error;
       }
     },
-    close: () => database.closeAsync(),
+    async close() {
+      for (const source of [...statements.keys()]) await finalizeStatement(source);
+      await database.closeAsync();
+    },
   };
 }
 
