@@ -32,17 +32,47 @@ it('resumes at the same digit after the app is killed', async () => {
   expect(await screen.findByText('11')).toBeOnTheScreen();
 });
 
-it('resumes at the same digit after the app is locked', async () => {
-  AppState.addEventListener.mockClear();
-  const app = await typePartOfMuac();
+describe('after the app is locked', () => {
+  beforeEach(() => AppState.addEventListener.mockClear());
 
-  await emitAppState('background');
-  app.services.clock.now = () => new Date(`${TODAY}T12:10:00`);
-  await emitAppState('active');
-  await screen.findByLabelText('0 of 4 digits entered');
-  await pressDigits(TEST_PIN);
+  async function lockAndUnlock(app) {
+    await emitAppState('background');
+    app.services.clock.now = () => new Date(`${TODAY}T12:10:00`);
+    await emitAppState('active');
+    await screen.findByLabelText('0 of 4 digits entered');
+    await pressDigits(TEST_PIN);
+  }
 
-  expect(await screen.findByText('11')).toBeOnTheScreen();
+  it('resumes at the same digit', async () => {
+    const app = await typePartOfMuac();
+
+    await lockAndUnlock(app);
+
+    expect(await screen.findByText('11')).toBeOnTheScreen();
+  });
+
+  it('returns to the result of a saved assessment', async () => {
+    const app = await startAppWithChild();
+    app.openAssessment();
+    await answerByPad('112');
+    await saveAssessment();
+
+    await lockAndUnlock(app);
+
+    expect(await screen.findByText('Red')).toBeOnTheScreen();
+  });
+
+  it('returns to the result of a saved correction', async () => {
+    const app = await startAppWithChild();
+    const original = await app.addAssessment('2026-07-30', { muacMm: 120, status: 'yellow' });
+    app.render(`/assess/${app.child.id}?replacesId=${original.id}`);
+    for (const label of ['Yes', 'None of these', 'Next']) await pressControl(label);
+    await saveAssessment();
+
+    await lockAndUnlock(app);
+
+    expect(await screen.findByText('Red')).toBeOnTheScreen();
+  });
 });
 
 it("does not reuse an earlier day's answers", async () => {

@@ -42,6 +42,40 @@ describe('saving', () => {
     expect(await app.listAssessments()).toHaveLength(1);
   });
 
+  it('neither shows nor speaks the result before Save', async () => {
+    const app = await startAppWithChild();
+    app.openAssessment();
+
+    await answerByPad('112');
+    await screen.findByText('Red', { includeHiddenElements: true });
+
+    expect(screen.queryByText('Red')).toBeNull();
+    expect(app.getSpokenText()).not.toContain('Red');
+  });
+
+  it('shows the result of the saved record when the date changes during the review', async () => {
+    const app = await startAppWithChild({ child: { birthDate: '2026-02-02' } });
+    app.openAssessment();
+    await answerByPad('112');
+    await screen.findByLabelText('Save');
+
+    app.setToday('2026-08-02');
+    await saveAssessment();
+
+    expect(screen.getByText('Red')).toBeOnTheScreen();
+  });
+
+  it('does not take a double tap on Save for Refer', async () => {
+    const app = await startAppWithChild();
+    app.openAssessment();
+    await answerByPad('112');
+    await saveAssessment();
+
+    fireEvent.press(screen.getByLabelText('Refer'));
+
+    expect(screen).toHavePathname(`/assess/${app.child.id}`);
+  });
+
   it('says that a failed write was not saved, and shows no result', async () => {
     const app = await startAppWithChild();
     app.openAssessment();

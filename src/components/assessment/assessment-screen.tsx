@@ -1,4 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,18 +7,14 @@ import { useNotice } from '@/hooks/voice/use-notice';
 import { useWorkerSession } from '@/providers/worker-session-provider';
 import type { CalendarDate } from '@domain/calendar-date';
 
-import { AssessmentSteps } from './assessment-steps';
+import { AssessmentVisit } from './assessment-visit';
 import { DateStep } from './steps/date-step';
 
 function LoadedAssessment(): ReactElement {
   const { t } = useTranslation();
-  const { childId, replacesId } = useLocalSearchParams<{ childId: string; replacesId?: string }>();
   return (
-    <QueryScreen
-      title={t('assessment.title')}
-      query={useAssessmentSubject(childId, replacesId ?? null)}
-    >
-      {(subject) => <AssessmentSteps key={subject.draft.id} subject={subject} />}
+    <QueryScreen title={t('assessment.title')} query={useAssessmentSubject()}>
+      {(subject) => <AssessmentVisit key={subject.draft.id} subject={subject} />}
     </QueryScreen>
   );
 }

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ChildHeader } from '@/components/common/child-header';
-import { useAssessmentFlow } from '@/hooks/assessment/use-assessment-flow';
 import type { AssessmentStep } from '@/services/assessment/assessment-draft';
-import type { AssessmentSubject } from '@/services/assessment/assessment-subject';
 import { findConflictingMuac } from '@domain/assessment-history';
 import { countDaysBetween } from '@domain/calendar-date';
 import { calculateVisitZScores } from '@domain/visit-result';
@@ -16,6 +14,7 @@ import { DangerSignsStep } from './steps/danger-signs-step';
 import { MuacStep } from './steps/muac-step';
 import { OedemaStep } from './steps/oedema-step';
 import { ReviewStep } from './steps/review-step';
+import type { SaveButtonProps } from './steps/save-button';
 import { StepMarkers } from './steps/step-markers';
 
 const STEPS: Record<AssessmentStep, { stepNumber: number; previous?: AssessmentStep }> = {
@@ -27,8 +26,9 @@ const STEPS: Record<AssessmentStep, { stepNumber: number; previous?: AssessmentS
   review: { stepNumber: 4, previous: 'muac' },
 };
 
-export function AssessmentSteps({ subject }: { subject: AssessmentSubject }): ReactElement {
-  const flow = useAssessmentFlow(subject);
+type AssessmentStepsProps = Pick<SaveButtonProps, 'subject' | 'flow' | 'onSaved'>;
+
+export function AssessmentSteps({ subject, flow, onSaved }: AssessmentStepsProps): ReactElement {
   const { form, step, setStep } = flow;
   const { stepNumber, previous } = STEPS[step];
   const frame = {
@@ -80,6 +80,7 @@ export function AssessmentSteps({ subject }: { subject: AssessmentSubject }): Re
           subject={subject}
           flow={flow}
           measurements={measurements}
+          onSaved={onSaved}
           isImplausible={(answers) => {
             const zScores = calculateVisitZScores(subject, answers, date);
             return zScores !== null && hasFlaggedScore(zScores);

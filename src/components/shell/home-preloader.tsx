@@ -7,9 +7,8 @@ import { useVisitCounts } from '@/hooks/visits/use-visit-counts';
 import { WorkerSessionProvider } from '@/providers/worker-session-provider';
 
 function HomeQueries(): null {
-  useVisitCounts();
-  useSyncItemCounts();
-  useContent();
+  // A caller that reads no field of a query renders again on each change of its fetch status.
+  void [useVisitCounts().data, useSyncItemCounts().data, useContent().data];
   return null;
 }
 

@@ -2,10 +2,12 @@ import { useEffect, useState } from 'react';
 
 import { useWorkerSession } from '@/providers/worker-session-provider';
 import { getDraftKey, type AssessmentStep } from '@/services/assessment/assessment-draft';
+import { assessmentFormSchema } from '@/services/assessment/assessment-form';
 import type { AssessmentSubject } from '@/services/assessment/assessment-subject';
-import { getTakenAt } from '@/services/assessment/create-assessment';
+import { createAssessment, getTakenAt } from '@/services/assessment/create-assessment';
 import { MUAC_PREFERENCES_KEY, type MuacPreferences } from '@/services/assessment/muac-preferences';
 import type { CalendarDate } from '@domain/calendar-date';
+import type { Assessment } from '@domain/records';
 import { getVisitDate } from '@domain/visit-result';
 
 import { useAssessmentForm, type AssessmentForm } from './use-assessment-form';
@@ -17,6 +19,8 @@ export interface AssessmentFlow {
   preferences: MuacPreferences;
   setPreferences(preferences: MuacPreferences): void;
   getVisitDate(): CalendarDate;
+  /** Returns what Save would store now, or null while the answers are invalid. */
+  previewAssessment(): Assessment | null;
 }
 
 /** A draft or preference that cannot be written stays in memory; only Save reports a failure. */
@@ -24,7 +28,7 @@ const ignoreWriteError = (): void => undefined;
 
 /** Holds the answers of one assessment, and stores them as a draft whenever they change. */
 export function useAssessmentFlow(subject: AssessmentSubject): AssessmentFlow {
-  const { database } = useWorkerSession();
+  const { worker, database } = useWorkerSession();
   const form = useAssessmentForm(subject.draft.answers);
   const [step, setStep] = useState(subject.draft.step);
   const [preferences, setPreferences] = useState(subject.preferences);
@@ -51,5 +55,14 @@ export function useAssessmentFlow(subject: AssessmentSubject): AssessmentFlow {
     },
     getVisitDate: () =>
       getVisitDate(getTakenAt(subject, database.clock.now()), database.clock.getToday()),
+    previewAssessment() {
+      const answers = assessmentFormSchema.safeParse(form.getValues()).data;
+      if (!answers) return null;
+      const now = database.clock.now();
+      return {
+        ...createAssessment(subject, answers, worker.id, now),
+        updatedAt: now.toISOString(),
+      };
+    },
   };
 }

@@ -1,4 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import { useLocalSearchParams, useNavigation } from 'expo-router';
+import { useEffect } from 'react';
 
 import { useSnapshotQuery } from '@/hooks/records/use-snapshot-query';
 import { useServices } from '@/providers/services-provider';
@@ -12,38 +14,50 @@ import {
 } from '@/services/assessment/muac-preferences';
 import { getEffectiveAssessments } from '@domain/assessment-history';
 
-/** The data is null when the child does not exist, or `replacesId` is unknown or replaced. */
-export function useAssessmentSubject(
-  childId: string,
-  replacesId: string | null,
-): UseQueryResult<AssessmentSubject | null> {
+type RouteParams = { childId: string; replacesId?: string; assessmentId?: string };
+
+/**
+ * Reads the subject that the route names. The data is null when the child does not exist, or
+ * `replacesId` is unknown or replaced.
+ */
+export function useAssessmentSubject(): UseQueryResult<AssessmentSubject | null> {
+  const { childId, replacesId = null, assessmentId } = useLocalSearchParams<RouteParams>();
+  const navigation = useNavigation<{ setParams(params: Partial<RouteParams>): void }>();
   const { database } = useWorkerSession();
   const { crypto } = useServices();
 
   async function readSubject(): Promise<AssessmentSubject | null> {
-    const [child, assessments, growthStandards, storedDraft, preferences] = await Promise.all([
-      database.children.get(childId),
-      database.assessments.listByChild(childId),
+    const [childRecords, growthStandards, storedDraft, preferences] = await Promise.all([
+      database.children.getRecords(childId),
       database.growthStandards.get(),
       database.silentValues.get(getDraftKey(childId, replacesId)),
       database.silentValues.get(MUAC_PREFERENCES_KEY),
     ]);
+    if (!childRecords) return null;
+    const saved = childRecords.assessments.find(({ id }) => id === assessmentId) ?? null;
+    const assessments = childRecords.assessments.filter((assessment) => assessment !== saved);
     const replaced =
       getEffectiveAssessments(assessments).find(({ id }) => id === replacesId) ?? null;
-    if (!child || child.deleted || (replacesId !== null && !replaced)) return null;
+    if (replacesId !== null && !replaced) return null;
 
     const isUnsaved = storedDraft !== null && !assessments.some(({ id }) => id === storedDraft.id);
     const resumedDraft = isUnsaved ? resumeDraft(storedDraft, database.clock.now()) : null;
     const answers = replaced ? toAnswers(replaced) : EMPTY_ANSWERS;
     return {
-      child,
-      assessments,
+      ...childRecords,
       replaced,
+      saved,
       growthStandards,
-      draft: resumedDraft ?? { id: crypto.createUuid(), step: 'oedema', answers },
+      draft: resumedDraft ?? { id: saved?.id ?? crypto.createUuid(), step: 'oedema', answers },
       preferences: preferences ?? DEFAULT_MUAC_PREFERENCES,
     };
   }
 
-  return useSnapshotQuery([childId, replacesId], readSubject);
+  const query = useSnapshotQuery([childId, replacesId], readSubject);
+  const draftId = query.data?.draft.id;
+  // The PIN reopens the route with its parameters, and a saved visit must then show its result.
+  useEffect(() => {
+    if (draftId) navigation.setParams({ assessmentId: draftId });
+  }, [navigation, draftId]);
+  return query;
 }

@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import { useRef, useState } from 'react';
 
 import { useNotice } from '@/hooks/voice/use-notice';
@@ -8,52 +7,48 @@ import { getDraftKey } from '@/services/assessment/assessment-draft';
 import type { ValidAnswers } from '@/services/assessment/assessment-form';
 import type { AssessmentSubject } from '@/services/assessment/assessment-subject';
 import { createAssessment } from '@/services/assessment/create-assessment';
+import type { Assessment } from '@domain/records';
 
-import { usePrefetchResult } from './use-result';
-import { useCacheSavedAssessment } from './use-saved-assessment';
+const SLOW_SAVE_MS = 300;
 
 interface AssessmentSaver {
-  isSaving: boolean;
-  /** Appends the assessment and opens its result. A failure is spoken and keeps the form. */
+  /** Stays false during a quick save, which a spinner would only delay. */
+  isSlow: boolean;
+  /** Appends the assessment and passes it to `onSaved`. A failure is spoken and keeps the form. */
   save(answers: ValidAnswers): Promise<void>;
 }
 
-export function useSaveAssessment(subject: AssessmentSubject): AssessmentSaver {
+export function useSaveAssessment(
+  subject: AssessmentSubject,
+  onSaved: (assessment: Assessment) => void,
+): AssessmentSaver {
   const { worker, database } = useWorkerSession();
   const { haptics } = useServices();
   const { showSaveError } = useNotice();
-  const router = useRouter();
-  const cacheSavedAssessment = useCacheSavedAssessment();
-  const prefetchResult = usePrefetchResult();
-  const [isSaving, setIsSaving] = useState(false);
-  // State would not stop a second tap that arrives before the next render.
+  const [isSlow, setIsSlow] = useState(false);
   const isSavingRef = useRef(false);
 
   async function save(answers: ValidAnswers): Promise<void> {
     if (isSavingRef.current) return;
     isSavingRef.current = true;
-    setIsSaving(true);
+    const timer = setTimeout(() => setIsSlow(true), SLOW_SAVE_MS);
     try {
       const fields = createAssessment(subject, answers, worker.id, database.clock.now());
-      // The result's read follows the write in the queue, ahead of the sync and other screens.
-      const [assessment] = await Promise.all([
-        database.assessments.append(fields),
-        prefetchResult(fields),
-      ]);
-      cacheSavedAssessment(assessment);
+      onSaved(await database.assessments.append(fields));
     } catch (error) {
       isSavingRef.current = false;
-      setIsSaving(false);
+      setIsSlow(false);
       showSaveError(error);
       return;
+    } finally {
+      clearTimeout(timer);
     }
     haptics.play('success');
     // A draft that stays is not resumed, as its id is now an assessment's.
     database.silentValues
       .delete(getDraftKey(subject.child.id, subject.replaced?.id ?? null))
       .catch(() => undefined);
-    router.replace(`/results/${subject.draft.id}`);
   }
 
-  return { isSaving, save };
+  return { isSlow, save };
 }

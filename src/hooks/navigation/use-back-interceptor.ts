@@ -9,13 +9,17 @@ export function useBackInterceptor(isEnabled: boolean, onBack: () => void): void
   const navigation = useNavigation();
   const handleBack = useEffectEvent(onBack);
   useEffect(() => {
-    // The iOS swipe removes the route natively, before a listener can prevent it.
-    navigation.setOptions({ gestureEnabled: !isEnabled });
     if (!isEnabled) return;
-    return navigation.addListener('beforeRemove', (event) => {
+    // The iOS swipe removes the route natively, before a listener can prevent it.
+    navigation.setOptions({ gestureEnabled: false });
+    const removeListener = navigation.addListener('beforeRemove', (event) => {
       if (event.data.action.type !== 'GO_BACK') return;
       event.preventDefault();
       handleBack();
     });
+    return () => {
+      removeListener();
+      navigation.setOptions({ gestureEnabled: true });
+    };
   }, [isEnabled, navigation]);
 }

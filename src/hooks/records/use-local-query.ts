@@ -17,10 +17,6 @@ async function readUntilCurrent<Data>(
   return hasChanged && !signal.aborted ? readUntilCurrent(database, readData, signal) : data;
 }
 
-export function getLocalQueryKey(workerId: string, key: unknown[]): unknown[] {
-  return ['local', workerId, ...key];
-}
-
 /** Reads the worker's database. The result stays fresh until a write invalidates `['local']`. */
 export function useLocalQuery<Data>(
   key: unknown[],
@@ -30,7 +26,7 @@ export function useLocalQuery<Data>(
 ): UseQueryResult<Data> {
   const { worker, database } = useWorkerSession();
   return useQuery({
-    queryKey: getLocalQueryKey(worker.id, key),
+    queryKey: ['local', worker.id, ...key],
     queryFn: ({ signal }) => readUntilCurrent(database, readData, signal),
     staleTime: Infinity,
     // A screen that opens on a cached result would show and speak a colour that has since changed.

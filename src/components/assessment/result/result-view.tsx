@@ -18,6 +18,7 @@ import {
 
 import { FindingsCard } from './findings-card';
 import type { Outcome } from './result-prompt';
+import { RepeatedTapGuard } from '../repeated-tap-guard';
 import { stepStyles } from '../steps/step-styles';
 
 interface ResultViewProps extends Pick<ScreenProps, 'title' | 'prompt' | 'footer' | 'onBack'> {
@@ -32,6 +33,7 @@ interface ResultViewProps extends Pick<ScreenProps, 'title' | 'prompt' | 'footer
 export function ResultView({
   outcome,
   notices,
+  footer,
   children,
   ...screenProps
 }: ResultViewProps): ReactElement {
@@ -47,6 +49,7 @@ export function ResultView({
   return (
     <Screen
       {...screenProps}
+      footer={<RepeatedTapGuard>{footer}</RepeatedTapGuard>}
       fill={statusColors && { backgroundColor: statusColors.fill, color: statusColors.onFill }}
     >
       {statusColors && isFocused && (

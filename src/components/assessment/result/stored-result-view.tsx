@@ -8,9 +8,9 @@ import { listUncheckedReasons } from '@domain/weight-reasons';
 import { ChildHeader } from '@/components/common/child-header';
 import { ConfirmSheet } from '@/components/common/confirm-sheet';
 import { Button, Callout, ListGroup, ListRow, Picture, useTheme } from '@/design-system';
-import type { StoredResult } from '@/hooks/assessment/use-result';
 import { useDateFormat } from '@/hooks/locale/use-date-format';
 import { useToday } from '@/hooks/records/use-today';
+import type { StoredResult } from '@/services/assessment/stored-result';
 import type { PromptSegment } from '@/services/voice/prompt';
 import { buildRelativeDatePrompt } from '@/services/voice/relative-date-prompt';
 

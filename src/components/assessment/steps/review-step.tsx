@@ -19,6 +19,7 @@ export function ReviewStep({
   flow,
   measurements,
   isImplausible,
+  onSaved,
   ...frame
 }: ReviewStepProps): ReactElement {
   const { t } = useTranslation();
@@ -38,6 +39,7 @@ export function ReviewStep({
           flow={flow}
           measurements={measurements}
           isImplausible={isImplausible}
+          onSaved={onSaved}
         />
       }
     >

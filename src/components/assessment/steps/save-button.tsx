@@ -7,6 +7,7 @@ import { useSaveAssessment } from '@/hooks/assessment/use-save-assessment';
 import type { AssessmentStep } from '@/services/assessment/assessment-draft';
 import type { AssessmentAnswers, ValidAnswers } from '@/services/assessment/assessment-form';
 import type { AssessmentSubject } from '@/services/assessment/assessment-subject';
+import type { Assessment } from '@domain/records';
 
 import type { BodyMeasurement } from './body-measurements';
 import { RemeasureSheet } from './remeasure-sheet';
@@ -24,6 +25,7 @@ export interface SaveButtonProps {
   flow: AssessmentFlow;
   measurements: BodyMeasurement[];
   isImplausible: (answers: ValidAnswers) => boolean;
+  onSaved: (assessment: Assessment) => void;
 }
 
 /** Questions implausible answers, then saves. It holds that state, so a save re-renders only this. */
@@ -32,9 +34,10 @@ export function SaveButton({
   flow,
   measurements,
   isImplausible,
+  onSaved,
 }: SaveButtonProps): ReactElement {
   const { t } = useTranslation();
-  const { isSaving, save } = useSaveAssessment(subject);
+  const { isSlow, save } = useSaveAssessment(subject, onSaved);
   const [doubtfulAnswers, setDoubtfulAnswers] = useState<ValidAnswers | null>(null);
   const answers = flow.form.getValues();
 
@@ -49,7 +52,7 @@ export function SaveButton({
       <Button
         icon="check"
         label={t('common.save')}
-        loading={isSaving}
+        loading={isSlow}
         onPress={() => void submit()}
       />
       {doubtfulAnswers && (
