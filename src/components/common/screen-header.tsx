@@ -1,5 +1,5 @@
 import { useNavigation, useRouter } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -21,7 +21,7 @@ export interface ScreenHeaderProps {
   fill?: { backgroundColor: string; color: string };
 }
 
-export function ScreenHeader({
+export const ScreenHeader = memo(function ScreenHeader({
   title,
   prompt,
   onBack,
@@ -65,7 +65,7 @@ export function ScreenHeader({
       <SpeakerButton prompt={prompt} variant={fill ? 'surface' : 'secondary'} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: {

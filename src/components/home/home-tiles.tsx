@@ -1,5 +1,5 @@
 import { type Href, useRouter } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -41,7 +41,11 @@ const TILE_ROWS: Tile[][] = [
 const FIXED_HEIGHT = { worker: 450, supervisor: 520 };
 const PICTURE_SIZE = { min: 56, max: 128 };
 
-export function HomeTiles({ role }: { role: keyof typeof FIXED_HEIGHT }): ReactElement {
+export const HomeTiles = memo(function HomeTiles({
+  role,
+}: {
+  role: keyof typeof FIXED_HEIGHT;
+}): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const availableHeight = (useWindowDimensions().height - FIXED_HEIGHT[role]) / TILE_ROWS.length;
@@ -78,7 +82,7 @@ export function HomeTiles({ role }: { role: keyof typeof FIXED_HEIGHT }): ReactE
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexGrow: 1, flexDirection: 'row', gap: spacing.list },

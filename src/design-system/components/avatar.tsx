@@ -49,7 +49,8 @@ export const Avatar = memo(function Avatar({
       style={[styles.frame, dimensions, { backgroundColor, borderRadius: size / 2 }]}
     >
       {photoUri ? (
-        <Image testID="avatar-photo" source={{ uri: photoUri }} style={dimensions} />
+        // Without the key, a reused list row shows the previous child's photo while this one loads.
+        <Image key={photoUri} testID="avatar-photo" source={{ uri: photoUri }} style={dimensions} />
       ) : (
         <Svg {...dimensions} viewBox="0 0 64 64">
           {hairStyle.back !== undefined && <Path d={hairStyle.back} fill={identityColors.hair} />}

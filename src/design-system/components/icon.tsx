@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { useTheme } from '../theme/theme-provider';
 import { IconFont } from '../tokens/icon-font';
@@ -12,7 +12,7 @@ interface IconProps {
 }
 
 /** A decorative icon. The enclosing control carries the accessible label. */
-export function Icon({ name, size = 24, color }: IconProps): ReactElement {
+export const Icon = memo(function Icon({ name, size = 24, color }: IconProps): ReactElement {
   const { colors } = useTheme();
   return <IconFont aria-hidden name={iconGlyphs[name]} size={size} color={color ?? colors.brand} />;
-}
+});

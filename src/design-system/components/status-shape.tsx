@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
@@ -61,7 +61,7 @@ interface StatusShapeProps {
   isOnFill?: boolean;
 }
 
-export function StatusShape({
+export const StatusShape = memo(function StatusShape({
   status,
   size = 40,
   label,
@@ -84,4 +84,4 @@ export function StatusShape({
       </Svg>
     </View>
   );
-}
+});

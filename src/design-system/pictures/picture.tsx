@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
@@ -13,10 +13,10 @@ interface PictureProps {
 }
 
 /** A bundled illustration. Screen readers skip it, so the control or text beside it carries the label. */
-export function Picture({ name, size }: PictureProps): ReactElement {
+export const Picture = memo(function Picture({ name, size }: PictureProps): ReactElement {
   return (
     <View aria-hidden testID={`picture-${name}`}>
       <SvgXml xml={pictureMarkup[name]} width={size} height={size} />
     </View>
   );
-}
+});

@@ -51,17 +51,21 @@ export function buildChildList(overviews: ChildOverview[]): ChildListItem[] {
     .sort(compareItems);
 }
 
+function includesAll(text: string, parts: string[]): boolean {
+  return parts.every((part) => text.includes(part));
+}
+
 /** A child whose own names begin with the query precedes one that matches elsewhere or by caregiver. */
 export function filterChildList(items: ChildListItem[], filter: ChildFilter): ChildListItem[] {
   const queryWords = splitSearchWords(filter.query);
-  const matches = items.filter(
-    ({ child, status, searchText }) =>
-      (filter.status === null || status === filter.status) &&
-      (filter.villageId === null || child.villageId === filter.villageId) &&
-      queryWords.every((word) => searchText.includes(word)),
-  );
   const wordPrefixes = queryWords.map((word) => ` ${word}`);
-  const isNameMatch = ({ nameText }: ChildListItem): boolean =>
-    wordPrefixes.every((prefix) => nameText.includes(prefix));
-  return [...matches.filter(isNameMatch), ...matches.filter((item) => !isNameMatch(item))];
+  const nameMatches: ChildListItem[] = [];
+  const otherMatches: ChildListItem[] = [];
+  for (const item of items) {
+    if (filter.status !== null && item.status !== filter.status) continue;
+    if (filter.villageId !== null && item.child.villageId !== filter.villageId) continue;
+    if (!includesAll(item.searchText, queryWords)) continue;
+    (includesAll(item.nameText, wordPrefixes) ? nameMatches : otherMatches).push(item);
+  }
+  return nameMatches.concat(otherMatches);
 }

@@ -1,9 +1,8 @@
 import { useRouter } from 'expo-router';
-import { memo, type ReactElement, useCallback, useMemo, useState } from 'react';
+import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, type ListRenderItemInfo, StyleSheet } from 'react-native';
 
-import { ChildRow } from '@/components/common/child-row';
 import { Screen } from '@/components/common/screen';
 import { Button, EmptyState, IconButton, Picture, spacing, useIsCompact } from '@/design-system';
 import type { VoiceKey } from '@/locales';
@@ -15,6 +14,7 @@ import {
 } from '@/services/children/child-list';
 
 import { ChildFilters } from './child-filters';
+import { ChildListRow } from './child-list-row';
 
 interface ChildListProps {
   title: string;
@@ -24,24 +24,8 @@ interface ChildListProps {
   onSelect: (childId: string) => void;
 }
 
-const ChildListRow = memo(function ChildListRow({
-  item: { child, status },
-  onSelect,
-}: { item: ChildListItem } & Pick<ChildListProps, 'onSelect'>): ReactElement {
-  const { t } = useTranslation();
-  const hasLeftCare = status === null;
-  return (
-    <ChildRow
-      child={child}
-      status={status}
-      description={hasLeftCare ? t('children.leftCare') : undefined}
-      prompt={hasLeftCare ? 'children.voice.leftCare' : undefined}
-      onPress={() => onSelect(child.id)}
-    />
-  );
-});
-
-const getChildId = ({ child }: ChildListItem): string => child.id;
+/** Keyed by position, a row is updated on a keystroke, which is quicker than mounting another. */
+const getRowKey = (_: ChildListItem, index: number): string => String(index);
 
 /** A screen that lists `items` with search and picture filters. */
 export function ChildList({ title, prompt, items, onSelect }: ChildListProps): ReactElement {
@@ -55,10 +39,16 @@ export function ChildList({ title, prompt, items, onSelect }: ChildListProps): R
   );
   const matches = useMemo(() => filterChildList(items, filter), [items, filter]);
   const renderItem = useCallback(
-    ({ item }: { item: ChildListItem }) => <ChildListRow item={item} onSelect={onSelect} />,
+    ({ item, index }: ListRenderItemInfo<ChildListItem>) => (
+      <ChildListRow item={item} index={index} onSelect={onSelect} />
+    ),
     [onSelect],
   );
-  const addChild = (): void => router.push('/children/new');
+  const addChild = useCallback(() => router.push('/children/new'), [router]);
+  const footer = useMemo(
+    () => <Button icon="add" label={t('children.add')} onPress={addChild} />,
+    [t, addChild],
+  );
 
   if (items.length === 0) {
     return (
@@ -86,11 +76,11 @@ export function ChildList({ title, prompt, items, onSelect }: ChildListProps): R
       title={title}
       prompt={matches.length === 0 ? 'children.voice.noMatch' : prompt}
       isScrollable={false}
-      footer={<Button icon="add" label={t('children.add')} onPress={addChild} />}
+      footer={footer}
     >
       <FlatList
         data={matches}
-        keyExtractor={getChildId}
+        keyExtractor={getRowKey}
         renderItem={renderItem}
         ListHeaderComponent={<ChildFilters items={items} filter={filter} onChange={updateFilter} />}
         ListEmptyComponent={

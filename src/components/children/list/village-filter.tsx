@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useMemo, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SpokenSheet } from '@/components/common/spoken-sheet';
@@ -6,6 +6,7 @@ import { VillageLandmark } from '@/components/common/village-landmark';
 import { ChoiceCard, Control, IconDisc, Picture, touchTarget } from '@/design-system';
 import { useContent } from '@/hooks/records/use-content';
 import type { ChildFilter, ChildListItem } from '@/services/children/child-list';
+import type { Village } from '@domain/team';
 
 import { VillageChoices } from '../village-choices';
 
@@ -23,19 +24,23 @@ export const VillageFilter = memo(function VillageFilter({
 }: VillageFilterProps): ReactElement | null {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const teamVillages = useContent().data?.villages;
-  const villages = useMemo(() => {
+  const teamVillages = useContent().data?.villages ?? [];
+  const hasSeveralVillages = items.some(
+    ({ child }) => child.villageId !== items[0]?.child.villageId,
+  );
+  if (!hasSeveralVillages && villageId === null) return null;
+
+  function listUsedVillages(): Village[] {
     const usedIds = new Set(items.map(({ child }) => child.villageId));
-    return teamVillages?.filter(({ id }) => usedIds.has(id)) ?? [];
-  }, [items, teamVillages]);
-  if (villages.length < 2 && villageId === null) return null;
+    return teamVillages.filter(({ id }) => usedIds.has(id));
+  }
 
   function selectVillage(selectedId: string | null): void {
     setIsOpen(false);
     onChange({ villageId: selectedId });
   }
 
-  const villageName = villages.find(({ id }) => id === villageId)?.name;
+  const villageName = teamVillages.find(({ id }) => id === villageId)?.name;
   return (
     <>
       <Control
@@ -60,7 +65,13 @@ export const VillageFilter = memo(function VillageFilter({
           selected={villageId === null}
           onPress={() => selectVillage(null)}
         />
-        <VillageChoices villages={villages} villageId={villageId} onSelect={selectVillage} />
+        {isOpen && (
+          <VillageChoices
+            villages={listUsedVillages()}
+            villageId={villageId}
+            onSelect={selectVillage}
+          />
+        )}
       </SpokenSheet>
     </>
   );
