@@ -12,4 +12,10 @@ config.resolver.resolveRequest = (context, moduleName, platform) =>
     platform,
   );
 
+// Babel's import transform, React Native's default, assigns exports. Expo's defines a getter for
+// each one, which enlarges the bytecode.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: false, inlineRequires: false },
+});
+
 module.exports = config;

@@ -2,8 +2,11 @@ const path = require('node:path');
 
 const { getDefaultConfig } = require('expo/metro-config');
 
+const releaseConfig = require('../metro.config');
+
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.dirname(__dirname)];
+config.transformer.getTransformOptions = releaseConfig.transformer.getTransformOptions;
 // expo-sqlite runs in the browser as WebAssembly.
 config.resolver.assetExts.push('wasm');
 
