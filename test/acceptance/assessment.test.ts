@@ -2,6 +2,7 @@ import { expect } from 'vitest';
 
 import { saveGrowthStandards } from '../../server/src/content/content-changes';
 import {
+  assessByCamera,
   assessByPad,
   denyCamera,
   showSample,
@@ -94,14 +95,7 @@ test('a first photo leads from Home to a red result in at most 8 taps', async ({
 }) => {
   await startAssessment(phone, await signInWithChild(phone, worker));
 
-  await phone.tap(
-    'No',
-    'None of these',
-    'Take the photo',
-    'It fits exactly',
-    'Yes, that is right',
-    'Save',
-  );
+  await assessByCamera(phone);
 
   await expect.poll(() => getScreenFill(phone)).toBe(FILLS.red);
   expect(phone.tapCount).toBeLessThanOrEqual(8);

@@ -48,6 +48,19 @@ export async function assessByPad(
   await phone.getText('Next visit').waitFor();
 }
 
+/** From the first step, saves a phone's first photo, of the red sample, and ends on its result. */
+export async function assessByCamera(phone: Phone): Promise<void> {
+  await phone.tap(
+    'No',
+    'None of these',
+    'Take the photo',
+    'It fits exactly',
+    'Yes, that is right',
+    'Save',
+  );
+  await phone.getText('Next visit').waitFor();
+}
+
 /** Types a decimal number on the pad. */
 export function typeDecimal(phone: Phone, text: string): Promise<void> {
   return phone.tap(...[...text].map((key) => (key === '.' ? 'Point' : key)));
