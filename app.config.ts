@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { type ConfigPlugin, withAppBuildGradle } from 'expo/config-plugins';
 
 // A release build sends tokens and children's records, so it is built only for an HTTPS server.
 const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
@@ -85,4 +86,17 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+/**
+ * React Native's defaults, and no function names: Hermes gives a named function a header four times
+ * as large. The build's source map restores the names in a stack trace.
+ */
+export const HERMES_FLAGS = ['-O', '-output-source-map', '-fstrip-function-names'];
+
+const withHermesFlags: ConfigPlugin = (expoConfig) =>
+  withAppBuildGradle(expoConfig, (modConfig) => {
+    const block = `\nreact { hermesFlags = ${JSON.stringify(HERMES_FLAGS)} }\n`;
+    if (!modConfig.modResults.contents.includes(block)) modConfig.modResults.contents += block;
+    return modConfig;
+  });
+
+export default withHermesFlags(config);
