@@ -62,6 +62,19 @@ describe('after the app is locked', () => {
     expect(await screen.findByText('Red')).toBeOnTheScreen();
   });
 
+  it("starts the child's next assessment empty", async () => {
+    const app = await startAppWithChild();
+    app.openAssessment();
+    await answerByPad('140');
+    await saveAssessment();
+    await lockAndUnlock(app);
+
+    await pressControl('Done');
+    await pressControl(/^(Measure|New assessment)$/);
+
+    expect(await screen.findByRole('radio', { name: 'No' })).not.toBeChecked();
+  });
+
   it('returns to the result of a saved correction', async () => {
     const app = await startAppWithChild();
     const original = await app.addAssessment('2026-07-30', { muacMm: 120, status: 'yellow' });

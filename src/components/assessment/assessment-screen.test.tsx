@@ -259,6 +259,21 @@ describe('a correction', () => {
     );
   });
 
+  it('starts from the result of an assessment that was just saved', async () => {
+    const app = await startAppWithChild();
+    app.openAssessment();
+    await answerByPad('140');
+    await saveAssessment();
+
+    for (const label of ['Correct a mistake', 'Change the answers', 'Yes', 'None of these', 'Next'])
+      await pressControl(label);
+    await saveAssessment();
+
+    expect(await app.listAssessments()).toContainEqual(
+      expect.objectContaining({ replacesId: expect.any(String), oedema: true }),
+    );
+  });
+
   it('is not offered twice for one assessment', async () => {
     const app = await startAppWithChild();
     const original = await app.addAssessment('2026-07-30', { muacMm: 142 });
