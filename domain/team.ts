@@ -1,12 +1,19 @@
 import * as z from 'zod';
 
-import { e164PhoneSchema, idSchema, languageCodeSchema, timestampSchema } from './fields';
+import {
+  e164PhoneSchema,
+  idSchema,
+  languageCodeSchema,
+  nameSchema,
+  timestampSchema,
+} from './fields';
 
 export const WORKER_ROLES = ['worker', 'supervisor'] as const;
 export const SEASON_CALENDARS = ['bimodal', 'karamoja'] as const;
 export const CENTRE_SERVICES = ['inpatientCare', 'outpatientCare', 'supplementaryFeeding'] as const;
 
 export const SIGN_IN_CODE_LENGTH = 12;
+export const MAX_STORED_WORKER_COUNT = 20;
 
 export type SeasonCalendar = (typeof SEASON_CALENDARS)[number];
 export type CentreService = (typeof CENTRE_SERVICES)[number];
@@ -44,6 +51,12 @@ export const workerSchema = z
   })
   .meta({ id: 'Worker' });
 
+/** A worker whose database is on a phone, as that phone reports them at sign-in. */
+export const storedWorkerSchema = workerSchema
+  .omit({ supervisorId: true })
+  .extend({ name: nameSchema })
+  .meta({ id: 'StoredWorker' });
+
 export const villageSchema = z
   .object({ id: idSchema, teamId: idSchema, name: z.string(), ...coordinateFields })
   .meta({ id: 'Village' });
@@ -61,5 +74,6 @@ export const healthCentreSchema = z
 
 export type Team = z.infer<typeof teamSchema>;
 export type Worker = z.infer<typeof workerSchema>;
+export type StoredWorker = z.infer<typeof storedWorkerSchema>;
 export type Village = z.infer<typeof villageSchema>;
 export type HealthCentre = z.infer<typeof healthCentreSchema>;

@@ -6,14 +6,13 @@ import { createProgram } from '../src/cli/create-program';
 import type { Database } from '../src/database/database';
 
 /** Runs an admin command in this process and returns its standard output. */
-export async function runAdmin(database: Database, args: string[]) {
+export async function runAdmin(database: Database, args: string[], clock = new FakeClock()) {
   let output = '';
   const write = async (text: string) => void (output += text);
   const program = new Command().exitOverride().configureOutput({ writeErr: () => {} });
-  await createProgram(
-    { getDatabase: () => database, clock: new FakeClock(), write },
-    program,
-  ).parseAsync(args, { from: 'user' });
+  await createProgram({ getDatabase: () => database, clock, write }, program).parseAsync(args, {
+    from: 'user',
+  });
   return output;
 }
 

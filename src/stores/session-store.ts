@@ -10,6 +10,7 @@ import {
 } from '@/services/auth/account';
 import { deleteEncryptedDatabase, openEncryptedDatabase } from '@/services/auth/encrypted-database';
 import { checkPin, deletePin, getPinState, type PinCheck, savePin } from '@/services/auth/pin';
+import { removeStoredWorker } from '@/services/auth/stored-workers';
 import type { WorkerDatabase } from '@/services/database/worker-database';
 import type { Services } from '@/services/services';
 import {
@@ -67,6 +68,10 @@ export function createSessionStore(
       return { worker, database, api, syncEngine };
     }
 
+    function getUnlockedSession(): WorkerSession | null {
+      return get().phase === 'unlocked' ? get().session : null;
+    }
+
     async function closeSession(): Promise<void> {
       const { session } = get();
       if (!session) return;
@@ -92,9 +97,9 @@ export function createSessionStore(
       },
 
       async signIn(code) {
-        const account = await requestAccount(services, code);
-        const { phase, session } = get();
-        if (phase === 'unlocked' && session?.worker.id === account.worker.id) {
+        const account = await requestAccount(services, code, getUnlockedSession()?.worker.id);
+        const session = getUnlockedSession();
+        if (session?.worker.id === account.worker.id) {
           await saveAccount(services, account);
           await session.syncEngine.stop();
           return set({ session: startSession(account, session.database) });
@@ -131,6 +136,7 @@ export function createSessionStore(
         set({ phase: 'signedOut' });
         if (!account) return;
         await deleteEncryptedDatabase(services, account.worker.id);
+        await removeStoredWorker(services, account.worker.id);
         // Offline, the token is only forgotten; a supervisor can still revoke it.
         services
           .createApiClient(account.token)

@@ -2,12 +2,13 @@ import { eq } from 'drizzle-orm';
 
 import type { Worker } from '@domain/team';
 
-import type { Database } from '../database/database';
 import { workers } from '../database/schema/teams';
+import type { Dependencies } from '../dependencies';
 import { calculateSha256 } from '../hashing';
 import { ApiError } from '../http/api-error';
 import { workerColumns } from '../team/workers';
 import { hasAccessEnded } from './authenticate';
+import { type PhoneWorkers, recoverWorkers } from './recover-workers';
 import { createSession } from './sessions';
 import { countSignInAttempt, discountSignInAttempt } from './sign-in-attempts';
 import { hashSignInCode, redeemSignInCode } from './sign-in-codes';
@@ -16,7 +17,7 @@ export const MAX_FAILURES_PER_INSTALLATION = 10;
 /** Higher, because a mobile network puts many phones behind one address. */
 export const MAX_FAILURES_PER_ADDRESS = 100;
 
-interface SignInRequest {
+interface SignInRequest extends PhoneWorkers {
   code: string;
   installationId: string;
   clientAddress: string;
@@ -28,8 +29,8 @@ interface NewSession {
 }
 
 async function exchangeCode(
-  database: Database,
-  { code, installationId }: SignInRequest,
+  { database, logger }: Dependencies,
+  { code, installationId, ...phoneWorkers }: SignInRequest,
   now: Date,
 ): Promise<NewSession | null> {
   const codeHash = await hashSignInCode(code);
@@ -41,16 +42,18 @@ async function exchangeCode(
       .from(workers)
       .where(eq(workers.id, workerId));
     if (!row || hasAccessEnded(row.deactivatedAt, now)) return null;
-    const token = await createSession(transaction, { workerId, installationId, codeHash }, now);
-    return { token, worker: row.worker };
+    const worker = await recoverWorkers(transaction, logger, row.worker, phoneWorkers);
+    const session = { workerId: worker.id, installationId, codeHash };
+    return { token: await createSession(transaction, session, now), worker };
   });
 }
 
 export async function signIn(
-  database: Database,
+  dependencies: Dependencies,
   request: SignInRequest,
   now: Date,
 ): Promise<NewSession> {
+  const { database } = dependencies;
   const limits = [
     {
       clientKey: `address:${calculateSha256(request.clientAddress)}`,
@@ -62,7 +65,7 @@ export async function signIn(
     },
   ];
   for (const limit of limits) await countSignInAttempt(database, limit, now);
-  const session = await exchangeCode(database, request, now);
+  const session = await exchangeCode(dependencies, request, now);
   if (!session) throw new ApiError('invalidCode', 'code is unknown, expired or already used');
   for (const { clientKey } of limits) await discountSignInAttempt(database, clientKey);
   return session;

@@ -34,7 +34,16 @@ describe('create-team', () => {
     await expect(runAdmin(database, CREATE_TEAM_ARGS)).rejects.toThrow('already exists');
   });
 
+  it("refuses another team's --id", async () => {
+    const { team } = await seedStaffedTeam(database);
+
+    await expect(runAdmin(database, [...CREATE_TEAM_ARGS, '--id', team.id])).rejects.toThrow(
+      'already exists',
+    );
+  });
+
   it.each([
+    ['--id', '12'],
     ['--country', 'Uganda'],
     ['--time-zone', 'EAT'],
     ['--time-zone', 'Africa/Gulu'],

@@ -1,12 +1,14 @@
 import { type Command, InvalidArgumentError, Option } from 'commander';
 import { isSupportedCountry } from 'libphonenumber-js/min';
 
+import { idSchema } from '@domain/fields';
 import { SEASON_CALENDARS, type SeasonCalendar } from '@domain/team';
 
 import { revokeSessions } from '../auth/sessions';
 import { issueSignInCode } from '../auth/sign-in-codes';
 import type { Queryable } from '../database/database';
 import { teams } from '../database/schema/teams';
+import { createIdGenerator, getTeamNamespace } from '../derived-ids';
 import { createPhoneCell } from '../imports/import-cells';
 import { languageCell } from '../imports/import-workers';
 import { type CellSchema, createCell, nameCell, toMatchKey } from '../tables/cells';
@@ -22,11 +24,14 @@ interface CreateTeamOptions {
   supervisor: string;
   supervisorPhone?: string;
   language: string;
+  id?: string;
 }
 
 const countryCell = createCell('a two-letter country code such as UG', (text) =>
   isSupportedCountry(text.toUpperCase()) ? text.toUpperCase() : undefined,
 );
+
+const teamIdCell = createCell('a UUID', (text) => idSchema.safeParse(text.toLowerCase()).data);
 
 /** An offset or abbreviation is refused, since PostgreSQL and JavaScript read those differently. */
 const timeZoneCell = createCell('an IANA time zone such as Africa/Kampala', (text) => {
@@ -65,15 +70,19 @@ async function createTeam(
   if (!phone.success) throw new InputError(`--supervisor-phone ${phone.error.issues[0]?.message}`);
 
   return getDatabase().transaction(async (transaction) => {
-    const existingTeams = await transaction.select({ name: teams.name }).from(teams);
+    const existingTeams = await transaction.select().from(teams);
     if (existingTeams.some((team) => toMatchKey(team.name) === toMatchKey(name))) {
       throw new InputError(`A team named "${name}" already exists`);
     }
-    const teamId = crypto.randomUUID();
+    const teamId = options.id ?? createIdGenerator('kula:teams', existingTeams)(name);
+    if (existingTeams.some(({ id }) => id === teamId)) {
+      throw new InputError(`A team with --id ${teamId} already exists`);
+    }
     await transaction.insert(teams).values({ id: teamId, name, country, timeZone, seasonCalendar });
     const supervisor = await createWorker(
       transaction,
       {
+        id: createIdGenerator(getTeamNamespace(teamId, 'workers'), [])(options.supervisor),
         teamId,
         name: options.supervisor,
         role: 'supervisor',
@@ -111,6 +120,7 @@ export function addAccountCommands(program: Command, context: AdminContext): voi
     .requiredOption('--supervisor <name>', 'name of the first supervisor', createParser(nameCell))
     .option('--supervisor-phone <number>', 'phone number of the supervisor')
     .option('--language <language>', 'language of the supervisor', createParser(languageCell), 'en')
+    .option('--id <id>', 'the id of a team that a restore has lost', createParser(teamIdCell))
     .action(async (name: string, options: CreateTeamOptions) => {
       await write(await createTeam(context, name, options));
     });

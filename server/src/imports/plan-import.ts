@@ -1,7 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { v5 as createNameBasedUuid } from 'uuid';
-
+import { createIdGenerator } from '../derived-ids';
 import { groupBy } from '../group-by';
 import { toMatchKey } from '../tables/cells';
 import type { RowProblem } from '../tables/input-error';
@@ -102,26 +101,6 @@ function matchRows<Entity extends NamedRecord>(
     matches.set(row.rowNumber, stored);
   }
   return { matches, problems };
-}
-
-/**
- * Derives ids from names, so that repeating an import after a restore from backup recreates the
- * ids that phones already hold. Namesakes are numbered in the order in which they are added.
- */
-function createIdGenerator(
-  namespace: string,
-  storedRecords: NamedRecord[],
-): (name: string) => string {
-  const storedIds = new Set(storedRecords.map(({ id }) => id));
-  const lastNumbers = new Map<string, number>();
-  return (name) => {
-    const key = toMatchKey(name);
-    for (let number = (lastNumbers.get(key) ?? 0) + 1; ; number++) {
-      lastNumbers.set(key, number);
-      const id = createNameBasedUuid(`${namespace}/${key}/${number}`, createNameBasedUuid.URL);
-      if (!storedIds.has(id)) return id;
-    }
-  };
 }
 
 /**

@@ -7,6 +7,7 @@ import type { Team } from '@domain/team';
 import { markTeamContentChanged } from '../content/content-changes';
 import type { Database, Transaction } from '../database/database';
 import { type centres, teams, type villages, type workers } from '../database/schema/teams';
+import { getTeamNamespace } from '../derived-ids';
 import { assertNoProblems } from '../tables/input-error';
 import type { Table } from '../tables/read-table';
 import {
@@ -78,7 +79,7 @@ export function runImport<Entity extends NamedRecord>(
   return database.transaction(async (transaction) => {
     await transaction.select().from(teams).where(eq(teams.id, team.id)).for('no key update');
     const { table, storedRecords, rules, formatValue } = await loadSource(transaction);
-    const idNamespace = `kula:${team.id}/${getTableName(targetTable)}`;
+    const idNamespace = getTeamNamespace(team.id, getTableName(targetTable));
     const { plannedRows, problems } = planImport(table.rows, storedRecords, rules, idNamespace);
     assertNoProblems(filePath, problems);
 

@@ -20,7 +20,7 @@ export const workerColumns = {
 
 export async function createWorker(
   database: Queryable,
-  fields: Omit<Worker, 'id' | 'createdAt'>,
+  fields: Omit<Worker, 'id' | 'createdAt'> & { id?: string },
   now: Date,
 ): Promise<Worker> {
   const worker = { id: randomUUID(), createdAt: now.toISOString(), ...fields };

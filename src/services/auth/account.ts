@@ -1,6 +1,7 @@
-import type { Worker } from '@domain/team';
+import { MAX_STORED_WORKER_COUNT, type Worker } from '@domain/team';
 
 import type { Services } from '../services';
+import { addStoredWorker, listStoredWorkers } from './stored-workers';
 
 const ACCOUNT_KEY = 'account';
 const INSTALLATION_ID_KEY = 'installationId';
@@ -29,8 +30,21 @@ async function getInstallationId({ secureStore, crypto }: Services): Promise<str
   return installationId;
 }
 
-export async function requestAccount(services: Services, code: string): Promise<Account> {
+/**
+ * Reports the phone's workers, so that the server can recreate those that a restore has lost.
+ * `unlockedWorkerId` is the worker whose PIN has unlocked the app, if any.
+ */
+export async function requestAccount(
+  services: Services,
+  code: string,
+  unlockedWorkerId: string | undefined,
+): Promise<Account> {
   const installationId = await getInstallationId(services);
-  const { worker, token } = await services.createApiClient(null).signIn({ code, installationId });
+  const currentAccount = await readAccount(services);
+  if (currentAccount) await addStoredWorker(services, currentAccount.worker);
+  const storedWorkers = (await listStoredWorkers(services)).slice(0, MAX_STORED_WORKER_COUNT);
+  const { worker, token } = await services
+    .createApiClient(null)
+    .signIn({ code, installationId, storedWorkers, unlockedWorkerId });
   return { worker, token };
 }

@@ -1,8 +1,13 @@
 import { createRoute } from '@hono/zod-openapi';
 import * as z from 'zod';
 
-import { timestampSchema } from '@domain/fields';
-import { SIGN_IN_CODE_LENGTH, workerSchema } from '@domain/team';
+import { idSchema, timestampSchema } from '@domain/fields';
+import {
+  MAX_STORED_WORKER_COUNT,
+  SIGN_IN_CODE_LENGTH,
+  storedWorkerSchema,
+  workerSchema,
+} from '@domain/team';
 
 import {
   describeJsonBody,
@@ -15,6 +20,16 @@ const signInRequestSchema = z
   .object({
     code: z.string().regex(new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`)),
     installationId: z.string().regex(/^[\w-]{1,64}$/),
+    storedWorkers: z
+      .array(storedWorkerSchema)
+      .max(MAX_STORED_WORKER_COUNT)
+      .optional()
+      .describe(
+        'The workers whose databases the phone holds. Those lost in a restore are recreated',
+      ),
+    unlockedWorkerId: idSchema
+      .optional()
+      .describe('The one of storedWorkers whose PIN has unlocked the app'),
   })
   .meta({ id: 'SignInRequest' });
 

@@ -7,16 +7,17 @@ import { createRouter, type Router } from '../../http/router';
 import { signInRoute, signOutRoute } from './contract';
 
 export function createAuthRouter(
-  { database, clock }: Dependencies,
+  dependencies: Dependencies,
   { requireSession }: Guards,
   trustedProxyCount: number,
 ): Router {
+  const { database, clock } = dependencies;
   const router = createRouter();
 
   router.openapi(signInRoute, async (context) => {
     const clientAddress = getClientAddress(context, trustedProxyCount);
     const request = { ...context.req.valid('json'), clientAddress };
-    const session = await signIn(database, request, clock.now());
+    const session = await signIn(dependencies, request, clock.now());
     context.header('Cache-Control', 'no-store');
     return context.json({ ...session, serverTime: clock.now().toISOString() }, 200);
   });
