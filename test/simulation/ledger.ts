@@ -1,4 +1,3 @@
-import type { Referral } from '../../domain/records';
 import type { EntityRecord } from '../../domain/sync-merge';
 
 export type HeldRecord = EntityRecord;
@@ -24,11 +23,9 @@ function getFingerprint({ entity, record }: HeldRecord): string {
   return JSON.stringify(record, fieldNames.sort());
 }
 
-/** What the workers saved and the gateway sent, kept apart from the code under test. */
+/** What the workers saved, kept apart from the code under test. */
 export class Ledger {
   readonly versions: SavedVersion[] = [];
-  /** By `<referralId> <kind>`. */
-  readonly messages = new Map<string, { sentCount: number; allowedCount: number }>();
 
   findVersion(entry: HeldRecord): SavedVersion | undefined {
     const fingerprint = getFingerprint(entry);
@@ -50,11 +47,6 @@ export class Ledger {
     });
   }
 
-  recordMessage({ referralId, kind }: { referralId: string; kind: string }): void {
-    const message = this.messages.get(`${referralId} ${kind}`) ?? { sentCount: 0, allowedCount: 1 };
-    this.messages.set(`${referralId} ${kind}`, { ...message, sentCount: message.sentCount + 1 });
-  }
-
   recordLateArrival(): void {
     for (const version of this.versions) version.mayArriveLate = true;
   }
@@ -69,20 +61,6 @@ export class Ledger {
         version.entry.entity === 'moduleProgress'
           ? !listLessonKeys(version.entry).every((key) => lessonKeys.has(key))
           : !fingerprints.has(getFingerprint(version.entry));
-    }
-    for (const { entity, record } of copies) {
-      if (entity === 'referral') this.allowUnheardMessages(record);
-    }
-  }
-
-  /** A copy that predates the sending can make the server send the message again. */
-  private allowUnheardMessages({ id, smsState, reminderSmsState }: Referral): void {
-    for (const [kind, state] of Object.entries({
-      referral: smsState,
-      reminder: reminderSmsState,
-    })) {
-      const message = this.messages.get(`${id} ${kind}`);
-      if (message && state !== 'sent') message.allowedCount = message.sentCount + 1;
     }
   }
 }

@@ -1,6 +1,7 @@
 import { createFakeTransport } from '../../dev/fake-api/fake-transport';
 import { createFakeNetwork } from '../../dev/fakes/fake-network';
 import { FakeSqliteDriver } from '../../dev/fakes/fake-sqlite-driver';
+import type { Referral } from '../../domain/records';
 import type { Worker } from '../../domain/team';
 import { type ApiClient, createApiClient } from '../../src/services/api/api-client';
 import type { SqliteConnection } from '../../src/services/database/sqlite-driver';
@@ -39,6 +40,7 @@ export class SimulatedPhone {
     readonly worker: Worker,
     private readonly server: SimulatedServer,
     private readonly random: SeededRandom,
+    private readonly onReferralUpload: (referralId: string) => void,
   ) {
     this.installationId = random.createUuid();
   }
@@ -68,7 +70,16 @@ export class SimulatedPhone {
         delete: (name) => this.sqlite.delete(name),
       },
     });
-    this.api = createApiClient({ baseUrl: 'http://api.test', token, adapter: transport.adapter });
+    const api = createApiClient({ baseUrl: 'http://api.test', token, adapter: transport.adapter });
+    this.api = {
+      ...api,
+      push: (items) => {
+        for (const { entity, record } of items) {
+          if (entity === 'referral') this.onReferralUpload((record as Referral).id);
+        }
+        return api.push(items);
+      },
+    };
     this.engine = createSyncEngine({
       database: this.database,
       api: this.api,
@@ -85,6 +96,12 @@ export class SimulatedPhone {
     return rows.map(
       ([entity, record]) => ({ entity, record: JSON.parse(String(record)) }) as HeldRecord,
     );
+  }
+
+  /** Reads past the killable connection, so that it uses up no statement. */
+  async countUnsyncedItems(): Promise<number> {
+    const connection = await this.openConnection();
+    return (await connection.query('select id from sync_items', [])).length;
   }
 
   dispose(): Promise<void> {

@@ -17,6 +17,7 @@ import { seedStaffedTeam, seedWorker, type StaffedTeam } from '../../server/test
 import { createTestDatabase, type TestDatabase } from '../../server/test/test-database';
 import { type Backup, createBackup, restoreBackup } from './database-backup';
 import type { HeldRecord } from './ledger';
+import type { SentMessage } from './message-ledger';
 
 const WORKER_COUNT = 3;
 const START_TIME = '2026-06-15T06:00:00.000Z';
@@ -96,7 +97,7 @@ export class SimulatedServer {
   }
 
   /** Runs the SMS jobs once, and returns what the gateway accepted. */
-  async sendMessages(): Promise<{ referralId: string; kind: string }[]> {
+  async sendMessages(): Promise<SentMessage[]> {
     const { database, clock, logger } = this;
     const messageIds: string[] = [];
     const smsGateway = {
@@ -108,7 +109,9 @@ export class SimulatedServer {
     await queueReminders(database, clock.now());
     await sendDueMessages({ database, clock, logger, smsGateway });
     const { rows } = await database.$client.query(
-      'select referral_id as "referralId", kind from unnest($1::uuid[]) as id join sms_outbox using (id)',
+      `select referral_id as "referralId", kind, due_by::text as "dueBy"
+       from unnest($1::uuid[]) as id join sms_outbox using (id)
+       join referrals on referrals.id = referral_id`,
       [messageIds],
     );
     return rows;

@@ -1,15 +1,17 @@
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 
+import type { Referral } from '../../domain/records';
 import { revokeSessions } from '../../server/src/auth/sessions';
 import { moveChildren } from '../../server/src/team/move-children';
 import type { Backup } from './database-backup';
-import { findDisagreements, findLostRecords, findRepeatedMessages } from './invariants';
-import { Ledger } from './ledger';
+import { findDisagreements, findLostRecords } from './invariants';
+import { type HeldRecord, Ledger } from './ledger';
+import { MessageLedger } from './message-ledger';
 import { REQUEST_FAULT_WEIGHTS, REQUEST_FAULTS } from './request-faults';
 import { SeededRandom } from './seeded-random';
 import { SimulatedPhone } from './simulated-phone';
 import type { SimulatedServer } from './simulated-server';
-import { performWorkerAction, WORKER_ACTION_WEIGHTS } from './worker-actions';
+import { performWorkerAction, WORKER_ACTION_WEIGHTS, type WorkerAction } from './worker-actions';
 
 const YEAR_MS = 365 * millisecondsInDay;
 const STEP_COUNT = 60;
@@ -26,6 +28,7 @@ const STEP_WEIGHTS = {
   restartServer: 1,
   backUp: 2,
   restore: 1,
+  loseSending: 1,
 };
 const CLOCK_ERRORS_MS = [
   0,
@@ -36,6 +39,10 @@ const CLOCK_ERRORS_MS = [
   -56 * YEAR_MS,
 ];
 
+function selectReferrals(entries: HeldRecord[]): Referral[] {
+  return entries.flatMap(({ entity, record }) => (entity === 'referral' ? record : []));
+}
+
 /** One actor proceeds at a time and every choice is drawn from `seed`, so a run can be replayed. */
 export class SimulationRun {
   /** What happened, in order. The first word of each line is the kind of event. */
@@ -43,6 +50,7 @@ export class SimulationRun {
 
   private readonly random: SeededRandom;
   private readonly ledger = new Ledger();
+  private readonly messages = new MessageLedger();
   private readonly phones: SimulatedPhone[] = [];
   private lateRequests: (() => Promise<Response>)[] = [];
   private backup!: Backup;
@@ -74,7 +82,9 @@ export class SimulationRun {
       const hasTwoPhones = workerIndex === 0 || this.random.getBoolean(0.25);
       for (const suffix of hasTwoPhones ? ['a', 'b'] : ['a']) {
         const name = `phone-${workerIndex}${suffix}`;
-        const phone = new SimulatedPhone(name, worker, this.server, this.random);
+        const phone = new SimulatedPhone(name, worker, this.server, this.random, (referralId) =>
+          this.messages.recordUpload(name, referralId),
+        );
         if (this.random.getBoolean(0.2))
           phone.clockErrorMs = this.random.pickItem(CLOCK_ERRORS_MS)!;
         await phone.signIn();
@@ -92,6 +102,7 @@ export class SimulationRun {
     if (step === 'sync') return this.syncWithFaults(phone);
     if (step === 'reassign') return this.reassignChild(phone);
     if (step === 'sendMessages') return this.sendMessages();
+    if (step === 'loseSending') return this.loseSending(phone);
 
     this.trace.push(`${step} ${phone.name}`);
     if (step === 'deliverLateRequest') await this.deliverLateRequest();
@@ -103,9 +114,11 @@ export class SimulationRun {
     else await this.restoreBackup();
   }
 
-  private async saveRecord(phone: SimulatedPhone): Promise<void> {
+  private async saveRecord(
+    phone: SimulatedPhone,
+    action: WorkerAction = this.random.pickWeighted(WORKER_ACTION_WEIGHTS),
+  ): Promise<void> {
     const { random, server, ledger } = this;
-    const action = random.pickWeighted(WORKER_ACTION_WEIGHTS);
     server.clock.advance({ seconds: 1 });
     try {
       const saveIndex = this.trace.length;
@@ -151,8 +164,15 @@ export class SimulationRun {
     const { failure, needsSignIn } = phone.engine.getStatus();
     if (phone.isKilled) return this.relaunch(phone);
     if (failure === 'device') throw new Error(`The sync engine of ${phone.name} threw`);
+    await this.recordSyncOutcome(phone);
     if (needsSignIn) this.trace.push(`status401 ${phone.name}`);
     if (needsSignIn && this.random.getBoolean()) await phone.signIn();
+  }
+
+  private async recordSyncOutcome(phone: SimulatedPhone): Promise<void> {
+    const isComplete =
+      !phone.engine.getStatus().failure && (await phone.countUnsyncedItems()) === 0;
+    if (isComplete) this.messages.recordCompleteSync(phone.name);
   }
 
   /** Mostly the same worker's other phone, whose cursor is the one that a race can mislead. */
@@ -181,7 +201,7 @@ export class SimulationRun {
 
   private async sendMessages(): Promise<void> {
     const messages = await this.server.sendMessages();
-    messages.forEach((message) => this.ledger.recordMessage(message));
+    messages.forEach((message) => this.messages.recordMessage(message, this.server.clock.now()));
     const lines = messages.map(({ referralId, kind }) => `sms ${referralId} ${kind}`);
     this.trace.push(...lines.sort());
   }
@@ -196,9 +216,31 @@ export class SimulationRun {
   private async restoreBackup(): Promise<void> {
     this.lateRequests = [];
     await this.server.restore(this.backup);
-    const holders = [this.server, ...this.phones];
-    const copies = await Promise.all(holders.map((holder) => holder.listRecords()));
-    this.ledger.recordRestore(copies.flat());
+    const restored = await this.server.listRecords();
+    const copies = await Promise.all(this.phones.map((phone) => phone.listRecords()));
+    this.ledger.recordRestore([...restored, ...copies.flat()]);
+    this.messages.recordRestore(
+      selectReferrals(restored),
+      new Map(this.phones.map(({ name }, index) => [name, selectReferrals(copies[index]!)])),
+      this.server.clock.now(),
+    );
+  }
+
+  /** Restores a backup taken just before an SMS went, an order that random steps seldom produce. */
+  private async loseSending(phone: SimulatedPhone): Promise<void> {
+    const { random, server } = this;
+    for (const action of ['assess', 'refer', 'refer'] as const)
+      await this.saveRecord(phone, action);
+    await this.syncWithFaults(phone);
+    this.trace.push(`backUp ${phone.name}`);
+    this.backup = await server.createBackup();
+    // After two days the referral is missed, and the message is its reminder.
+    if (random.getBoolean()) server.clock.advance({ days: 2 });
+    await this.sendMessages();
+    await this.syncWithFaults(phone);
+    this.trace.push(`restore ${phone.name}`);
+    await this.restoreBackup();
+    await this.sendMessages();
   }
 
   /** Stops the faults, and syncs until the invariants hold or the rounds run out. */
@@ -207,14 +249,14 @@ export class SimulationRun {
     for (const phone of this.phones) await phone.signIn();
     let faults: string[] = [];
     for (let roundIndex = 0; roundIndex < MAX_SETTLING_ROUND_COUNT; roundIndex++) {
-      for (const phone of this.phones) await phone.engine.syncNow();
+      for (const phone of this.phones) {
+        await phone.engine.syncNow();
+        await this.recordSyncOutcome(phone);
+      }
       await this.sendMessages();
       if (roundIndex === 0) continue;
       const serverRecords = await this.server.listRecords();
-      faults = [
-        ...findLostRecords(this.ledger, serverRecords),
-        ...findRepeatedMessages(this.ledger),
-      ];
+      faults = [...findLostRecords(this.ledger, serverRecords), ...this.messages.faults];
       for (const phone of this.phones)
         faults.push(...(await findDisagreements(phone, serverRecords)));
       if (faults.length === 0) break;

@@ -1,25 +1,38 @@
 import { addMinutes } from 'date-fns/addMinutes';
-import { eq, lte } from 'drizzle-orm';
+import { and, eq, gt, lte, notExists } from 'drizzle-orm';
 
 import type { Database, Transaction } from '../database/database';
 import { referrals } from '../database/schema/screening';
-import { type OutboxMessage, smsOutbox } from '../database/schema/sms';
+import { type OutboxMessage, smsHolds, smsOutbox } from '../database/schema/sms';
 import { incrementRevision } from '../sync/revisions';
 
 /** Longer than an attempt can take. A crashed process's message is claimed again after it. */
 export const LEASE_MINUTES = 10;
 
+/** The referral's copy of the state of each of its messages. */
+export const STATE_FIELDS = { referral: 'smsState', reminder: 'reminderSmsState' } as const;
+
 export type MessageChanges = Partial<Omit<OutboxMessage, 'id' | 'referralId' | 'kind'>>;
 
-/** Leases the message that has been due longest, if there is one. */
+/** Leases the message that has been due longest and is not on hold, if there is one. */
 export async function claimMessage(
   database: Database,
   now: Date,
 ): Promise<OutboxMessage | undefined> {
+  const activeHolds = database
+    .select()
+    .from(smsHolds)
+    .where(
+      and(
+        eq(smsHolds.referralId, smsOutbox.referralId),
+        eq(smsHolds.kind, smsOutbox.kind),
+        gt(smsHolds.endsAt, now.toISOString()),
+      ),
+    );
   const dueId = database
     .select({ id: smsOutbox.id })
     .from(smsOutbox)
-    .where(lte(smsOutbox.nextAttemptAt, now.toISOString()))
+    .where(and(lte(smsOutbox.nextAttemptAt, now.toISOString()), notExists(activeHolds)))
     .orderBy(smsOutbox.nextAttemptAt)
     .limit(1)
     .for('update', { skipLocked: true });
@@ -80,7 +93,7 @@ export function updateMessage(
     await transaction
       .update(referrals)
       .set({
-        ...(kind === 'referral' ? { smsState: state } : { reminderSmsState: state }),
+        [STATE_FIELDS[kind]]: state,
         ...(dropReason !== current.dropReason && { smsDropReason: dropReason }),
         revision,
       })

@@ -14,7 +14,7 @@ import { renderMessage } from './render-message';
 /** A reminder is stale once `dueBy` is more than this many days past. */
 export const REMINDER_LIFETIME_DAYS = 7;
 
-const REMINDER_HOURS = { start: 7, end: 20 } as const;
+export const REMINDER_HOURS = { start: 7, end: 20 } as const;
 
 /** An attempt with no answer may have sent the message, so it is repeated only once. */
 const MAX_UNREFUSED_ATTEMPT_COUNT = 2;

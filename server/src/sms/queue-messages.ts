@@ -9,12 +9,11 @@ import { teams, workers } from '../database/schema/teams';
 import { loadMessageContext } from './message-context';
 import { withReferralRevision } from './outbox';
 import { REMINDER_LIFETIME_DAYS } from './plan-delivery';
+import { isSent } from './restored-messages';
 
 /** A phone that re-uploads a referral after a restore reports the states that it last pulled. */
 function isFinished(state: SmsState | null, { smsDropReason }: Referral): boolean {
-  return (
-    state === 'sent' || state === 'delivered' || (state === 'failed' && smsDropReason !== null)
-  );
+  return isSent(state) || (state === 'failed' && smsDropReason !== null);
 }
 
 /**

@@ -1,7 +1,9 @@
+import type { Referral } from '@domain/records';
 import { areRecordsEqual, clampUpdatedAt, mergeRecord, type PushFailure } from '@domain/sync-merge';
 import type { PushResult, SyncEntity, SyncRecord } from '@domain/sync-protocol';
 
 import type { ContentCatalog } from '../content/load-content';
+import { mergeSentStates } from '../sms/restored-messages';
 import { authorizeRecord, ItemError } from './authorize-record';
 import type { OwnedRecord, PushContext, ValidItem } from './push-context';
 
@@ -16,6 +18,8 @@ export interface PushPlan {
   removedChildIds: Set<string>;
   /** The `updatedAt` newly given to items stamped in the future, by item id. */
   clampedTimestamps: Map<string, string>;
+  /** The stored referrals that this push uploads again after a restore, as merged. */
+  recoveredReferrals: Referral[];
 }
 
 export type ParsedItem = ValidItem | (PushFailure & { id: string });
@@ -54,7 +58,12 @@ function planItem(
     clampUpdatedAt(incoming.updatedAt, stored?.updatedAt, context.now);
   if (updatedAt !== incoming.updatedAt) plan.clampedTimestamps.set(id, updatedAt);
 
-  const { record, status } = mergeRecord(entity, { ...incoming, updatedAt }, stored);
+  const { record: merged, status } = mergeRecord(entity, { ...incoming, updatedAt }, stored);
+  let record = merged;
+  if (item.entity === 'referral' && stored && context.isRecovering) {
+    record = mergeSentStates(merged as Referral, item.record);
+    plan.recoveredReferrals.push(record);
+  }
   // An unchanged record is still written when the phone's copy differs, so that it is sent again.
   if (!stored || !areRecordsEqual(record, stored) || !areRecordsEqual(record, item.record)) {
     const key = `${entity}:${record.id}`;
@@ -83,6 +92,7 @@ export function planPush(
     writes: new Map(),
     removedChildIds: new Set(),
     clampedTimestamps: new Map(),
+    recoveredReferrals: [],
   };
   for (const item of items) {
     try {

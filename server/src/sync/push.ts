@@ -18,6 +18,7 @@ import { clampedEdits } from '../database/schema/sync';
 import type { Dependencies } from '../dependencies';
 import { ApiError } from '../http/api-error';
 import { queueReferralMessages } from '../sms/queue-messages';
+import { releaseMessages } from '../sms/restored-messages';
 import { refreshCaseCandidates } from '../team/case-candidates';
 import { saveChildRemovals } from './child-removals';
 import { planPush, type PushPlan } from './plan-push';
@@ -58,6 +59,7 @@ async function applyPlan(
     await replaceRows(transaction, entity, listWrittenRows(entity, false));
   }
   await queueReferralMessages(transaction, listWrittenRows('referral', true) as Referral[], now);
+  await releaseMessages(transaction, plan.recoveredReferrals);
   await refreshCaseCandidates(transaction, caller.team.id, listScreenedChildIds(plan));
   await saveChildRemovals(transaction, {
     ownerId: caller.worker.id,

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { index, pgTable, smallint, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { index, pgTable, primaryKey, smallint, text, unique, uuid } from 'drizzle-orm/pg-core';
 
 import { SMS_DROP_REASONS, SMS_STATES } from '@domain/records';
 
@@ -7,15 +7,20 @@ import { SMS_KINDS } from '../../sms/message-templates';
 import { isoTimestamp } from '../column-types';
 import { referrals } from './screening';
 
+/** A referral has at most one message of each kind. */
+const messageColumns = {
+  referralId: uuid()
+    .notNull()
+    .references(() => referrals.id, { onDelete: 'cascade' }),
+  kind: text({ enum: SMS_KINDS }).notNull(),
+};
+
 /** Holds no text and no number: a message is rendered from current records when it is sent. */
 export const smsOutbox = pgTable(
   'sms_outbox',
   {
     id: uuid().primaryKey().defaultRandom(),
-    referralId: uuid()
-      .notNull()
-      .references(() => referrals.id, { onDelete: 'cascade' }),
-    kind: text({ enum: SMS_KINDS }).notNull(),
+    ...messageColumns,
     state: text({ enum: SMS_STATES }).notNull().default('queued'),
     /** Null once no further attempt will be made. While a process holds the row, its lease's end. */
     nextAttemptAt: isoTimestamp(),
@@ -31,6 +36,13 @@ export const smsOutbox = pgTable(
       .on(table.nextAttemptAt)
       .where(sql`${table.nextAttemptAt} is not null`),
   ],
+);
+
+/** Messages, queued or not, that may have been sent after the backup: see `holdMessages`. */
+export const smsHolds = pgTable(
+  'sms_holds',
+  { ...messageColumns, endsAt: isoTimestamp().notNull() },
+  (table) => [primaryKey({ columns: [table.referralId, table.kind] })],
 );
 
 export type OutboxMessage = typeof smsOutbox.$inferSelect;
