@@ -27,6 +27,7 @@ const config: ExpoConfig = {
       foregroundImage: './assets/images/adaptive-icon.png',
       backgroundColor: '#303A8C',
     },
+    // expo-secure-store's plugin covers phone-to-phone transfer, and modules/backup-exclusion iOS.
     allowBackup: false,
     // WRITE_EXTERNAL_STORAGE stays: before Android 10, expo-image-picker opens no camera without it.
     blockedPermissions: [
