@@ -47,9 +47,12 @@ async function applyChanges(
     else uneditedRecords.push(serverRecord);
   }
   await upsertRecords(builder, entity, uneditedRecords);
-  if (entity === 'child') {
-    await builder.delete(removedChildren).where(isAmong(removedChildren.id, recordIds));
-  }
+  // Any of a child's records shows that the child is back: the child's own may be on a later page.
+  const childIds =
+    entity === 'child'
+      ? recordIds
+      : serverRecords.flatMap((record) => ('childId' in record ? record.childId : []));
+  await builder.delete(removedChildren).where(isAmong(removedChildren.id, childIds));
 }
 
 /** Deletes the records of each removed child who has nothing left to upload. */
