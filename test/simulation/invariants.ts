@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { type HeldRecord, type Ledger, listLessonKeys, type SavedVersion } from './ledger';
 import type { SimulatedPhone } from './simulated-phone';
+import type { SimulatedServer } from './simulated-server';
 
 type ServerRecord = HeldRecord & { ownerId: string };
 
@@ -48,6 +49,19 @@ export function findLostRecords(ledger: Ledger, serverRecords: ServerRecord[]): 
     const loss = version.isUnrecoverable ? null : findLoss(version, ledger, serverRecords);
     return loss ? `${describeRecord(version.entry)} ${loss}` : [];
   });
+}
+
+/** Checked during a run, since a later edit or restore sends a skipped record again. */
+export async function findSkippedRecords(
+  phone: SimulatedPhone,
+  server: SimulatedServer,
+): Promise<string[]> {
+  const cursor = await phone.getCursor();
+  if (cursor === null) return [];
+  const heldIds = (await phone.listRecords()).map(({ record }) => record.id);
+  return (await server.listIdsBehindCursor(phone.worker.id, cursor))
+    .filter((id) => !heldIds.includes(id))
+    .map((id) => `${phone.name} lacks ${id}, which its cursor has passed`);
 }
 
 /** A phone must hold exactly its worker's records, with nothing left to upload. */

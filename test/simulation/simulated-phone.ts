@@ -98,7 +98,13 @@ export class SimulatedPhone {
     );
   }
 
-  /** Reads past the killable connection, so that it uses up no statement. */
+  /** Like the other reads for checks, it bypasses the killable connection. */
+  async getCursor(): Promise<string | null> {
+    const connection = await this.openConnection();
+    const query = `select value ->> '$' from stored_values where key = 'pullCursor'`;
+    return ((await connection.query(query, []))[0]?.[0] as string | undefined) ?? null;
+  }
+
   async countUnsyncedItems(): Promise<number> {
     const connection = await this.openConnection();
     return (await connection.query('select id from sync_items', [])).length;

@@ -1,5 +1,7 @@
 import { setTimeout as delay } from 'node:timers/promises';
 
+import { getTableName } from 'drizzle-orm';
+
 import { SYNC_ENTITIES } from '../../domain/sync-protocol';
 import type { Worker } from '../../domain/team';
 import { createSession } from '../../server/src/auth/sessions';
@@ -129,6 +131,21 @@ export class SimulatedServer {
       }
     }
     return records;
+  }
+
+  /** Lists the worker's records that a phone with `cursor` will never pull again. */
+  async listIdsBehindCursor(workerId: string, cursor: string): Promise<string[]> {
+    const [epochId, revision] = cursor.split('.');
+    const selections = Object.values(RECORD_TABLES).map(
+      (table) =>
+        `select id::text from ${getTableName(table)} where owner_id = $1 and revision <= $2`,
+    );
+    const { rows } = await this.database.$client.query(
+      `select id from (${selections.join(' union all ')}) as passed
+       where $3 = coalesce((select id from sync_epoch), '0')`,
+      [workerId, revision, epochId],
+    );
+    return rows.map(({ id }) => id);
   }
 
   /** Resolves when `work` has settled, or when it is waiting for a row lock. */

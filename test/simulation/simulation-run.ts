@@ -4,7 +4,7 @@ import type { Referral } from '../../domain/records';
 import { revokeSessions } from '../../server/src/auth/sessions';
 import { moveChildren } from '../../server/src/team/move-children';
 import type { Backup } from './database-backup';
-import { findDisagreements, findLostRecords } from './invariants';
+import { findDisagreements, findLostRecords, findSkippedRecords } from './invariants';
 import { type HeldRecord, Ledger } from './ledger';
 import { MessageLedger } from './message-ledger';
 import { REQUEST_FAULT_WEIGHTS, REQUEST_FAULTS } from './request-faults';
@@ -68,7 +68,14 @@ export class SimulationRun {
     try {
       for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex++) {
         this.server.clock.advance({ seconds: this.random.pickItem([1, 20, 600, 14_400]) });
-        await this.runStep();
+        const stepPhone = this.random.pickItem(this.phones)!;
+        const step = this.random.pickWeighted(STEP_WEIGHTS);
+        await this.runStep(step, stepPhone);
+        if (step !== 'sync') continue;
+        for (const phone of this.phones) {
+          const faults = await findSkippedRecords(phone, this.server);
+          if (faults.length > 0) return faults;
+        }
       }
       return await this.settle();
     } finally {
@@ -94,10 +101,8 @@ export class SimulationRun {
     this.backup = await this.server.createBackup();
   }
 
-  private async runStep(): Promise<void> {
+  private async runStep(step: keyof typeof STEP_WEIGHTS, phone: SimulatedPhone): Promise<void> {
     const { random, server } = this;
-    const phone = random.pickItem(this.phones)!;
-    const step = random.pickWeighted(STEP_WEIGHTS);
     if (step === 'save') return this.saveRecord(phone);
     if (step === 'sync') return this.syncWithFaults(phone);
     if (step === 'reassign') return this.reassignChild(phone);
