@@ -246,6 +246,9 @@ export class SimulationRun {
     this.trace.push(`restore ${phone.name}`);
     await this.restoreBackup();
     await this.sendMessages();
+    if (random.getBoolean(0.25)) return;
+    await this.syncWithFaults(phone);
+    await this.sendMessages();
   }
 
   /** Stops the faults, and syncs until the invariants hold or the rounds run out. */
