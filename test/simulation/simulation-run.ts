@@ -234,9 +234,16 @@ export class SimulationRun {
   /** Restores a backup taken just before an SMS went, an order that random steps seldom produce. */
   private async loseSending(phone: SimulatedPhone): Promise<void> {
     const { random, server } = this;
-    for (const action of ['assess', 'refer', 'refer'] as const)
-      await this.saveRecord(phone, action);
-    await this.syncWithFaults(phone);
+    await phone.signIn();
+    await phone.engine.syncNow();
+    // Without a child or an assessment to refer, the action saves that instead.
+    const firstIndex = this.ledger.versions.length;
+    while (
+      !this.ledger.versions.slice(firstIndex).some(({ entry }) => entry.entity === 'referral')
+    ) {
+      await this.saveRecord(phone, 'refer');
+    }
+    await phone.engine.syncNow();
     this.trace.push(`backUp ${phone.name}`);
     this.backup = await server.createBackup();
     // After two days the referral is missed, and the message is its reminder.
