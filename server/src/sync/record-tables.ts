@@ -39,6 +39,17 @@ function listRecordColumns(table: RecordTable): [string, PgColumn][] {
   );
 }
 
+/** Returns the select list of a record in the API's format, or of its `fieldNames` only. */
+export function formatRecordFields<Entity extends SyncEntity>(
+  entity: Entity,
+  fieldNames?: readonly (keyof SyncRecord<Entity>)[],
+): SQL {
+  const fields = listRecordColumns(RECORD_TABLES[entity])
+    .filter(([name]) => !fieldNames || fieldNames.some((fieldName) => fieldName === name))
+    .map(([name, column]) => sql`${formatColumn(column)} as ${sql.identifier(name)}`);
+  return sql.join(fields, sql`, `);
+}
+
 /**
  * Returns a subquery that gives the matching records as one JSON array in the API's format, or
  * null when none match. Parsing that is several times faster than mapping rows column by column.
@@ -48,13 +59,10 @@ export function aggregateRecords<Entity extends SyncEntity>(
   condition: SQL,
 ): SQL<SyncRecord<Entity>[] | null> {
   const table = RECORD_TABLES[entity];
-  const fields = listRecordColumns(table).map(
-    ([name, column]) => sql`${formatColumn(column)} as ${sql.identifier(name)}`,
-  );
   // Records of one child share their long ids, so they compress better when adjacent.
   const order = 'childId' in table ? sql`order by ${table.childId}` : sql``;
   return sql`(select json_agg(record) from (
-    select ${sql.join(fields, sql`, `)} from ${table} where ${condition} ${order}
+    select ${formatRecordFields(entity)} from ${table} where ${condition} ${order}
   ) as record)`;
 }
 

@@ -26,7 +26,7 @@ export async function listWorkerActivity(
   { teamId, workerIds }: { teamId: string; workerIds: string[] },
   month: { start: Date; end: Date },
 ): Promise<WorkerActivity[]> {
-  const digitCounts = DIGITS.map((digit) => sql`count(*) filter (where muac_mm % 10 = ${digit})`);
+  const digitCounts = DIGITS.map((digit) => sql`count(*) filter (where final_digit = ${digit})`);
   const { rows } = await database.execute<WorkerActivity>(sql`
     select
       worker.id as "workerId",
@@ -58,7 +58,7 @@ export async function listWorkerActivity(
         array[${sql.join(digitCounts, sql`, `)}]::int[] as "finalDigitCounts",
         count(*) filter (where muac_source = 'camera')::int as "cameraReadingCount"
       from (
-        select muac_mm, muac_source from ${assessments}
+        select muac_mm % 10 as final_digit, muac_source from ${assessments}
         where worker_id = worker.id and muac_mm is not null and ${isCountedAssessment(teamId)}
         order by taken_at desc limit ${QUALITY_READING_COUNT}
       ) as reading
