@@ -1,8 +1,12 @@
 import * as z from 'zod';
 
 import { type GatewayConfig, parseGatewayConfig } from './sms/gateway-config';
-/** A page of this many records downloads within the phone's 15 s timeout at 50 kbit/s. */
-export const DEFAULT_PULL_PAGE_SIZE = 750;
+
+/**
+ * A page of this many records, in which a child counts as two, downloads within the phone's 15 s
+ * timeout at 50 kbit/s.
+ */
+export const DEFAULT_PULL_PAGE_SIZE = 900;
 
 const environmentSchema = z.object({
   DATABASE_URL: z.url({

@@ -1,19 +1,19 @@
 import { eq, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 
-import { SYNC_ENTITIES, type SyncEntity, type SyncRecord } from '@domain/sync-protocol';
+import { SYNC_ENTITIES } from '@domain/sync-protocol';
 
 import type { Database } from '../database/database';
-import { childRemovals } from '../database/schema/screening';
+import { childRemovals, children } from '../database/schema/screening';
 import { workers } from '../database/schema/teams';
+import { joinJsonFields } from '../json-text';
 import { aggregateRecords, RECORD_TABLES } from './record-tables';
-
-export type Changes = { [Entity in SyncEntity]?: SyncRecord<Entity>[] };
 
 export interface ChangePage {
   endRevision: number;
   hasMore: boolean;
-  changes: Changes;
+  /** The records of each entity, as PostgreSQL formatted them. Null when there are none. */
+  changesJson: string | null;
   removedChildIds: string[] | null;
 }
 
@@ -32,7 +32,8 @@ function isInPage(table: SyncedTable): SQL {
 /** The revision of the record that fills the page, or null when fewer records remain. */
 function selectFullPageRevision(pageSize: number): SQL {
   const pageRecordCount = sql.raw(String(pageSize));
-  const revisionLists = Object.values(RECORD_TABLES).map(
+  // A child counts as two records, since its names and attachment paths double its size.
+  const revisionLists = [children, ...Object.values(RECORD_TABLES)].map(
     (table) => sql`(
       select revision from ${table} where ${isAfterCursor(table)}
       order by revision limit ${pageRecordCount}
@@ -73,7 +74,7 @@ export function createChangePageReader(
       records: Object.fromEntries(
         SYNC_ENTITIES.map((entity) => [
           entity,
-          aggregateRecords(entity, isInPage(RECORD_TABLES[entity])),
+          sql<string | null>`${aggregateRecords(entity, isInPage(RECORD_TABLES[entity]))}::text`,
         ]),
       ),
       removedChildIds: sql<string[] | null>`(
@@ -87,7 +88,8 @@ export function createChangePageReader(
     const [row] = await query.execute({ workerId: id, since });
     if (!row) throw new Error(`workerId ${id} does not exist`);
     const { endRevision, latestRevision, records, removedChildIds } = row;
-    const changes = Object.fromEntries(Object.entries(records).filter(([, list]) => list !== null));
-    return { endRevision, hasMore: endRevision < latestRevision, changes, removedChildIds };
+    const hasRecords = Object.values(records).some((json) => json !== null);
+    const changesJson = hasRecords ? joinJsonFields(records) : null;
+    return { endRevision, hasMore: endRevision < latestRevision, changesJson, removedChildIds };
   };
 }

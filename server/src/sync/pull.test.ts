@@ -27,7 +27,7 @@ test("returns nothing of another worker's", async ({ worker, teammate }) => {
 
 test('returns each record once across pages', async ({ worker }) => {
   const pushedIds = [];
-  while (pushedIds.length < DEFAULT_PULL_PAGE_SIZE * 1.5) {
+  while (pushedIds.length < DEFAULT_PULL_PAGE_SIZE) {
     const child = Array.from({ length: 40 }, () => worker.buildChild());
     const assessment = child.map((parent) => worker.buildAssessment(parent));
     await worker.client.push({ child, assessment });
@@ -39,6 +39,24 @@ test('returns each record once across pages', async ({ worker }) => {
   const records = pages.flatMap(({ changes }) => [...changes.child, ...changes.assessment]);
   expect(pages.map(({ hasMore }) => hasMore)).toEqual([true, false]);
   expect(records.map(({ id }) => id).sort()).toEqual(pushedIds.sort());
+});
+
+test('fills a page with half as many children', async ({ worker }) => {
+  const batchSize = DEFAULT_PULL_PAGE_SIZE / 10;
+  for (let batchIndex = 0; batchIndex < 6; batchIndex += 1) {
+    await worker.client.push({
+      child: Array.from({ length: batchSize }, () => worker.buildChild()),
+    });
+  }
+
+  expect((await worker.client.pull()).changes.child).toHaveLength(DEFAULT_PULL_PAGE_SIZE / 2);
+});
+
+test('returns a name with characters that JSON escapes', async ({ worker }) => {
+  const child = worker.buildChild({ name: 'Ng\'ang\'a "Ŋ" \\ ሀ }' });
+  await worker.client.push({ child: [child] });
+
+  expect((await worker.client.pull()).changes).toEqual({ child: [child] });
 });
 
 test('skips no write that commits after a later one began', async ({ server, worker }) => {

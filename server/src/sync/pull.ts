@@ -9,18 +9,26 @@ import { calculateContentVersion } from '../content/content-version';
 import type { Database } from '../database/database';
 import { workers } from '../database/schema/teams';
 import type { Dependencies } from '../dependencies';
-import { type Changes, createChangePageReader } from './change-page';
+import { joinJsonFields } from '../json-text';
+import { createChangePageReader } from './change-page';
 import { formatCursor, parseCursor } from './cursor';
 
-export interface PullReply {
+export interface PullPage {
   cursor: string;
   hasMore: boolean;
   serverTime: string;
   contentVersion: string;
   reset?: boolean;
-  changes?: Changes;
+  /** The reply's `changes`, left as text: parsing a page would double its time and memory in Node. */
+  changesJson?: string;
   removedChildIds?: string[];
   certification?: Certification;
+}
+
+/** Returns the JSON body of the pull's reply. */
+export function formatPullReply({ changesJson, ...fields }: PullPage): string {
+  const fieldTexts = Object.entries(fields).map(([name, value]) => [name, JSON.stringify(value)]);
+  return joinJsonFields({ ...Object.fromEntries(fieldTexts), changes: changesJson });
 }
 
 /** Writes at most once an hour, so that most polls are read-only. */
@@ -36,7 +44,7 @@ export async function recordSyncTime(database: Database, caller: Caller, now: Da
 export function createPullHandler(
   { database, clock, content }: Dependencies,
   pageSize: number,
-): (caller: Caller, cursor: string | undefined) => Promise<PullReply> {
+): (caller: Caller, cursor: string | undefined) => Promise<PullPage> {
   const readChangePage = createChangePageReader(database, pageSize);
 
   return async (caller, cursor) => {
@@ -58,7 +66,7 @@ export function createPullHandler(
       serverTime: now.toISOString(),
       contentVersion,
       reset: cursor && since === null ? true : undefined,
-      changes: Object.keys(page.changes).length > 0 ? page.changes : undefined,
+      changesJson: page.changesJson ?? undefined,
       removedChildIds: page.removedChildIds ?? undefined,
       certification,
     };

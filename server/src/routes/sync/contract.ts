@@ -54,6 +54,8 @@ const pullReplySchema = z
   })
   .meta({ id: 'PullReply' });
 
+export type PullReply = z.infer<typeof pullReplySchema>;
+
 export const pushRoute = createRoute({
   operationId: 'push',
   method: 'post',

@@ -4,11 +4,12 @@ import type { Caller } from '../../auth/authenticate';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/api-error';
 import { assertSupervisor, type Guards } from '../../http/guards';
+import { sendJsonText } from '../../http/json-response';
 import { decompressRequestBody } from '../../http/request-body';
 import { createRouter, type Router } from '../../http/router';
-import { createPullHandler, recordSyncTime } from '../../sync/pull';
+import { createPullHandler, formatPullReply, recordSyncTime } from '../../sync/pull';
 import { pushItems } from '../../sync/push';
-import { pullRoute, pushRoute, pushSignOffsRoute } from './contract';
+import { type PullReply, pullRoute, pushRoute, pushSignOffsRoute } from './contract';
 
 export function createSyncRouter(
   dependencies: Dependencies,
@@ -46,10 +47,10 @@ export function createSyncRouter(
   router.openapi({ ...pullRoute, middleware: guards.requireActiveWorker }, async (context) => {
     const { caller } = context.var;
     await recordSyncTime(database, caller, clock.now());
-    const reply = await pullChanges(caller, context.req.valid('query').since);
+    const page = await pullChanges(caller, context.req.valid('query').since);
     // The compression middleware cannot see the length of a JSON body, and gzip enlarges a short one.
-    if (!reply.changes) context.header('Cache-Control', 'no-store, no-transform');
-    return context.json(reply, 200);
+    if (!page.changesJson) context.header('Cache-Control', 'no-store, no-transform');
+    return sendJsonText<PullReply>(context, formatPullReply(page));
   });
 
   return router;
