@@ -21,6 +21,8 @@ const environmentSchema = z.object({
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   /** For each session, in each process. */
   MAX_REQUESTS_PER_MINUTE: z.coerce.number().int().min(1).default(3000),
+  /** For each address, in each process. A language pack is about 2,000 such requests. */
+  MAX_ANONYMOUS_REQUESTS_PER_MINUTE: z.coerce.number().int().min(1).default(12_000),
   /** False makes this process serve requests only: it sends no SMS and queues no reminder. */
   RUN_JOBS: z.stringbool().default(true),
   PULL_PAGE_SIZE: z.coerce.number().int().min(1).default(DEFAULT_PULL_PAGE_SIZE),

@@ -3,6 +3,7 @@ import { cors } from 'hono/cors';
 
 import type { Config } from './config';
 import type { Dependencies } from './dependencies';
+import { createAdmission } from './http/admission';
 import { createErrorHandler } from './http/error-handler';
 import { createGuards } from './http/guards';
 import { limitRequestBody } from './http/request-body';
@@ -19,14 +20,17 @@ import { createTeamRouter } from './routes/team/handlers';
 
 export function createApp(dependencies: Dependencies, config: Config): Router {
   const app = createRouter();
-  const guards = createGuards(dependencies, config.MAX_REQUESTS_PER_MINUTE);
+  const guards = createGuards();
 
   app.use(createRequestLog(dependencies.logger));
   if (config.CORS_ORIGIN) app.use(cors({ origin: config.CORS_ORIGIN, maxAge: 3600 }));
   app.use(compress({ encoding: 'gzip' }));
-  app.on(['POST', 'PUT'], '*', limitRequestBody);
 
+  // Before the rate limits, so that no client can make a load balancer drop this process.
   app.route('/', createHealthRouter(dependencies));
+
+  app.use(createAdmission(dependencies, config));
+  app.on(['POST', 'PUT'], '*', limitRequestBody);
   app.route('/', createLanguageRouter(dependencies));
   app.route('/', createAuthRouter(dependencies, guards, config.TRUSTED_PROXY_COUNT));
   app.route('/', createContentRouter(dependencies, guards));

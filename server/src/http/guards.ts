@@ -1,8 +1,6 @@
 import type { MiddlewareHandler } from 'hono';
-import { RateLimiterMemory, type RateLimiterRes } from 'rate-limiter-flexible';
 
-import { type Caller, createAuthenticator } from '../auth/authenticate';
-import type { Dependencies } from '../dependencies';
+import type { Caller } from '../auth/authenticate';
 import { ApiError } from './api-error';
 import type { AppEnvironment } from './router';
 
@@ -23,33 +21,19 @@ function assertActive({ deactivatedAt }: Caller): void {
   if (deactivatedAt !== null) throw new ApiError('deactivated', 'The worker is deactivated');
 }
 
-/** `maxRequestsPerMinute` applies to each session, in each server process. */
-export function createGuards(
-  { database, clock }: Dependencies,
-  maxRequestsPerMinute: number,
-): Guards {
-  const authenticate = createAuthenticator(database);
-  const rateLimiter = new RateLimiterMemory({ points: maxRequestsPerMinute, duration: 60 });
+function createGuard(...assertions: ((caller: Caller) => void)[]): Guard {
+  return async (context, next) => {
+    const caller = context.var.caller as Caller | undefined;
+    if (!caller) throw new ApiError('unauthenticated', 'Bearer token is missing or revoked');
+    for (const assert of assertions) assert(caller);
+    // The phone's HTTP cache is not encrypted.
+    context.header('Cache-Control', 'no-store');
+    await next();
+  };
+}
 
-  function throwRateLimited({ msBeforeNext }: RateLimiterRes): never {
-    const message = `More than ${maxRequestsPerMinute} requests in one minute`;
-    throw new ApiError('rateLimited', message, Math.ceil(msBeforeNext / 1000));
-  }
-
-  function createGuard(...assertions: ((caller: Caller) => void)[]): Guard {
-    return async (context, next) => {
-      const token = context.req.header('Authorization')?.match(/^Bearer (\S+)$/i)?.[1];
-      const caller = token ? await authenticate(token, clock.now()) : null;
-      if (!caller) throw new ApiError('unauthenticated', 'Bearer token is missing or revoked');
-      context.set('caller', caller);
-      await rateLimiter.consume(caller.tokenHash).catch(throwRateLimited);
-      for (const assert of assertions) assert(caller);
-      // The phone's HTTP cache is not encrypted.
-      context.header('Cache-Control', 'no-store');
-      await next();
-    };
-  }
-
+/** Each guard checks the caller that `createAdmission` has identified. */
+export function createGuards(): Guards {
   return {
     requireSession: createGuard(),
     requireActiveWorker: createGuard(assertActive),

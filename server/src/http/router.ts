@@ -8,7 +8,7 @@ import { ApiError } from './api-error';
 
 export interface AppEnvironment {
   Bindings: HttpBindings;
-  /** `caller` is set by the guards. */
+  /** `caller` is set for a valid session, which only a guard ensures. */
   Variables: { caller: Caller };
 }
 

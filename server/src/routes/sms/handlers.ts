@@ -1,8 +1,8 @@
 import { createMiddleware } from 'hono/factory';
-import { timingSafeEqual } from 'hono/utils/buffer';
 
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/api-error';
+import { hasBearerSecret } from '../../http/bearer-token';
 import { createRouter, type Router } from '../../http/router';
 import { recordDeliveryReport } from '../../sms/record-delivery-report';
 import { MESSAGE_ID_PATTERN, reportDeliveryRoute } from './contract';
@@ -16,8 +16,7 @@ export function createSmsRouter({ database }: Dependencies, reportSecret?: strin
   });
 
   const requireSecret = createMiddleware(async (context, next) => {
-    const header = context.req.header('Authorization') ?? '';
-    if (!reportSecret || !(await timingSafeEqual(header, `Bearer ${reportSecret}`))) {
+    if (!(await hasBearerSecret(context, reportSecret))) {
       throw new ApiError('unauthenticated', 'The bearer token must be SMS_REPORT_SECRET');
     }
     await next();
