@@ -21,7 +21,7 @@ let addressCount = 0;
 /** Returns a function that sends requests through the proxy from an address not yet used. */
 function createSender(server) {
   const address = `192.0.2.${(addressCount += 1)}`;
-  return (path, { token, body } = {} as any) =>
+  return (path, { token = '', body = undefined } = {}) =>
     fetch(server.url + path, {
       method: body ? 'POST' : 'GET',
       body: JSON.stringify(body),

@@ -19,7 +19,7 @@ export interface PullPage {
   serverTime: string;
   contentVersion: string;
   reset?: boolean;
-  /** The reply's `changes`, left as text: parsing a page would double its time and memory in Node. */
+  /** The reply's `changes`, left as text: Node has no need to parse the records. */
   changesJson?: string;
   removedChildIds?: string[];
   certification?: Certification;

@@ -181,6 +181,27 @@ describe('the list of unreferred children', () => {
     },
   );
 
+  dashboardTest(
+    'pairs each child with their whole assessment, the longest waiting first',
+    async ({ worker, pushAndSummarize }) => {
+      const cases = [1, 2, 3].map((day) => {
+        const child = worker.buildChild();
+        const assessment = worker.buildAssessment(child, {
+          muacMm: 110,
+          ...buildJuneTimestamp(day),
+        });
+        return { child, assessment };
+      });
+
+      const summary = await pushAndSummarize({
+        child: cases.map(({ child }) => child),
+        assessment: cases.map(({ assessment }) => assessment).reverse(),
+      });
+
+      expect(summary.unreferredChildren).toEqual(cases);
+    },
+  );
+
   dashboardTest('lacks a red child with a referral', async ({ worker, pushAndSummarize }) => {
     const child = worker.buildChild();
     const assessment = worker.buildAssessment(child, { muacMm: 110 });
