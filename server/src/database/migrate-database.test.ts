@@ -10,6 +10,7 @@ import { createTemporaryDirectory } from '../../test/temporary-files';
 import { createTestDatabase } from '../../test/test-database';
 import { MIGRATIONS_DIRECTORY } from '../paths';
 import { claimMessage } from '../sms/outbox';
+import { listWorkerActivity } from '../team/worker-activity';
 import { migrateDatabase } from './migrate-database';
 import { assessments, children, referrals } from './schema/screening';
 import { smsOutbox } from './schema/sms';
@@ -52,4 +53,21 @@ test('a message queued before sms_holds existed is still due', async () => {
   expect(await claimMessage(database, new Date(nextAttemptAt))).toMatchObject({
     referralId: referral.id,
   });
+});
+
+test('children stored before children_in_care_index existed are still counted', async () => {
+  const { database, databaseUrl } = await createDatabaseBefore('children_in_care_index');
+  const { team, worker, village } = await seedStaffedTeam(database);
+  const owner = { workerId: worker.id, ownerId: worker.id, revision: 1 };
+  const rows = [{}, {}, { deleted: true }, { careExitReason: 'moved' }].map((overrides) => ({
+    ...buildChild({ villageId: village.id, ...overrides }),
+    ...owner,
+  }));
+  await database.insert(children).values(rows);
+
+  await migrateDatabase(databaseUrl);
+
+  const scope = { teamId: team.id, workerIds: [worker.id] };
+  const month = { start: new Date(0), end: new Date() };
+  expect(await listWorkerActivity(database, scope, month)).toMatchObject([{ childCount: 2 }]);
 });

@@ -60,6 +60,9 @@ export const children = pgTable(
     index('children_deleted_index')
       .on(table.ownerId)
       .where(sql`${table.deleted}`),
+    index('children_in_care_index')
+      .on(table.ownerId)
+      .where(sql`not ${table.deleted} and ${table.careExitReason} is null`),
   ],
 );
 

@@ -1,0 +1,1 @@
+CREATE INDEX "children_in_care_index" ON "children" USING btree ("owner_id") WHERE not "children"."deleted" and "children"."care_exit_reason" is null;
