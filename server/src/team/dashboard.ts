@@ -47,11 +47,15 @@ async function listMemberSummaries(
     .where(and(eq(workers.teamId, teamId), ne(workers.id, caller.worker.id)))
     .orderBy(workers.name, workers.id);
   const workerIds = members.map(({ worker }) => worker.id);
-  const [activities, certifications, signOffList] = await Promise.all([
-    listWorkerActivity(database, { teamId, workerIds }, month),
-    listCertifications(database, { teamId, workerIds, modules: content.modules, now }),
-    listRecords(database, 'signOff', equalsAny(signOffs.ownerId, workerIds)),
-  ]);
+  // In sequence: beside the open cases, more connections only compete for the same cores.
+  const activities = await listWorkerActivity(database, { teamId, workerIds }, month);
+  const certificationQuery = { teamId, workerIds, modules: content.modules, now };
+  const certifications = await listCertifications(database, certificationQuery);
+  const signOffList = await listRecords(
+    database,
+    'signOff',
+    equalsAny(signOffs.ownerId, workerIds),
+  );
 
   return members.map((member) => {
     const isOwn = ({ workerId }: { workerId: string }): boolean => workerId === member.worker.id;
