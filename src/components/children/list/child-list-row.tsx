@@ -5,7 +5,7 @@ import { ChildRow } from '@/components/common/child-row';
 import type { ChildListItem } from '@/services/children/child-list';
 
 /** The rows that fit under the search box on a 360 × 640 screen. */
-const VISIBLE_ROW_COUNT = 4;
+export const VISIBLE_ROW_COUNT = 4;
 
 interface ItemRowProps {
   item: ChildListItem;

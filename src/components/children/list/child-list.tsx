@@ -14,7 +14,7 @@ import {
 } from '@/services/children/child-list';
 
 import { ChildFilters } from './child-filters';
-import { ChildListRow } from './child-list-row';
+import { ChildListRow, VISIBLE_ROW_COUNT } from './child-list-row';
 
 interface ChildListProps {
   title: string;
@@ -99,8 +99,8 @@ export function ChildList({ title, prompt, items, onSelect }: ChildListProps): R
         }
         contentContainerStyle={styles.content}
         keyboardShouldPersistTaps="handled"
-        initialNumToRender={6}
-        maxToRenderPerBatch={6}
+        initialNumToRender={VISIBLE_ROW_COUNT}
+        maxToRenderPerBatch={VISIBLE_ROW_COUNT}
         windowSize={3}
       />
     </Screen>
