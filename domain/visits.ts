@@ -2,7 +2,7 @@ import { getEffectiveAssessments } from './assessment-history';
 import { getRequiredUrgency } from './assessment-result';
 import { addCalendarDays, type CalendarDate } from './calendar-date';
 import type { Assessment, Child, Referral, ReferralReason } from './records';
-import { deriveReferralState, type ReferralEvidence, type ReferralState } from './referral-state';
+import { deriveReferralState, type ReferralState } from './referral-state';
 
 /** In descending order of priority. A child is in the first group that applies. */
 export const VISIT_GROUPS = ['needsReferral', 'urgent', 'overdue', 'today', 'thisWeek'] as const;
@@ -17,12 +17,30 @@ export type VisitReason =
   | 'followUp'
   | 'firstAssessment';
 
-export type VisitAssessment = ReferralEvidence & Pick<Assessment, 'nextVisit'>;
+/** The fields that these rules read, for a query that loads many children's histories. */
+export const VISIT_ASSESSMENT_FIELDS = [
+  'id',
+  'replacesId',
+  'takenAt',
+  'updatedAt',
+  'status',
+  'referralReasons',
+  'weightKg',
+  'heightCm',
+  'nextVisit',
+] as const;
+export const VISIT_REFERRAL_FIELDS = [
+  'id',
+  'assessmentId',
+  'urgency',
+  'outcome',
+  'smsState',
+  'createdAt',
+  'dueBy',
+] as const;
 
-export type VisitReferral = Pick<
-  Referral,
-  'id' | 'assessmentId' | 'urgency' | 'outcome' | 'smsState' | 'createdAt' | 'dueBy'
->;
+export type VisitAssessment = Pick<Assessment, (typeof VISIT_ASSESSMENT_FIELDS)[number]>;
+export type VisitReferral = Pick<Referral, (typeof VISIT_REFERRAL_FIELDS)[number]>;
 
 /**
  * One child's records, in any order. They may be limited to the latest referral, the latest

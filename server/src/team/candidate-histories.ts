@@ -1,38 +1,13 @@
 import { sql } from 'drizzle-orm';
 
-import type { Assessment, Child, Referral } from '@domain/records';
+import type { Child } from '@domain/records';
+import { type CareHistory, VISIT_ASSESSMENT_FIELDS, VISIT_REFERRAL_FIELDS } from '@domain/visits';
 
 import type { Database } from '../database/database';
 import { assessments, caseCandidates, children, referrals } from '../database/schema/screening';
 import { formatRecordFields } from '../sync/record-tables';
 
-// Only the fields that the rules in `domain/` read. Formatting and parsing them is most of the cost.
-const ASSESSMENT_FIELDS = [
-  'id',
-  'replacesId',
-  'takenAt',
-  'updatedAt',
-  'status',
-  'referralReasons',
-  'weightKg',
-  'heightCm',
-  'nextVisit',
-] as const;
-const REFERRAL_FIELDS = [
-  'id',
-  'assessmentId',
-  'urgency',
-  'outcome',
-  'smsState',
-  'createdAt',
-  'dueBy',
-] as const;
-
-export type CandidateHistory = {
-  child: Child;
-  assessments: Pick<Assessment, (typeof ASSESSMENT_FIELDS)[number]>[];
-  referrals: Pick<Referral, (typeof REFERRAL_FIELDS)[number]>[];
-};
+export type CandidateHistory = Pick<CareHistory, 'assessments' | 'referrals'> & { child: Child };
 
 /**
  * Lists the team's case candidates who are in care, with the records that affect their case. Each
@@ -48,7 +23,7 @@ export async function listCandidateHistories(
       history.assessments,
       (
         select coalesce(json_agg(referral), '[]') from (
-          select ${formatRecordFields('referral', REFERRAL_FIELDS)} from ${referrals}
+          select ${formatRecordFields('referral', VISIT_REFERRAL_FIELDS)} from ${referrals}
           where child_id = candidate.child_id and assessment_id = any(history.assessment_ids)
         ) as referral
       ) as referrals
@@ -61,7 +36,7 @@ export async function listCandidateHistories(
       lateral (
         select coalesce(json_agg(assessment), '[]') as assessments, array_agg(id) as assessment_ids
         from (
-          select ${formatRecordFields('assessment', ASSESSMENT_FIELDS)} from ${assessments}
+          select ${formatRecordFields('assessment', VISIT_ASSESSMENT_FIELDS)} from ${assessments}
           where child_id = candidate.child_id and taken_at >= candidate.since
         ) as assessment
       ) as history

@@ -1,6 +1,6 @@
 import { type SQL, sql } from 'drizzle-orm';
 
-import type { CareHistory, VisitAssessment } from '@domain/visits';
+import { type CareHistory, VISIT_ASSESSMENT_FIELDS } from '@domain/visits';
 
 import type { QueryBuilder } from './query-queue';
 
@@ -8,20 +8,8 @@ interface ChildCareHistory extends CareHistory {
   childId: string;
 }
 
-const ASSESSMENT_FIELDS = [
-  'id',
-  'replacesId',
-  'takenAt',
-  'updatedAt',
-  'status',
-  'referralReasons',
-  'weightKg',
-  'heightCm',
-  'nextVisit',
-] satisfies (keyof VisitAssessment)[];
-
 const SLIM_ASSESSMENT: SQL = sql.raw(
-  `json_object(${ASSESSMENT_FIELDS.map((name) => `'${name}', record -> '$.${name}'`).join(', ')})`,
+  `json_object(${VISIT_ASSESSMENT_FIELDS.map((name) => `'${name}', record -> '$.${name}'`).join(', ')})`,
 );
 
 /**
