@@ -88,8 +88,8 @@ const config: ExpoConfig = {
 };
 
 /**
- * React Native's defaults, and no function names: Hermes gives a named function a header four times
- * as large. The build's source map restores the names in a stack trace.
+ * React Native's defaults, and no function names: with them, most functions overflow Hermes's small
+ * function header. The build's source map is then needed to read a stack trace.
  */
 export const HERMES_FLAGS = ['-O', '-output-source-map', '-fstrip-function-names'];
 
